@@ -1,0 +1,2 @@
+export const refusal = (reason, ai) =>
+  ai === undefined ? { ok: false, reason } : { ok: false, reason, ai };
