@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Camera as NativeCamera } from 'react-native-camera-kit';
+
+// Only one code in a frame is reported, so symbols that cannot hold GS1 data
+// are left out. Each platform ignores the names that belong to the other.
+const GS1_FORMATS = [
+  'data-matrix',
+  'code-128',
+  'qr',
+  'ean-13',
+  'ean-8',
+  'upc-a',
+  'upc-e',
+  'itf',
+  'itf-14',
+];
+
+// The pause after any read, before any other. The library's default is 2 s.
+const THROTTLE_MS = 50;
+
+/** One run of the native camera, from mount to unmount. */
+export default function CameraSession({ onRead, onError, torch, frame }) {
+  // A torch switched on before the camera is bound stays dark. Both platforms
+  // report the first zoom at the moment of binding.
+  const [isBound, setBound] = useState(false);
+
+  function report({ nativeEvent: { codeStringValue, codeFormat } }) {
+    if (codeStringValue) {
+      onRead({ text: codeStringValue, format: codeFormat });
+    }
+  }
+
+  return (
+    <NativeCamera
+      testID="camera"
+      style={StyleSheet.absoluteFill}
+      cameraType="back"
+      resizeMode="cover"
+      focusMode="on"
+      zoomMode="on"
+      flashMode="off"
+      torchMode={torch && isBound ? 'on' : 'off'}
+      resetFocusTimeout={0}
+      resetFocusWhenMotionDetected
+      iOsDeferredStart
+      scanBarcode
+      allowedBarcodeTypes={GS1_FORMATS}
+      scanThrottleDelay={THROTTLE_MS}
+      showFrame
+      barcodeFrameSize={frame}
+      frameColor="transparent"
+      laserColor="transparent"
+      onZoom={() => setBound(true)}
+      onReadCode={report}
+      onError={event => onError?.(new Error(event.nativeEvent.errorMessage))}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export {
+  getUniqueId as getDeviceId,
+  getVersion as getAppVersion,
+} from 'react-native-device-info';

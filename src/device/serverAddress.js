@@ -1,0 +1,1 @@
+export { SERVER_ADDRESS as DEFAULT_SERVER } from '../config/index.js';
