@@ -62,10 +62,18 @@ module.exports = {
     },
     {
       // Browser tests and benchmarks hand functions to the page.
-      files: ['web/**', 'console/**', '*.web.js', 'e2e/**', 'bench/**'],
+      files: [
+        'web/**',
+        'console/**',
+        '*.web.js',
+        'src/device/browser/**',
+        'e2e/**',
+        'bench/**',
+      ],
       env: { browser: true },
     },
     { files: ['*.worker.js'], env: { worker: true } },
+    { files: ['test/jest/**'], env: { jest: true } },
     {
       files: ['core/**'],
       excludedFiles: TESTS,

@@ -1,0 +1,44 @@
+import { expose } from 'comlink';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
+
+// Left alone, the library fetches its WebAssembly from a public host.
+prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
+
+const CAMERA_KIT_FORMATS = {
+  DataMatrix: 'data-matrix',
+  Code128: 'code-128',
+  QRCode: 'qr',
+  EAN13: 'ean-13',
+  EAN8: 'ean-8',
+  UPCA: 'upc-a',
+  UPCE: 'upc-e',
+  ITF: 'itf',
+  ITF14: 'itf',
+};
+
+const OPTIONS = {
+  formats: Object.keys(CAMERA_KIT_FORMATS),
+  textMode: 'Plain',
+  maxNumberOfSymbols: 1,
+};
+
+const context = new OffscreenCanvas(1, 1).getContext('2d', {
+  willReadFrequently: true,
+});
+
+/** The first label in an ImageBitmap, as a phone's camera reports it. */
+expose(async picture => {
+  const { width, height } = picture;
+  Object.assign(context.canvas, { width, height });
+  context.drawImage(picture, 0, 0);
+  picture.close();
+  const pixels = context.getImageData(0, 0, width, height);
+  const [label] = await readBarcodes(pixels, OPTIONS);
+  return (
+    label && {
+      text: label.text,
+      format: CAMERA_KIT_FORMATS[label.format] ?? 'unknown',
+    }
+  );
+});

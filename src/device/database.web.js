@@ -1,0 +1,39 @@
+import { wrap } from 'comlink';
+
+export async function openDatabase(name) {
+  const worker = new Worker(
+    new URL('./browser/database.worker.js', import.meta.url),
+    { type: 'module' },
+  );
+  const remote = wrap(worker);
+  const unloadable = new Promise((_, reject) => {
+    worker.onerror = () =>
+      reject(new Error('The database could not be loaded'));
+  });
+
+  try {
+    if (!(await Promise.race([remote.open(name), unloadable]))) {
+      throw Object.assign(new Error('The app is open in another tab'), {
+        code: 'open_elsewhere',
+      });
+    }
+  } catch (error) {
+    worker.terminate();
+    throw error;
+  }
+
+  let closing;
+  const call =
+    method =>
+    (...args) =>
+      closing
+        ? Promise.reject(new Error('The database is closed'))
+        : remote[method](...args);
+
+  return {
+    query: call('query'),
+    batch: call('batch'),
+    snapshot: call('snapshot'),
+    close: () => (closing ??= remote.close().finally(() => worker.terminate())),
+  };
+}

@@ -1,0 +1,1 @@
+export const DEFAULT_SERVER = window.location.origin;
