@@ -1,0 +1,25 @@
+const SEEN_PRECISION_MS = 60 * 1000;
+const MAX_VERSION_LENGTH = 40;
+
+export const appVersionOf = request =>
+  request.headers['x-app-version']?.slice(0, MAX_VERSION_LENGTH);
+
+/** Records when a device last called, without a write for every request. */
+export async function noteSeen(app, request, device) {
+  const appVersion = appVersionOf(request) ?? device.appVersion;
+  const isFresh = app.now() - device.lastSeenAt < SEEN_PRECISION_MS;
+  if (isFresh && appVersion === device.appVersion) {
+    return;
+  }
+  try {
+    await app.db
+      .updateTable('devices')
+      .set({ lastSeenAt: app.now(), appVersion })
+      .where('tenantId', '=', device.tenantId)
+      .where('id', '=', device.deviceId)
+      .execute();
+  } catch (error) {
+    // A full disk should not stop a phone from reading.
+    request.log.warn({ err: error }, 'could not record that a device was seen');
+  }
+}

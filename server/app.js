@@ -1,0 +1,80 @@
+import Fastify from 'fastify';
+import adminSessionRoutes from './accounts/adminRoutes.js';
+import attempts from './accounts/attempts.js';
+import guards from './accounts/guards.js';
+import operatorRoutes from './accounts/operatorRoutes.js';
+import adminRoutes from './admin/routes.js';
+import catalogueRoutes from './catalogue/routes.js';
+import { contextOf } from './company/context.js';
+import epcisRoutes from './epcis/routes.js';
+import {
+  replyNotFound,
+  replyToClientError,
+  replyWithError,
+} from './http/errorReplies.js';
+import { loggerOptions } from './http/logging.js';
+import storableText from './http/text.js';
+import { schemaErrorFormatter, validatorCompiler } from './http/validation.js';
+import ledgerRoutes from './ledger/routes.js';
+import realtimeRoutes from './realtime/routes.js';
+import { createSockets } from './realtime/sockets.js';
+
+// Long enough for the largest upload over poor Wi-Fi.
+const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
+
+/**
+ * The whole server, not yet listening. The caller closes `database` after it.
+ *
+ * log         `{ level, stream }`; silent without it
+ * https       `{ cert, key }`
+ * trustProxy  the addresses whose X-Forwarded headers are believed
+ * publicUrl   where phones reach the server, for invitation QR codes
+ */
+export function buildServer({
+  database,
+  now = Date.now,
+  log,
+  https,
+  trustProxy = false,
+  publicUrl,
+}) {
+  const app = Fastify({
+    logger: log && loggerOptions(log),
+    https,
+    trustProxy,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // Room for a percent-encoded device id or code.
+    routerOptions: { maxParamLength: 2048 },
+    // Fastify's own reply is not in our form; a late request is served instead.
+    return503OnClosing: false,
+    schemaErrorFormatter,
+    frameworkErrors: replyWithError,
+    clientErrorHandler: replyToClientError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(replyNotFound);
+
+  const { db, dialect, channel } = database;
+  const sockets = createSockets(app);
+  // The change is already stored, so a lost message must not fail its request.
+  const publish = message =>
+    Promise.all([sockets.deliver(message), channel.publish(message)]).then(
+      () => {},
+      error => app.log.warn({ err: error }, 'could not announce a change'),
+    );
+  const shared = { ...contextOf({ db, now, publish }), dialect, publicUrl };
+  Object.entries(shared).forEach(([name, value]) => app.decorate(name, value));
+
+  return app
+    .register(storableText)
+    .register(guards)
+    .register(attempts)
+    .register(realtimeRoutes, { sockets, channel })
+    .register(operatorRoutes)
+    .register(adminSessionRoutes)
+    .register(catalogueRoutes)
+    .register(ledgerRoutes)
+    .register(epcisRoutes)
+    .register(adminRoutes);
+}

@@ -1,0 +1,79 @@
+import { CONFIG_SCHEMA, readConfig } from '../company/config.js';
+import { listLocations, LOCATION_SCHEMA } from '../company/locations.js';
+import { listOf, objectOf, TEXT } from '../http/schemas.js';
+
+const CONFIG = objectOf({ tenantId: TEXT, ...CONFIG_SCHEMA.properties });
+
+const PRODUCT = objectOf({ gtin: TEXT, altGtins: listOf(TEXT), name: TEXT });
+
+const PICK_LIST = objectOf(
+  {
+    id: TEXT,
+    name: TEXT,
+    op: TEXT,
+    lines: listOf(objectOf({ gtin: TEXT, expectedQty: { type: 'integer' } })),
+  },
+  { counterpartGln: TEXT },
+);
+
+/** What the administrator sets and phones only read. */
+export default async function catalogueRoutes(app) {
+  const offer = (url, summary, reply, read) =>
+    app.get(
+      url,
+      {
+        onRequest: app.requireOperator,
+        schema: { summary, response: { 200: reply } },
+      },
+      request => read(request.auth),
+    );
+
+  offer('/config', "The company's settings", CONFIG, async ({ tenantId }) => ({
+    tenantId,
+    ...(await readConfig(app, tenantId)),
+  }));
+
+  offer(
+    '/locations',
+    "The company's locations",
+    listOf(LOCATION_SCHEMA),
+    ({ tenantId }) => listLocations(app, tenantId),
+  );
+
+  offer(
+    '/products',
+    "The company's products",
+    listOf(PRODUCT),
+    async ({ tenantId }) => {
+      const rows = await app.db
+        .selectFrom('products')
+        .select(['gtin', 'name', 'altGtins'])
+        .where('tenantId', '=', tenantId)
+        .orderBy('gtin')
+        .execute();
+      return rows.map(row => ({ ...row, altGtins: JSON.parse(row.altGtins) }));
+    },
+  );
+
+  offer(
+    '/picklists',
+    "The open picking lists of the device's location",
+    listOf(PICK_LIST),
+    async ({ tenantId, locationId }) => {
+      const rows = await app.db
+        .selectFrom('pickLists')
+        .select(['id', 'name', 'op', 'counterpartGln', 'lines'])
+        .where('tenantId', '=', tenantId)
+        .where('locationId', '=', locationId)
+        .where('closedAt', 'is', null)
+        .orderBy('createdAt')
+        .orderBy('name')
+        .execute();
+      return rows.map(row => ({
+        ...row,
+        counterpartGln: row.counterpartGln ?? undefined,
+        lines: JSON.parse(row.lines),
+      }));
+    },
+  );
+}

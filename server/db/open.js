@@ -1,0 +1,29 @@
+import { CamelCasePlugin, Kysely } from 'kysely';
+import { migrate } from './migrate.js';
+import { connectPostgres } from './postgres.js';
+import { connectSqlite } from './sqlite.js';
+
+/**
+ * Opens PostgreSQL at `databaseUrl`, or else SQLite in `dataDir`, and migrates it.
+ *
+ * `channel` reaches the other processes that use the database: `publish(message)`,
+ * and `listen({ onMessage, onGap })`, which resolves to a function that stops it.
+ * `onGap` says that something may have changed unannounced.
+ */
+export async function openDatabase({ dataDir, databaseUrl }) {
+  const dialect = databaseUrl ? 'postgres' : 'sqlite';
+  const { kyselyDialect, channel } = databaseUrl
+    ? connectPostgres(databaseUrl)
+    : connectSqlite(dataDir);
+  const db = new Kysely({
+    dialect: kyselyDialect,
+    plugins: [new CamelCasePlugin()],
+  });
+  try {
+    await migrate(db.withoutPlugins(), dialect);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return { db, dialect, channel, close: () => db.destroy() };
+}

@@ -1,0 +1,17 @@
+/** A refusal that reaches the caller as `{ code, error, ...extra }`. */
+export class ApiError extends Error {
+  constructor(status, code, sentence, extra) {
+    super(sentence);
+    this.status = status;
+    this.code = code;
+    this.extra = extra;
+  }
+}
+
+/** A fault in how the server was set up, which the command line prints plainly. */
+export class SetupError extends Error {}
+
+export const invalid = sentence => new ApiError(422, 'invalid', sentence);
+
+export const notFound = thing =>
+  new ApiError(404, 'not_found', `There is no such ${thing}.`);

@@ -1,0 +1,95 @@
+import { STATUS_CODES } from 'node:http';
+import { isOutage } from '../db/outage.js';
+import { ApiError } from '../errors.js';
+
+const badRequest = sentence => new ApiError(400, 'bad_request', sentence);
+
+export const unavailable = () =>
+  new ApiError(
+    503,
+    'unavailable',
+    'The server cannot use its database just now. Try again shortly.',
+  );
+
+const unknownAddress = () =>
+  new ApiError(404, 'not_found', 'There is nothing at this address.');
+
+function refusalFor(error, request) {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error.validation) {
+    return badRequest(error.message);
+  }
+  switch (error.code) {
+    case 'FST_ERR_CTP_INVALID_JSON_BODY':
+      return badRequest('The request body is not valid JSON.');
+    case 'FST_ERR_BAD_URL':
+      return badRequest('The address is not valid.');
+    case 'FST_ERR_MAX_PARAM_LENGTH':
+      return unknownAddress();
+    case 'FST_ERR_CTP_BODY_TOO_LARGE':
+      return new ApiError(
+        413,
+        'too_large',
+        `The request is larger than the limit of ${request.routeOptions.bodyLimit} bytes.`,
+      );
+    case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
+      return new ApiError(
+        415,
+        'unsupported_type',
+        'This address does not take a body of that Content-Type.',
+      );
+  }
+  const { statusCode } = error;
+  if (statusCode >= 400 && statusCode < 500) {
+    return new ApiError(
+      statusCode,
+      statusCode === 413 ? 'too_large' : 'bad_request',
+      `The request was refused: ${error.message}.`,
+    );
+  }
+  return isOutage(error)
+    ? unavailable()
+    : new ApiError(
+        500,
+        'internal',
+        `The server failed. Its log has the details under ${request.id}.`,
+      );
+}
+
+export function replyWithError(error, request, reply) {
+  const { status, code, message, extra } = refusalFor(error, request);
+  if (status >= 500) {
+    request.log.error({ err: error }, 'request failed');
+  }
+  if (status === 401) {
+    reply.header('www-authenticate', 'Bearer');
+  }
+  reply
+    .code(status)
+    .type('application/json')
+    .removeHeader('content-disposition')
+    .send({ code, error: message, ...extra });
+}
+
+export const replyNotFound = (request, reply) =>
+  replyWithError(unknownAddress(), request, reply);
+
+const CLIENT_ERRORS = {
+  ERR_HTTP_REQUEST_TIMEOUT: [408, 'timeout', 'The request took too long.'],
+  HPE_HEADER_OVERFLOW: [431, 'too_large', 'The headers are too large.'],
+};
+const NOT_HTTP = [400, 'bad_request', 'The request is not valid HTTP.'];
+
+/** Answers what Node's HTTP parser refuses, where there is no reply object yet. */
+export function replyToClientError(error, socket) {
+  if (socket.writable && error.code !== 'ECONNRESET') {
+    const [status, code, sentence] = CLIENT_ERRORS[error.code] ?? NOT_HTTP;
+    const body = JSON.stringify({ code, error: sentence });
+    socket.write(
+      `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\nContent-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy();
+}
