@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCameraPermission } from '../device/cameraPermission';
+import { sizes, space } from '../theme';
+import Button from './Button';
+import Notice from './Notice';
+import Viewfinder from './Viewfinder';
+
+const SHARE_OF_WINDOW = 0.23;
+
+/** The viewfinder, or why there is none. `fallback` says what can be done without a camera. */
+export default function CameraPanel({
+  active = true,
+  caption,
+  fallback,
+  onRead,
+}) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const { status, openSettings } = useCameraPermission();
+  const [failed, setFailed] = useState(false);
+
+  if (status === 'denied' || failed) {
+    const [title, label, onPress] =
+      status === 'denied'
+        ? [t('scanner.denied'), t('scanner.openSettings'), openSettings]
+        : [t('scanner.failed'), t('common.tryAgain'), () => setFailed(false)];
+    return (
+      <View style={styles.notice}>
+        <Notice tone="warning" title={title} text={fallback}>
+          <Button kind="outline" label={label} onPress={onPress} />
+        </Notice>
+      </View>
+    );
+  }
+  return (
+    <Viewfinder
+      active={active}
+      height={Math.round(
+        Math.min(
+          Math.max(height * SHARE_OF_WINDOW, sizes.viewfinderMin),
+          sizes.viewfinderMax,
+        ),
+      )}
+      caption={caption}
+      onRead={onRead}
+      onError={() => setFailed(true)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ notice: { padding: space.sm } });

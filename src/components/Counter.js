@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FIXED_BAR_TEXT_SCALE, sizes, space, themedStyles } from '../theme';
+import { formatLevels } from '../utils/format';
+import Chip from './Chip';
+import Text from './Text';
+
+const NEAR_LIMIT = 0.9;
+
+/** Scanned rows against the limit, beside all that they contain. */
+export default function Counter({ count, limit, levels }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const left = limit - count;
+  return (
+    <View style={styles.counter}>
+      <Text
+        role="status"
+        aria-label={t('scan.counterLabel', { count, limit })}
+        variant="title"
+        maxFontSizeMultiplier={FIXED_BAR_TEXT_SCALE}
+        style={styles.figures}
+      >
+        {t('scan.counter', { count, limit })}
+      </Text>
+      {count >= Math.floor(limit * NEAR_LIMIT) && count > 0 && (
+        <Chip
+          tone={left > 0 ? 'warning' : 'danger'}
+          label={
+            left > 0 ? t('scan.nearLimit', { count: left }) : t('scan.atLimit')
+          }
+        />
+      )}
+      <Text
+        variant="label"
+        color="textMuted"
+        maxFontSizeMultiplier={FIXED_BAR_TEXT_SCALE}
+        style={styles.levels}
+      >
+        {formatLevels(t, levels)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  counter: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderBottomWidth: sizes.line,
+    borderBottomColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  figures: { fontVariant: ['tabular-nums'] },
+  levels: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+}));

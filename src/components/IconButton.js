@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+export default function IconButton({ icon, label, color, style, ...props }) {
+  return (
+    <Touchable aria-label={label} style={[styles.button, style]} {...props}>
+      <Icon glyph={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import {
+  FIXED_BAR_TEXT_SCALE,
+  radii,
+  sizes,
+  space,
+  themedStyles,
+} from '../theme';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** A few `{ value, label }` options side by side. */
+export default function RadioGroup({ label, options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(option => {
+        const checked = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={checked}
+            style={styles.option}
+            onPress={() => onChange(option.value)}
+          >
+            <View style={[styles.ring, checked && styles.checked]} />
+            <Text
+              variant={checked ? 'value' : 'small'}
+              maxFontSizeMultiplier={FIXED_BAR_TEXT_SCALE}
+              style={styles.label}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  group: { flexDirection: 'row', gap: space.sm },
+  option: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  ring: {
+    width: sizes.icon,
+    height: sizes.icon,
+    borderRadius: radii.pill,
+    borderWidth: space.xxs,
+    borderColor: colors.outline,
+  },
+  checked: { borderWidth: sizes.edge, borderColor: colors.primary },
+  label: { flexShrink: 1 },
+}));

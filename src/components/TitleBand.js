@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FIXED_BAR_TEXT_SCALE, space, themedStyles } from '../theme';
+import IconButton from './IconButton';
+import { ArrowLeft } from './icons';
+import Text from './Text';
+
+/** The header's slate band. `action` is IconButton props. */
+export default function TitleBand({ title, subtitle, onBack, action }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const text = {
+    color: 'onBand',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: FIXED_BAR_TEXT_SCALE,
+  };
+  return (
+    <View style={styles.band}>
+      <IconButton
+        icon={ArrowLeft}
+        label={t('common.goBack')}
+        color="onBand"
+        onPress={onBack}
+      />
+      <View style={styles.titles}>
+        <Text role="heading" variant="title" {...text}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="label" {...text}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {action && <IconButton color="onBand" {...action} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xxs,
+    backgroundColor: colors.slate,
+  },
+  titles: { flex: 1 },
+}));

@@ -1,0 +1,132 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Camera from '../device/Camera';
+import {
+  FIXED_BAR_TEXT_SCALE,
+  radii,
+  sizes,
+  space,
+  themedStyles,
+} from '../theme';
+import IconButton from './IconButton';
+import { Flashlight, FlashlightOff } from './icons';
+import Text from './Text';
+
+const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'];
+
+/** The camera, with its focus area, torch and caption. It runs only while `active`. */
+export default function Viewfinder({
+  height,
+  caption,
+  active,
+  onRead,
+  onError,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [torch, setTorch] = useState(false);
+  const [width, setWidth] = useState(0);
+  // Android drops a barcode that crosses the frame, and a GS1-128 is wide.
+  const frame = { width: width - 2 * space.md, height: height - 2 * space.md };
+  return (
+    <View
+      style={[styles.viewfinder, { height }]}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
+      {active && width > 0 && (
+        <Camera
+          torch={torch}
+          frame={frame}
+          style={StyleSheet.absoluteFill}
+          onRead={onRead}
+          onError={onError}
+        />
+      )}
+      <View style={styles.frame}>
+        {CORNERS.map(corner => (
+          <View key={corner} style={[styles.corner, styles[corner]]} />
+        ))}
+        <Text
+          variant="label"
+          color="onBand"
+          maxFontSizeMultiplier={FIXED_BAR_TEXT_SCALE}
+          style={styles.caption}
+        >
+          {caption}
+        </Text>
+      </View>
+      <IconButton
+        role="switch"
+        aria-checked={torch}
+        label={t('scanner.torch')}
+        icon={torch ? Flashlight : FlashlightOff}
+        color={torch ? 'navy' : 'onBand'}
+        style={[styles.torch, torch && styles.torchOn]}
+        onPress={() => setTorch(!torch)}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  viewfinder: { overflow: 'hidden', backgroundColor: colors.viewfinder },
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    margin: space.md,
+    pointerEvents: 'none',
+  },
+  corner: {
+    position: 'absolute',
+    width: sizes.icon,
+    height: sizes.icon,
+    borderColor: colors.onBand,
+  },
+  topLeft: {
+    top: 0,
+    left: 0,
+    borderTopWidth: sizes.stroke,
+    borderLeftWidth: sizes.stroke,
+    borderTopLeftRadius: radii.card,
+  },
+  topRight: {
+    top: 0,
+    right: 0,
+    borderTopWidth: sizes.stroke,
+    borderRightWidth: sizes.stroke,
+    borderTopRightRadius: radii.card,
+  },
+  bottomLeft: {
+    bottom: 0,
+    left: 0,
+    borderBottomWidth: sizes.stroke,
+    borderLeftWidth: sizes.stroke,
+    borderBottomLeftRadius: radii.card,
+  },
+  bottomRight: {
+    bottom: 0,
+    right: 0,
+    borderBottomWidth: sizes.stroke,
+    borderRightWidth: sizes.stroke,
+    borderBottomRightRadius: radii.card,
+  },
+  caption: {
+    marginHorizontal: space.xl,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+    textAlign: 'center',
+    backgroundColor: colors.scrim,
+  },
+  torch: {
+    position: 'absolute',
+    top: space.md + space.sm,
+    right: space.md + space.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.scrim,
+  },
+  torchOn: { backgroundColor: colors.onBand },
+}));

@@ -1,0 +1,24 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import en from './en.json';
+import es from './es.json';
+
+/** Each language under its own name for itself. */
+export const LANGUAGES = [
+  { value: 'en', label: 'English' },
+  { value: 'es', label: 'Español' },
+];
+
+// A counted text has a `_one` form; every other plural form falls back to the bare key.
+i18next.use(initReactI18next).init({
+  resources: { en: { translation: en }, es: { translation: es } },
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // React escapes text itself.
+  interpolation: { escapeValue: false },
+});
+
+export default i18next;

@@ -1,0 +1,19 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const SHOWN_MS = { success: 2500, info: 3000, warning: 4000, danger: 5000 };
+const ACTION_SHOWN_MS = 7000;
+
+/** `action` is `{ label, onPress }`. */
+export function showToast(tone, title, { text, action } = {}) {
+  Toast.show({
+    type: tone,
+    text1: title,
+    text2: text,
+    visibilityTime: action ? ACTION_SHOWN_MS : SHOWN_MS[tone],
+    props: { action },
+  });
+  AccessibilityInfo.announceForAccessibility(title);
+}
+
+export const hideToast = () => Toast.hide();
