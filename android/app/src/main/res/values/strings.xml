@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">SupplyChainTracking</string>
+    <string name="app_name">Supply Chain Tracking</string>
 </resources>

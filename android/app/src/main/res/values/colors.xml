@@ -1,0 +1,3 @@
+<resources>
+    <color name="navy">#233E55</color>
+</resources>
