@@ -27,16 +27,25 @@ export function valueFault(rule, value, thisYear) {
   return undefined;
 }
 
-/** Refuses AIs that exclude each other, and one AI with two values. */
+/** Refuses one AI with two values, and AIs that exclude each other. */
 export function pairRefusal(ais) {
-  const count = ais.length;
-  for (let one = 0; one < count; one++) {
-    const ai = ais[one][0];
-    const { excludes } = RULES.get(ai);
-    for (let two = 0; two < count; two++) {
-      const other = ais[two][0];
-      if (other === ai ? ais[two][1] !== ais[one][1] : excludes?.test(other)) {
-        return refusal('bad_pair', other);
+  const names = [];
+  const values = [];
+  for (let index = 0; index < ais.length; index++) {
+    const ai = ais[index][0];
+    const earlier = names.indexOf(ai);
+    if (earlier < 0) {
+      names.push(ai);
+      values.push(ais[index][1]);
+    } else if (values[earlier] !== ais[index][1]) {
+      return refusal('bad_pair', ai);
+    }
+  }
+  for (let one = 0; one < names.length; one++) {
+    const { excludes } = RULES.get(names[one]);
+    for (let two = 0; excludes && two < names.length; two++) {
+      if (two !== one && excludes.has(names[two])) {
+        return refusal('bad_pair', names[two]);
       }
     }
   }

@@ -3,11 +3,15 @@ import { CHARSETS, LINTERS } from './linters.js';
 
 const sum = numbers => numbers.reduce((total, number) => total + number, 0);
 
-function aisOf({ first, last = first }) {
+function aisBetween(first, last = first) {
   return Array.from({ length: last - first + 1 }, (_, step) =>
     String(Number(first) + step).padStart(first.length, '0'),
   );
 }
+
+/** In the dictionary's patterns, `n` is any digit. */
+const aisMatching = pattern =>
+  aisBetween(pattern.replace(/n/g, '0'), pattern.replace(/n/g, '9'));
 
 function ruleOf(entry) {
   const { components, excludes } = entry;
@@ -23,8 +27,7 @@ function ruleOf(entry) {
       charset: CHARSETS[charset],
       checks: linters.flatMap(name => LINTERS[name]),
     })),
-    excludes:
-      excludes && new RegExp(`^(${excludes.join('|').replace(/n/g, '.')})$`),
+    excludes: excludes && new Set(excludes.flatMap(aisMatching)),
     linkAttribute: entry.linkAttribute === true,
     linkQualifiers: entry.linkQualifiers,
   };
@@ -34,7 +37,7 @@ function ruleOf(entry) {
 export const RULES = new Map(
   AI_TABLE.flatMap(entry => {
     const rule = ruleOf(entry);
-    return aisOf(entry).map(ai => [ai, rule]);
+    return aisBetween(entry.first, entry.last).map(ai => [ai, rule]);
   }),
 );
 

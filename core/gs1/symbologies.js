@@ -65,11 +65,12 @@ const BY_FORMAT = new Map([
   ['codabar', readForeign],
 ]);
 
-/** By ISO/IEC 15424 symbology identifier. EAN-8 has its own, so ]E0 on 8 digits is UPC-E. */
+/** By ISO/IEC 15424 symbology identifier. */
 const BY_IDENTIFIER = new Map(
   [
     [']C0 ]C1 ]e0 ]J0 ]J1 ]L0 ]L2 ]z0 ]z1', readText],
     [']d1 ]d2 ]d4 ]d5 ]Q1 ]Q2 ]Q3 ]Q4', readText],
+    // EAN-13 and UPC-A too. EAN-8 has its own, so 8 digits here are a UPC-E.
     [']E0', readUpcE],
     [']E3', readWithAddOn],
     [']E4', readEan8],

@@ -1,0 +1,20 @@
+const CONTEXT = [
+  'https://ref.gs1.org/standards/epcis/2.0.0/epcis-context.jsonld',
+  { sct: 'urn:supply-chain-tracking:epcis:' },
+];
+
+const envelope = (type, now, epcisBody) => ({
+  '@context': CONTEXT,
+  type,
+  schemaVersion: '2.0',
+  creationDate: new Date(now).toISOString(),
+  epcisBody,
+});
+
+export const epcisDocument = (eventList, now) =>
+  envelope('EPCISDocument', now, { eventList });
+
+export const epcisQueryDocument = (eventList, now) =>
+  envelope('EPCISQueryDocument', now, {
+    queryResults: { queryName: 'SimpleEventQuery', resultsBody: { eventList } },
+  });
