@@ -15,8 +15,10 @@ const phone = platform => ({
   haste: { ...haste, defaultPlatform: platform },
   roots: ['<rootDir>/src', '<rootDir>/core', '<rootDir>/test/jest'],
   testMatch: ['<rootDir>/src/**/*.test.js'],
-  setupFiles: ['<rootDir>/test/jest/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
   moduleNameMapper: {
+    // The entry that Metro takes.
+    '^react-native-camera-kit$': 'react-native-camera-kit/src',
     '\\.svg$': '<rootDir>/test/jest/Svg.js',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
