@@ -3,16 +3,24 @@ import { isSscc } from '../gs1/index.js';
 const isContainer = (key, view) => view.hasChildren(key) || isSscc(key);
 
 /** Level follows contents. `declared` is the operator's word on a bare SSCC. */
-export function levelOf(key, view, declared = view.get(key)?.level) {
-  if (view.hasChildren(key)) {
-    return view.childrenOf(key).some(child => isContainer(child, view))
-      ? 'pallet'
-      : 'case';
+export function levelFrom({ key, holdsAny, holdsContainers, declared }) {
+  if (holdsAny) {
+    return holdsContainers ? 'pallet' : 'case';
   }
   if (!isSscc(key)) {
     return 'item';
   }
   return declared === 'case' ? 'case' : 'pallet';
+}
+
+export function levelOf(key, view, declared = view.get(key)?.level) {
+  const children = view.childrenOf(key);
+  return levelFrom({
+    key,
+    holdsAny: children.length > 0,
+    holdsContainers: children.some(child => isContainer(child, view)),
+    declared,
+  });
 }
 
 /** How many pallets, cases and items lie below a code, or null if none is known. */

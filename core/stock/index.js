@@ -1,6 +1,6 @@
 export { applyEvent, keysOf } from './applyEvent.js';
 export { cyclePath } from './checks.js';
-export { contentsOf, levelOf } from './contents.js';
+export { contentsOf, levelFrom, levelOf } from './contents.js';
 export { addFlag } from './flags.js';
 export { compareInventory } from './inventory.js';
 export { sameEntry, StockView } from './view.js';

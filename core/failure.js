@@ -1,0 +1,3 @@
+/** An error with a stable `code`, by which a screen chooses its message. */
+export const failure = (code, message, facts) =>
+  Object.assign(new Error(message), facts, { code });

@@ -1,0 +1,57 @@
+import { TIMEOUT_MS } from './client.js';
+
+// A slow uplink gets time in proportion to what it carries.
+const UPLOAD_MS_PER_CODE = 5;
+const BULK_TIMEOUT_MS = 5 * 60 * 1000;
+
+const isSession = reply => reply.accessToken && reply.device && reply.location;
+
+export const enrol = (client, body) =>
+  client.post('/enrol', body, { expects: isSession });
+
+export const login = (client, body) =>
+  client.post('/login', body, { expects: isSession });
+
+/** The calls that need a session, over `request` from `withSession`. */
+export function sessionCalls(request) {
+  const list = (url, timeout) => () =>
+    request({ url, timeout, expects: Array.isArray });
+  return {
+    config: () => request({ url: '/config', expects: c => c.enabledOps }),
+    locations: list('/locations'),
+    pickLists: list('/picklists'),
+    products: list('/products', BULK_TIMEOUT_MS),
+
+    stock: (locationId, cursor) =>
+      request({
+        url: '/stock',
+        params: { locationId, cursor },
+        expects: page => Array.isArray(page.entries) && page.cursor,
+      }),
+
+    sendEvent: data =>
+      request({
+        method: 'post',
+        url: '/events',
+        data,
+        timeout:
+          TIMEOUT_MS +
+          UPLOAD_MS_PER_CODE *
+            (data.codes.length + (data.report?.missing.length ?? 0)),
+        expects: reply => reply.id === data.id && reply.status === 'synced',
+      }),
+
+    sendDiagnostics(part) {
+      const data = new FormData();
+      data.append('file', part);
+      return request({
+        method: 'post',
+        url: '/diagnostics',
+        data,
+        headers: { 'Content-Type': 'multipart/form-data' },
+        timeout: BULK_TIMEOUT_MS,
+        expects: reply => reply.id,
+      });
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import axios from 'axios';
+import { jwtDecode } from 'jwt-decode';
+import { failure } from '../../core/index.js';
+
+export const TIMEOUT_MS = 10000;
+const REFRESH_MARGIN_MS = 30000;
+
+/** Only a reply in our own error format has a `status`; a portal's page has none. */
+function toFailure(error) {
+  const { status, data } = error.response ?? {};
+  return typeof data?.code === 'string' && typeof data.error === 'string'
+    ? failure(data.code, data.error, { status, details: data })
+    : failure('network', error.message);
+}
+
+/** A Wi-Fi portal answers 200 too, so each call says what its reply looks like. */
+function checkReply({ data, config }) {
+  if (!data || typeof data !== 'object' || !config.expects(data)) {
+    throw failure('network', `The reply to ${config.url} is not our server's`);
+  }
+  return data;
+}
+
+export function createClient({ server, appVersion, adapter }) {
+  const client = axios.create({
+    baseURL: server,
+    timeout: TIMEOUT_MS,
+    headers: { 'X-App-Version': appVersion },
+    adapter,
+  });
+  client.interceptors.response.use(checkReply, error =>
+    Promise.reject(toFailure(error)),
+  );
+  return client;
+}
+
+/**
+ * Requests that carry the session's token. One refresh runs at a time, and only
+ * the server's refusal of it ends the session.
+ */
+export function withSession(client, { tokens, now, onTokens, onRefused }) {
+  let current = tokens;
+  let refreshing;
+
+  async function refresh() {
+    try {
+      const { accessToken, refreshToken } = await client.post(
+        '/refresh',
+        { refreshToken: current.refreshToken },
+        { expects: reply => reply.accessToken && reply.refreshToken },
+      );
+      current = { accessToken, refreshToken };
+      await onTokens(current);
+    } catch (error) {
+      if (error.status === 401) {
+        await onRefused(error.code);
+      }
+      throw error;
+    } finally {
+      refreshing = undefined;
+    }
+  }
+
+  async function replace(stale) {
+    if (current.accessToken === stale) {
+      await (refreshing ??= refresh());
+    }
+    return current.accessToken;
+  }
+
+  async function accessToken() {
+    const token = current.accessToken;
+    const expiring = jwtDecode(token).exp * 1000 < now() + REFRESH_MARGIN_MS;
+    return expiring ? replace(token) : token;
+  }
+
+  async function request(config) {
+    const send = token =>
+      client.request({
+        ...config,
+        headers: { ...config.headers, Authorization: `Bearer ${token}` },
+      });
+    const token = await accessToken();
+    try {
+      return await send(token);
+    } catch (error) {
+      if (error.status !== 401) {
+        throw error;
+      }
+      return send(await replace(token));
+    }
+  }
+
+  return { request, accessToken };
+}

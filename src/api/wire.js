@@ -1,0 +1,62 @@
+import {
+  epcUri,
+  keyFromUri,
+  MAX_CODES_PER_EVENT,
+  routeOf,
+} from '../../core/index.js';
+
+const iso = time => new Date(time).toISOString();
+
+/** An event as `POST /events` takes it. */
+export function eventBody({ event, codes, report, device, prefixes }) {
+  const { parent } = event;
+  return {
+    id: event.id,
+    tenantId: device.tenantId,
+    deviceId: device.id,
+    userId: event.userId,
+    op: event.op,
+    docNumber: event.docNumber,
+    ...routeOf(event),
+    reason: event.reason,
+    pickListId: event.pickListId,
+    createdAt: iso(event.createdAt),
+    eventTime: iso(event.eventTime),
+    tzOffset: event.tzOffset,
+    ...(parent && {
+      parentCode: epcUri(parent.key, prefixes),
+      parentLot: parent.lot,
+      parentExpiry: parent.expiry,
+      allChildren: event.allChildren,
+    }),
+    ...(report && {
+      report: {
+        ...report,
+        missing: report.missing.slice(0, MAX_CODES_PER_EVENT),
+        extra: report.extra.slice(0, MAX_CODES_PER_EVENT),
+      },
+    }),
+    codes: codes.map(code => ({
+      id: code.id,
+      code: epcUri(code.key, prefixes),
+      raw: code.raw,
+      level: code.level,
+      lot: code.lot,
+      expiry: code.expiry,
+      scannedAt: iso(code.scannedAt),
+      manual: code.manual,
+    })),
+  };
+}
+
+/** A pulled StockEntry as the stock function takes it. */
+export const entryFrom = (wire, siteGln) => ({
+  key: keyFromUri(wire.code),
+  state: wire.state,
+  siteGln: wire.state === 'inStock' ? siteGln : null,
+  parentKey: wire.parentCode ? keyFromUri(wire.parentCode) : null,
+  level: wire.level ?? null,
+  lot: wire.lot ?? null,
+  expiry: wire.expiry ?? null,
+  updatedAt: Date.parse(wire.updatedAt),
+});

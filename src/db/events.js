@@ -1,0 +1,176 @@
+import { DAY_MS } from '../../core/index.js';
+import { replaceRows, statementsIn } from './sql.js';
+
+const JSON_FIELDS = [
+  'parent',
+  'allChildren',
+  'pickLines',
+  'config',
+  'flags',
+  'report',
+  'errorKeys',
+];
+
+const CODE_FIELDS = [
+  'seq',
+  'id',
+  'key',
+  'raw',
+  'level',
+  'lot',
+  'expiry',
+  'scannedAt',
+  'manual',
+];
+
+const RESEND_MS = 30 * DAY_MS;
+
+const SELECT_EVENTS = `SELECT *, coalesce(codeCount,
+  (SELECT count(*) FROM codes WHERE eventId = events.id)) AS count FROM events`;
+
+const toValues = fields =>
+  Object.entries(fields).map(([name, value]) =>
+    JSON_FIELDS.includes(name) ? JSON.stringify(value) : value,
+  );
+
+function toEvent({ count, ...row }) {
+  for (const name of JSON_FIELDS) {
+    row[name] = JSON.parse(row[name]);
+  }
+  return { ...row, codeCount: count, parentKey: row.parent?.key ?? null };
+}
+
+export const insertEvent = event =>
+  replaceRows('events', Object.keys(event), [toValues(event)]);
+
+export const updateEvent = (id, fields) => [
+  `UPDATE events SET ${Object.keys(fields).join(' = ?, ')} = ? WHERE id = ?`,
+  [...toValues(fields), id],
+];
+
+export const insertFindings = (id, { missing, extra }) =>
+  replaceRows(
+    'findings',
+    ['eventId', 'kind', 'key'],
+    missing
+      .map(key => [id, 'missing', key])
+      .concat(extra.map(key => [id, 'extra', key])),
+  );
+
+export function eventsTable(db) {
+  const select = async (rest, params = []) =>
+    (await db.query(`${SELECT_EVENTS} ${rest}`, params)).map(toEvent);
+  const first = async (rest, params) =>
+    (await select(`${rest} LIMIT 1`, params))[0];
+  const single = async (sql, params = []) =>
+    (await db.query(sql, params))[0]?.value;
+
+  return {
+    get: id => first('WHERE id = ?', [id]),
+
+    nextPending: () => first(`WHERE status = 'pending' ORDER BY listedAt`),
+
+    drafts: () => select(`WHERE status = 'draft' ORDER BY listedAt DESC`),
+
+    /** Confirmed events whose effect the pulled stock does not show, oldest first. */
+    notIncluded: () =>
+      select('WHERE included = 0 AND eventTime > 0 ORDER BY eventTime'),
+
+    list: ({ op, offset, limit }) =>
+      select(
+        `${op ? 'WHERE op = ?' : ''} ORDER BY listedAt DESC LIMIT ? OFFSET ?`,
+        [...(op ? [op] : []), limit, offset],
+      ),
+
+    takenPickLists: async () =>
+      (
+        await db.query(
+          `SELECT pickListId FROM events
+            WHERE included = 0 AND eventTime > 0 AND pickListId IS NOT NULL`,
+          [],
+        )
+      ).map(row => row.pickListId),
+
+    count: status =>
+      single('SELECT count(*) AS value FROM events WHERE status = ?', [status]),
+
+    latestTime: async () =>
+      (await single('SELECT max(eventTime) AS value FROM events')) ?? 0,
+
+    /** Oldest first. */
+    async codes(id) {
+      const rows = await db.query(
+        `SELECT ${CODE_FIELDS.join()} FROM codes WHERE eventId = ? ORDER BY seq`,
+        [id],
+      );
+      rows.forEach(row => (row.manual = row.manual === 1));
+      return rows;
+    },
+
+    /** An inventory's report, with the missing and the extra keys. */
+    async report({ id, report }) {
+      if (!report) {
+        return null;
+      }
+      const rows = await db.query(
+        'SELECT kind, key FROM findings WHERE eventId = ?',
+        [id],
+      );
+      const keys = kind =>
+        rows.filter(row => row.kind === kind).map(row => row.key);
+      return { ...report, missing: keys('missing'), extra: keys('extra') };
+    },
+
+    /** A number is never drawn twice, even if its draft is deleted. */
+    async drawSequence(day) {
+      await db.batch([
+        ['INSERT OR IGNORE INTO sequences (day, last) VALUES (?, 0)', [day]],
+        ['UPDATE sequences SET last = last + 1 WHERE day = ?', [day]],
+      ]);
+      return single('SELECT last AS value FROM sequences WHERE day = ?', [day]);
+    },
+
+    create: event => db.batch(insertEvent(event)),
+
+    /** Changes fields, removes keys and adds codes, all or nothing. */
+    change: (id, { fields, removed = [], added = [] }) =>
+      db.batch([
+        ...(fields ? [updateEvent(id, fields)] : []),
+        ...statementsIn(
+          'DELETE FROM codes WHERE eventId = ? AND key',
+          removed,
+          [id],
+        ),
+        ...replaceRows(
+          'codes',
+          ['eventId', ...CODE_FIELDS],
+          added.map(code => [
+            id,
+            ...CODE_FIELDS.map(name =>
+              name === 'manual' ? Number(code.manual) : code[name],
+            ),
+          ]),
+        ),
+      ]),
+
+    deleteDraft: id =>
+      db.batch([
+        [
+          `DELETE FROM codes WHERE eventId IN
+            (SELECT id FROM events WHERE id = ? AND status = 'draft')`,
+          [id],
+        ],
+        [`DELETE FROM events WHERE id = ? AND status = 'draft'`, [id]],
+      ]),
+
+    /** For a server restored from a backup, which may have lost what it accepted. */
+    queueRecentAgain: now =>
+      db.batch([
+        [
+          `UPDATE events SET status = 'pending', version = NULL, included = 0
+            WHERE status = 'synced' AND listedAt > ?`,
+          [now - RESEND_MS],
+        ],
+      ]),
+  };
+}

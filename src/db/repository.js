@@ -1,0 +1,32 @@
+import { eventsTable } from './events.js';
+import { openLedger } from './ledger.js';
+import { migrate } from './migrations.js';
+import { referenceTable } from './reference.js';
+import { stockQueries } from './stockQueries.js';
+
+/**
+ * One tenant's data on this phone, over an adapter with `query` and an atomic
+ * `batch`. `onStockChange` is given the changed entries after each commit.
+ */
+export async function openRepository(db, { siteGln, onStockChange }) {
+  await migrate(db);
+  const events = eventsTable(db);
+  const stock = stockQueries(db);
+  return {
+    events,
+    stock,
+    reference: referenceTable(db),
+    ledger: await openLedger({
+      db,
+      events,
+      stock,
+      siteGln,
+      onChange: onStockChange,
+    }),
+    // Hermes has no secure random numbers of its own.
+    randomHex: async () =>
+      (await db.query('SELECT hex(randomblob(16)) AS value', []))[0].value,
+    snapshot: () => db.snapshot(),
+    close: () => db.close(),
+  };
+}

@@ -1,0 +1,32 @@
+import { chunksOf } from '../../core/index.js';
+
+// The oldest supported Android has SQLite 3.9: no UPSERT, no JSON functions,
+// and at most 999 variables in a statement.
+const MAX_VARIABLES = 999;
+
+export const marks = count => '?,'.repeat(count).slice(0, -1);
+
+/** Statements that write rows, each an array of values in the columns' order. */
+export function replaceRows(table, columns, rows) {
+  const tuple = `(${marks(columns.length)}),`;
+  const head = `INSERT OR REPLACE INTO ${table} (${columns.join()}) VALUES `;
+  const perStatement = Math.floor(MAX_VARIABLES / columns.length);
+  return chunksOf(rows, perStatement).map(chunk => [
+    head + tuple.repeat(chunk.length).slice(0, -1),
+    [].concat(...chunk),
+  ]);
+}
+
+/** Statements that end `head` with `IN (…)` over a list of any length. */
+export const statementsIn = (head, values, params = []) =>
+  chunksOf(values, MAX_VARIABLES - params.length).map(chunk => [
+    `${head} IN (${marks(chunk.length)})`,
+    params.concat(chunk),
+  ]);
+
+export async function selectIn(db, head, values) {
+  const pages = await Promise.all(
+    statementsIn(head, values).map(statement => db.query(...statement)),
+  );
+  return [].concat(...pages);
+}

@@ -1,0 +1,38 @@
+import uuid from 'react-native-uuid';
+import { dayOf, formatDocNumber } from '../../../core/index.js';
+
+/** A draft's fields, and `numberWith`, which writes its number in any pattern. */
+export async function newEvent(app, op) {
+  const { events, user, device, now: clock } = app.workspace();
+  const { config, location } = app.useReference.getState();
+  const now = clock();
+  const sequence = await events.drawSequence(dayOf(now));
+  const numberWith = ({ docNumberPattern }) =>
+    formatDocNumber(docNumberPattern, {
+      op,
+      now,
+      sequence,
+      deviceId: device.id,
+    });
+  const event = {
+    id: uuid.v4(),
+    op,
+    status: 'draft',
+    userId: user.id,
+    siteGln: location.gln,
+    siteType: location.type,
+    docNumber: numberWith(config),
+    counterpartGln: null,
+    reason: null,
+    parent: null,
+    allChildren: false,
+    pickListId: null,
+    pickLines: [],
+    config,
+    createdAt: now,
+    listedAt: now,
+    flags: [],
+    errorKeys: [],
+  };
+  return { event, numberWith };
+}

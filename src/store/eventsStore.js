@@ -1,0 +1,85 @@
+import { create } from 'zustand';
+import { partsOf } from '../../core/index.js';
+
+const PAGE = 50;
+
+/** The phone holds only its present site's stock to judge an edit against. */
+export const isEditable = (event, location) =>
+  ['draft', 'failed'].includes(event?.status) && event.siteGln === location.gln;
+
+/** `revision` rises whenever an event changes, so a screen knows to ask again. */
+export function createEventsStore(app) {
+  const store = create((set, get) => ({
+    revision: 0,
+    pendingCount: 0,
+    failedCount: 0,
+    /** This site's drafts, newest first. */
+    drafts: [],
+    /** Picking lists that an event here has taken, unknown to the server so far. */
+    takenPickLists: [],
+
+    async refresh() {
+      const workspace = app.workspace();
+      const { events, location } = workspace;
+      const [pendingCount, failedCount, drafts, takenPickLists] =
+        await Promise.all([
+          events.count('pending'),
+          events.count('failed'),
+          events.drafts(),
+          events.takenPickLists(),
+        ]);
+      if (workspace.isOpen) {
+        set({
+          revision: get().revision + 1,
+          pendingCount,
+          failedCount,
+          drafts: drafts.filter(draft => draft.siteGln === location.gln),
+          takenPickLists,
+        });
+      }
+    },
+
+    /** Newest first. `op` is optional. */
+    list: async ({ op, offset = 0, limit = PAGE } = {}) =>
+      app.workspace().events.list({ op, offset, limit }),
+
+    /** An event with its `codes`, newest first, and an inventory's whole `report`. */
+    async detail(id) {
+      const { events, location } = app.workspace();
+      const event = await events.get(id);
+      if (!event) {
+        return null;
+      }
+      const codes = await events.codes(id);
+      return {
+        ...event,
+        codes: codes.map(code => ({ ...code, ...partsOf(code.key) })).reverse(),
+        report: await events.report(event),
+        editable: isEditable(event, location),
+      };
+    },
+
+    async deleteDraft(id) {
+      await app.workspace().events.deleteDraft(id);
+      await get().refresh();
+    },
+
+    /** Puts a failed event back in the queue. */
+    async retry(id) {
+      const { events, ledger } = app.workspace();
+      if ((await events.get(id)).status === 'failed') {
+        await ledger.revise(id, {
+          status: 'pending',
+          error: null,
+          errorKeys: [],
+          codeCount: (await events.codes(id)).length,
+        });
+        await get().refresh();
+        app.useSync.getState().sync();
+      }
+    },
+  }));
+
+  app.onEnter(() => store.getState().refresh());
+  return store;
+}

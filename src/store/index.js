@@ -1,0 +1,38 @@
+import { packArchive } from '../device/archive';
+import { openDatabase } from '../device/database';
+import { watchForeground } from '../device/foreground';
+import { buzz } from '../device/haptics';
+import { getAppVersion, getDeviceId } from '../device/identity';
+import { watchNetwork } from '../device/network';
+import { DEFAULT_SERVER } from '../device/serverAddress';
+import storage from '../device/storage';
+import { createStores } from './createStores.js';
+
+export { PIN_PATTERN } from './pin.js';
+
+export const {
+  useDraft,
+  useEvents,
+  useReference,
+  useSession,
+  useSettings,
+  useStock,
+  useSync,
+} = createStores({
+  appVersion: getAppVersion(),
+  buzz,
+  debug: __DEV__,
+  defaultServer: DEFAULT_SERVER,
+  getDeviceId,
+  openDatabase,
+  packArchive,
+  storage,
+  watchForeground,
+  watchNetwork,
+  now: () => Date.now(),
+  openSocket: url => new WebSocket(url),
+  after(ms, task) {
+    const timer = setTimeout(task, ms);
+    return () => clearTimeout(timer);
+  },
+});

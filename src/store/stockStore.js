@@ -1,0 +1,114 @@
+import Fuse from 'fuse.js';
+import { create } from 'zustand';
+import { contentsOf, readScan } from '../../core/index.js';
+
+const PAGE = 50;
+const MAX_SEARCH_LENGTH = 200;
+const FUZZY = {
+  keys: ['name'],
+  threshold: 0.35,
+  ignoreLocation: true,
+  ignoreDiacritics: true,
+};
+
+const byName = (a, b) => {
+  const [left, right] = [a, b].map(g => g.name?.toLowerCase() ?? `~${g.gtin}`);
+  return left < right ? -1 : Number(left > right);
+};
+
+/**
+ * `revision` rises whenever stock changes. `state` is 'inStock', 'shipped' or
+ * 'destroyed', or undefined for all. A row is `{ key, gtin, serial, sscc,
+ * state, level, lot, expiry, parentKey, childCount, updatedAt }`.
+ */
+export function createStockStore(app) {
+  const store = create((set, get) => ({
+    revision: 0,
+    inStockCount: 0,
+
+    /** `{ gtin, name, count }` by name. Cases and pallets with an SSCC have the GTIN ''. */
+    async groups(state) {
+      const { productsByGtin } = app.useReference.getState();
+      return (await app.workspace().stock.groups(state))
+        .map(group => ({
+          ...group,
+          name: productsByGtin.get(group.gtin)?.name,
+        }))
+        .sort(byName);
+    },
+
+    codesOf: async (gtin, { state, offset = 0, limit = PAGE }) =>
+      app.workspace().stock.codesOf(gtin, { state, offset, limit }),
+
+    children: async key => app.workspace().stock.children(key),
+
+    /** Reads a scan or typed text outside any event. */
+    read: ({ text, source, format }) =>
+      readScan(text, { source, format, today: new Date(app.device.now()) }),
+
+    /** `{ groups, rows }`: fuzzy on product names, exact or by prefix on the rest. */
+    async search(typed, state) {
+      const { stock } = app.workspace();
+      const text = typed.trim().slice(0, MAX_SEARCH_LENGTH);
+      const { key, gtin } = get().read({ text: typed, source: 'typed' });
+      if (key) {
+        const row = await stock.row(key);
+        return { groups: [], rows: row ? [row] : [] };
+      }
+      const page = { state, limit: PAGE };
+      const bare = text.replace(/[()\s]/g, '');
+      const isDigits = /^\d{3,}/.test(bare);
+      const [all, ...found] = await Promise.all([
+        get().groups(state),
+        stock.bySerialPrefix(text, page),
+        stock.byLotPrefix(text, page),
+        ...(isDigits
+          ? [
+              stock.byKeyPrefix(`00${bare}`, page),
+              stock.byKeyPrefix(bare, page),
+            ]
+          : []),
+      ]);
+      const named = new Fuse(all, FUZZY).search(text).map(({ item }) => item);
+      const numbered = all.filter(
+        group => group.gtin === gtin || (isDigits && group.gtin.includes(bare)),
+      );
+      const rows = new Map(found.flat().map(row => [row.key, row]));
+      return {
+        groups: Array.from(new Set([...numbered, ...named])),
+        rows: Array.from(rows.values()).slice(0, PAGE),
+      };
+    },
+
+    /** A row with its `contents` and the rows `above` it, outermost first; or null. */
+    async lookUp(key) {
+      const { stock, ledger } = app.workspace();
+      const view = await ledger.loadView([key]);
+      const row = await stock.row(key);
+      if (!row) {
+        return null;
+      }
+      const above = await Promise.all(view.ancestorsOf(key).map(stock.row));
+      return {
+        ...row,
+        contents: contentsOf(key, view),
+        above: above.filter(Boolean).reverse(),
+      };
+    },
+  }));
+
+  app.onEnter(async workspace => {
+    async function recount() {
+      const groups = await workspace.stock.groups('inStock');
+      store.setState(({ revision }) => ({
+        revision: revision + 1,
+        inStockCount: groups.reduce((sum, { count }) => sum + count, 0),
+      }));
+    }
+    workspace.onStockChange(() =>
+      recount().catch(error => workspace.log.write(`stock: ${error.message}`)),
+    );
+    await recount();
+  });
+  return store;
+}

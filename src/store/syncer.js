@@ -1,0 +1,183 @@
+import { backoffMs } from '../api/backoff.js';
+import { TIMEOUT_MS } from '../api/client.js';
+import { keepSocket } from '../api/socket.js';
+import { coalesce } from './coalesce.js';
+import { saved } from './saved.js';
+import { createStockPull } from './stockPull.js';
+import { isRejection, sendDiagnostics, sendEvent } from './uploads.js';
+
+const BEFORE_EVENT = ['config', 'locations', 'pickLists'];
+
+/** Keeps one workspace and the server in step, and tells `show` how it goes. */
+export async function startSyncer(app, workspace, show) {
+  const { device } = app;
+  const { events, ledger, log } = workspace;
+  const savedQueue = saved(
+    device.storage,
+    `queue:${workspace.device.tenantId}`,
+  );
+  let queue = (await savedQueue.read()) ?? { failures: 0, diagnostics: false };
+  let referenceIsStale = true;
+  let connected = true;
+  let cancelRetry;
+
+  function keepQueue(changes) {
+    queue = { ...queue, ...changes };
+    show({ diagnosticsQueued: queue.diagnostics });
+    return savedQueue.write(queue);
+  }
+
+  const pullStock = createStockPull(workspace, device, async () => {
+    log.write('the server was restored from a backup: sending events again');
+    await events.queueRecentAgain(workspace.now());
+    sync();
+  });
+
+  const pullers = Object.fromEntries(
+    [...BEFORE_EVENT, 'products'].map(kind => [
+      kind,
+      coalesce(() => workspace.pullReference(kind)),
+    ]),
+  );
+  const pullReference = kinds =>
+    Promise.all(kinds.map(kind => pullers[kind]()));
+
+  async function refreshReference() {
+    if (referenceIsStale) {
+      referenceIsStale = false;
+      await pullReference(Object.keys(pullers)).catch(error => {
+        referenceIsStale = true;
+        throw error;
+      });
+    }
+  }
+
+  async function sendQueue() {
+    for (let event; workspace.isOpen && (event = await events.nextPending());) {
+      const { companyPrefixes } = app.useReference.getState().config;
+      await sendEvent(workspace, event, companyPrefixes);
+      await app.useEvents.getState().refresh();
+    }
+  }
+
+  const sendWaitingDiagnostics = coalesce(async () => {
+    if (queue.diagnostics) {
+      try {
+        await sendDiagnostics(workspace, device);
+      } catch (error) {
+        await keepQueue({ diagnostics: !isRejection(error) });
+        throw error;
+      }
+      await keepQueue({ diagnostics: false });
+    }
+  });
+
+  /** Both run to their end, and the first error is thrown. */
+  async function both(first, second) {
+    const results = await Promise.allSettled([first(), second()]);
+    const failed = results.find(({ status }) => status === 'rejected');
+    if (failed) {
+      throw failed.reason;
+    }
+  }
+
+  const sync = coalesce(async () => {
+    cancelRetry?.();
+    if (!workspace.isOpen) {
+      return false;
+    }
+    show({ syncing: true });
+    let failures = 0;
+    try {
+      await both(() => sendQueue().finally(pullStock), refreshReference);
+      await sendWaitingDiagnostics();
+    } catch (error) {
+      log.write(`sync: ${error.code} ${error.message}`);
+      if (workspace.isOpen) {
+        cancelRetry = device.after(backoffMs(queue.failures), sync);
+      }
+      failures = queue.failures + 1;
+    }
+    if (failures !== queue.failures) {
+      await keepQueue({ failures }).catch(error => log.write(error.message));
+    }
+    const online = failures === 0;
+    show({
+      syncing: false,
+      online,
+      lastSyncAt: ledger.meta().lastSyncAt ?? null,
+    });
+    return online;
+  });
+
+  function catchUp() {
+    referenceIsStale = true;
+    sync();
+  }
+
+  const socket = keepSocket({
+    server: workspace.server,
+    accessToken: workspace.accessToken,
+    device,
+    // Whatever was announced while the socket was down went unheard.
+    onOpen: catchUp,
+    onMessage: type =>
+      ({ 'config.changed': catchUp, 'stock.changed': sync })[type]?.(),
+  });
+
+  function resume() {
+    queue.failures = 0;
+    socket.reconnect();
+    sync();
+  }
+
+  workspace.onClose(
+    device.watchNetwork(isConnected => {
+      const changed = isConnected !== connected;
+      connected = isConnected;
+      if (!isConnected) {
+        show({ online: false });
+      } else if (changed) {
+        resume();
+      }
+    }),
+  );
+  workspace.onClose(device.watchForeground(isActive => isActive && resume()));
+  workspace.onClose(() => {
+    cancelRetry?.();
+    socket.close();
+  });
+
+  show({
+    lastSyncAt: ledger.meta().lastSyncAt ?? null,
+    diagnosticsQueued: queue.diagnostics,
+  });
+  sync();
+
+  return {
+    sync,
+
+    /** Ends with the pull or its timeout, and never fails: the cache will do. */
+    pullBeforeEvent: () =>
+      new Promise(resolve => {
+        const cancel = device.after(connected ? TIMEOUT_MS : 0, resolve);
+        Promise.allSettled([pullReference(BEFORE_EVENT), pullStock()])
+          .then(resolve)
+          .finally(cancel);
+      }),
+
+    async sendDiagnostics() {
+      await keepQueue({ diagnostics: true });
+      try {
+        await sendWaitingDiagnostics();
+        return 'sent';
+      } catch (error) {
+        if (isRejection(error)) {
+          throw error;
+        }
+        sync();
+        return 'queued';
+      }
+    },
+  };
+}
