@@ -1,0 +1,98 @@
+import { DAY_MS } from '../../../core/limits.js';
+import { addInvitation, revokeInvitation } from '../../company/invitations.js';
+import { notFound } from '../../errors.js';
+import { listOf, objectOf, TEXT, TIME } from '../../http/schemas.js';
+import { MAX_INVITATION_DAYS } from '../limits.js';
+import { BY_ID, INTEGER, TYPED, withIsoTimes } from '../schemas.js';
+
+const INVITATION = objectOf({
+  id: TEXT,
+  code: TEXT,
+  status: { ...TEXT, enum: ['open', 'used', 'revoked', 'expired'] },
+  userName: TEXT,
+  username: TEXT,
+  locationName: TEXT,
+  expiresAt: TIME,
+});
+
+function statusOf({ usedAt, revokedAt, expiresAt }, now) {
+  if (usedAt) {
+    return 'used';
+  }
+  if (revokedAt) {
+    return 'revoked';
+  }
+  return expiresAt > now ? 'open' : 'expired';
+}
+
+export default function invitations(app, route) {
+  const owned = tenantId =>
+    app.db
+      .selectFrom('invitations')
+      .innerJoin('users', 'users.id', 'invitations.userId')
+      .innerJoin('locations', 'locations.id', 'invitations.locationId')
+      .selectAll('invitations')
+      .select([
+        'users.name as userName',
+        'users.username',
+        'locations.name as locationName',
+      ])
+      .where('invitations.tenantId', '=', tenantId);
+
+  const shown = row =>
+    withIsoTimes({ ...row, status: statusOf(row, app.now()) });
+
+  const one = async (tenantId, id) =>
+    shown(
+      await owned(tenantId)
+        .where('invitations.id', '=', id)
+        .executeTakeFirstOrThrow(() => notFound('invitation')),
+    );
+
+  route(
+    'GET',
+    '/invitations',
+    { summary: 'List invitations, newest first', reply: listOf(INVITATION) },
+    async tenantId =>
+      (
+        await owned(tenantId).orderBy('invitations.createdAt', 'desc').execute()
+      ).map(shown),
+  );
+
+  route(
+    'GET',
+    '/invitations/:id',
+    { summary: 'One invitation', params: BY_ID, reply: INVITATION },
+    (tenantId, { params }) => one(tenantId, params.id),
+  );
+
+  route(
+    'POST',
+    '/invitations',
+    {
+      summary: 'Invite an operator to enrol one device',
+      body: objectOf({
+        userId: TYPED,
+        locationId: TYPED,
+        days: { ...INTEGER, minimum: 1, maximum: MAX_INVITATION_DAYS },
+      }),
+      reply: INVITATION,
+    },
+    async (tenantId, { body: { userId, locationId, days } }) => {
+      const expiresAt = app.now() + days * DAY_MS;
+      const { id } = await addInvitation(app, tenantId, {
+        userId,
+        locationId,
+        expiresAt,
+      });
+      return one(tenantId, id);
+    },
+  );
+
+  route(
+    'DELETE',
+    '/invitations/:id',
+    { summary: 'Revoke an invitation', params: BY_ID },
+    (tenantId, { params }) => revokeInvitation(app, tenantId, params.id),
+  );
+}

@@ -1,0 +1,26 @@
+import assert from 'node:assert/strict';
+import { call, signInAdmin } from '../../testing/index.js';
+
+/** Calls to the console's API as the sample company's administrator. */
+export async function asAdmin(server) {
+  const { token } = await signInAdmin(server);
+  const attempt = (method, path, body) =>
+    call(server, method, `/admin/api${path}`, {
+      token,
+      body,
+      headers: Buffer.isBuffer(body) ? { 'content-type': 'text/csv' } : {},
+    });
+  return {
+    attempt,
+    async ok(...request) {
+      const { status, body } = await attempt(...request);
+      assert.equal(status, 200, JSON.stringify(body));
+      return body;
+    },
+    async refused(expected, ...request) {
+      const { status, body } = await attempt(...request);
+      assert.equal(status, expected, JSON.stringify(body));
+      return body;
+    },
+  };
+}
