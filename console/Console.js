@@ -1,0 +1,87 @@
+import { useEffect } from 'react';
+import { Navigate, NavLink, Route, Routes, useLocation } from 'react-router';
+import Mark from '../src/assets/mark.svg';
+import { signOut } from './api.js';
+import Button from './components/Button.js';
+import Loaded from './components/Loaded.js';
+import CodeHistory from './pages/CodeHistory.js';
+import Devices from './pages/Devices.js';
+import Epcis from './pages/Epcis.js';
+import EventDetail from './pages/EventDetail.js';
+import Events from './pages/Events.js';
+import Invitation from './pages/Invitation.js';
+import Invitations from './pages/Invitations.js';
+import Locations from './pages/Locations.js';
+import PickLists from './pages/PickLists.js';
+import Products from './pages/Products.js';
+import Settings from './pages/Settings.js';
+import Stock from './pages/Stock.js';
+import Users from './pages/Users.js';
+import { useQuery } from './queries.js';
+
+const PAGES = [
+  { path: '/events', title: 'Events', Component: Events },
+  { path: '/events/:id', Component: EventDetail },
+  { path: '/stock', title: 'Stock', Component: Stock },
+  { path: '/history', title: 'Code history', Component: CodeHistory },
+  { path: '/picking', title: 'Picking lists', Component: PickLists },
+  { path: '/products', title: 'Products', Component: Products },
+  { path: '/locations', title: 'Locations', Component: Locations },
+  { path: '/users', title: 'Users', Component: Users },
+  { path: '/invitations', title: 'Invitations', Component: Invitations },
+  { path: '/invitations/:id', Component: Invitation },
+  { path: '/devices', title: 'Devices', Component: Devices },
+  { path: '/epcis', title: 'EPCIS', Component: Epcis },
+  { path: '/settings', title: 'Settings', Component: Settings },
+];
+
+export default function Console() {
+  const me = useQuery('/me');
+  const { pathname } = useLocation();
+
+  useEffect(() => {
+    window.scrollTo(0, 0);
+    document
+      .querySelector('nav .active')
+      ?.scrollIntoView({ inline: 'center', block: 'nearest' });
+  }, [pathname, me.data]);
+
+  if (!me.data) {
+    return (
+      <main className="band">
+        <Loaded query={me} />
+      </main>
+    );
+  }
+  return (
+    <>
+      <header>
+        <div className="band masthead">
+          <Mark className="mark" aria-hidden />
+          <div>
+            <strong>{me.data.tenant.name}</strong>
+            <small>{me.data.user.name}</small>
+          </div>
+          <Button look="quiet" onClick={signOut}>
+            Sign out
+          </Button>
+        </div>
+        <nav className="band sections">
+          {PAGES.filter(page => page.title).map(({ path, title }) => (
+            <NavLink key={path} to={path}>
+              {title}
+            </NavLink>
+          ))}
+        </nav>
+      </header>
+      <main className="band stack">
+        <Routes>
+          {PAGES.map(({ path, Component }) => (
+            <Route key={path} path={path} Component={Component} />
+          ))}
+          <Route path="*" element={<Navigate to="/events" replace />} />
+        </Routes>
+      </main>
+    </>
+  );
+}

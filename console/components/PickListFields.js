@@ -1,0 +1,121 @@
+import { useId, useState } from 'react';
+import { OPERATION_NAMES, OPERATIONS } from '../../core/operations.js';
+import Button from './Button.js';
+import Field from './Field.js';
+import { useProductNames, useQuery } from '../queries.js';
+import { optionsOf, placeOptions } from '../words.js';
+
+const OPS = optionsOf(
+  OPERATION_NAMES.filter(op => OPERATIONS[op].fields.pickList),
+);
+const SUGGESTIONS = 20;
+
+/** The request's body, from the values of these fields. */
+export function pickListOf({ name, op, location, counterpart, ...values }) {
+  const lines = [];
+  for (let at = 0; `lines.${at}.gtin` in values; at++) {
+    lines.push({
+      gtin: values[`lines.${at}.gtin`],
+      quantity: values[`lines.${at}.quantity`],
+    });
+  }
+  return { name, op, location, counterpart, lines };
+}
+
+const suggestions = (id, pairs) => (
+  <datalist id={id}>
+    {pairs.map(([value, text]) => (
+      <option key={value} value={value} label={text} />
+    ))}
+  </datalist>
+);
+
+export default function PickListFields({ list }) {
+  const id = useId();
+  const { data: locations = [] } = useQuery('/locations');
+  const products = useProductNames();
+  const [op, setOp] = useState(list?.op ?? 'shipment');
+  const [lines, setLines] = useState(
+    list?.lines ?? [{ gtin: '', expectedQty: '' }],
+  );
+  const [typed, setTyped] = useState('');
+
+  const places = placeOptions(locations, 'gln');
+  const matching = [...products]
+    .filter(pair => pair.join(' ').toLowerCase().includes(typed.toLowerCase()))
+    .slice(0, SUGGESTIONS);
+  const change = (at, field) => event => {
+    setLines(lines.with(at, { ...lines[at], [field]: event.target.value }));
+    setTyped(field === 'gtin' ? event.target.value : '');
+  };
+
+  return (
+    <>
+      <Field
+        label="Name"
+        name="name"
+        defaultValue={list?.name}
+        hint="An order number, for example."
+      />
+      <Field
+        label="Operation"
+        name="op"
+        options={OPS}
+        value={op}
+        onChange={event => setOp(event.target.value)}
+      />
+      <Field
+        key={places.length}
+        label="Location"
+        name="location"
+        options={places}
+        defaultValue={list?.locationGln}
+        hint={places.length === 0 && 'Add one under Locations first.'}
+      />
+      {OPERATIONS[op].counterpart && (
+        <Field
+          label="Counterpart"
+          name="counterpart"
+          optional
+          list={`${id}-places`}
+          defaultValue={list?.counterpartGln}
+          hint="Optional: a GLN, or the name of one of your locations."
+        />
+      )}
+      {lines.map((line, at) => (
+        <fieldset key={at} className="line" aria-label={`Line ${at + 1}`}>
+          <Field
+            label="GTIN"
+            name={`lines.${at}.gtin`}
+            list={`${id}-products`}
+            value={line.gtin}
+            onChange={change(at, 'gtin')}
+            hint={products.get(line.gtin.padStart(14, '0'))}
+          />
+          <Field
+            label="Quantity"
+            name={`lines.${at}.quantity`}
+            inputMode="numeric"
+            value={line.expectedQty}
+            onChange={change(at, 'expectedQty')}
+          />
+          {lines.length > 1 && (
+            <Button
+              look="quiet"
+              onClick={() => setLines(lines.toSpliced(at, 1))}
+            >
+              Remove
+            </Button>
+          )}
+        </fieldset>
+      ))}
+      <Button
+        onClick={() => setLines([...lines, { gtin: '', expectedQty: '' }])}
+      >
+        Add line
+      </Button>
+      {suggestions(`${id}-places`, places)}
+      {suggestions(`${id}-products`, matching)}
+    </>
+  );
+}

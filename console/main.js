@@ -1,0 +1,17 @@
+import { createRoot } from 'react-dom/client';
+import { HashRouter } from 'react-router';
+import '../web/fonts.css';
+import { isSignedIn } from './api.js';
+import Console from './Console.js';
+import SignIn from './pages/SignIn.js';
+import './styles/base.css';
+import './styles/layout.css';
+import './styles/controls.css';
+import './styles/tables.css';
+import { applyTheme } from './theme.js';
+
+applyTheme();
+
+createRoot(document.getElementById('root')).render(
+  <HashRouter>{isSignedIn() ? <Console /> : <SignIn />}</HashRouter>,
+);

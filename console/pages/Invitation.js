@@ -1,0 +1,94 @@
+import { drawingSVG, qrcode } from 'bwip-js/browser';
+import { useState } from 'react';
+import { useParams } from 'react-router';
+import { invitationText, readInvitation } from '../../core/invitation.js';
+import Button from '../components/Button.js';
+import Field from '../components/Field.js';
+import Loaded from '../components/Loaded.js';
+import Section from '../components/Section.js';
+import Time from '../components/Time.js';
+import { useQuery } from '../queries.js';
+
+const qrImage = text =>
+  `data:image/svg+xml,${encodeURIComponent(
+    qrcode({ text, backgroundcolor: 'FFFFFF', padding: 16 }, drawingSVG()),
+  )}`;
+
+export default function Invitation() {
+  const query = useQuery(`/invitations/${useParams().id}`);
+  const { data: me } = useQuery('/me');
+  const [address, setAddress] = useState(
+    me.publicUrl ?? window.location.origin,
+  );
+  const server = address.trim().replace(/\/+$/, '');
+
+  function sheet({
+    code,
+    status,
+    userName,
+    username,
+    locationName,
+    expiresAt,
+  }) {
+    if (status !== 'open') {
+      return (
+        <p className="notice info">
+          This invitation is {status}. Make a new one to enrol another phone.
+        </p>
+      );
+    }
+    const text = invitationText({ server, invitationCode: code });
+    return (
+      <div className="stack narrow">
+        <div className="card stack invitation">
+          <h2>
+            {userName} at {locationName}
+          </h2>
+          {readInvitation(text) ? (
+            <img src={qrImage(text)} alt="Invitation QR code" />
+          ) : (
+            <p className="notice danger">
+              The server address must start with https:// and hold no spaces.
+            </p>
+          )}
+          <output className="secret" aria-label="Invitation code">
+            {code}
+          </output>
+          <p>
+            Scan this in the app, or type the code and {server}. Then sign in as{' '}
+            <strong>{username}</strong>.
+          </p>
+          <small>
+            Works once, until <Time value={expiresAt} />.
+          </small>
+        </div>
+        <div className="screen-only">
+          <Field
+            label="Server address"
+            type="url"
+            maxLength={200}
+            value={address}
+            onChange={event => setAddress(event.target.value)}
+            hint="Change it if phones reach the server by another name."
+          />
+        </div>
+      </div>
+    );
+  }
+
+  return (
+    <Section
+      main
+      title="Invitation"
+      actions={
+        query.data?.status === 'open' && (
+          <Button look="primary" onClick={() => window.print()}>
+            Print
+          </Button>
+        )
+      }
+    >
+      <Loaded query={query}>{sheet}</Loaded>
+    </Section>
+  );
+}

@@ -1,0 +1,114 @@
+import { Link, useNavigate } from 'react-router';
+import { send } from '../api.js';
+import Action from '../components/Action.js';
+import Chip from '../components/Chip.js';
+import Field from '../components/Field.js';
+import Loaded from '../components/Loaded.js';
+import Section from '../components/Section.js';
+import Table from '../components/Table.js';
+import Time from '../components/Time.js';
+import { useQuery } from '../queries.js';
+import { capitalised, placeOptions } from '../words.js';
+
+const TONES = {
+  open: 'success',
+  used: 'info',
+  expired: 'warning',
+  revoked: 'danger',
+};
+
+const COLUMNS = {
+  Operator: invitation => <strong>{invitation.userName}</strong>,
+  Location: invitation => invitation.locationName,
+  Expires: invitation => <Time value={invitation.expiresAt} />,
+  Status: ({ status }) => (
+    <Chip tone={TONES[status]}>{capitalised(status)}</Chip>
+  ),
+};
+
+const actions = ({ id, status, userName }) =>
+  status === 'open' && (
+    <>
+      <Link className="button quiet" to={`/invitations/${id}`}>
+        Show code
+      </Link>
+      <Action
+        label="Revoke"
+        title="Revoke invitation"
+        onSubmit={() => send('DELETE', `/invitations/${id}`)}
+      >
+        <p>{userName} can no longer enrol a phone with this code.</p>
+      </Action>
+    </>
+  );
+
+export default function Invitations() {
+  const navigate = useNavigate();
+  const { data: users = [] } = useQuery('/users');
+  const { data: locations = [] } = useQuery('/locations');
+  const operators = users.filter(
+    user => user.role === 'operator' && !user.disabled,
+  );
+
+  async function invite({ days, ...values }) {
+    const { id } = await send('POST', '/invitations', {
+      ...values,
+      days: Number(days),
+    });
+    navigate(`/invitations/${id}`);
+  }
+
+  return (
+    <Section
+      main
+      title="Invitations"
+      about="An invitation enrols one phone at one location, once."
+      actions={
+        <Action
+          label="Invite"
+          look="primary"
+          title="New invitation"
+          submitLabel="Create"
+          onSubmit={invite}
+        >
+          <Field
+            label="Operator"
+            name="userId"
+            options={operators.map(user => [
+              user.id,
+              `${user.name} (${user.username})`,
+            ])}
+            hint={
+              operators.length === 0 && 'Add an operator under Users first.'
+            }
+          />
+          <Field
+            label="Location"
+            name="locationId"
+            options={placeOptions(locations)}
+            hint={locations.length === 0 && 'Add one under Locations first.'}
+          />
+          <Field
+            label="Valid for (days)"
+            name="days"
+            type="number"
+            min={1}
+            max={90}
+            defaultValue={7}
+          />
+        </Action>
+      }
+    >
+      <Loaded query={useQuery('/invitations')}>
+        {invitations => (
+          <Table
+            rows={invitations}
+            columns={COLUMNS}
+            actions={actions}
+            empty="No invitations yet. Invite an operator to put a phone to work."
+          />
+        )}
+      </Loaded>
+    </Section>
+  );
+}

@@ -1,0 +1,79 @@
+import { send } from '../api.js';
+import Action from '../components/Action.js';
+import Field from '../components/Field.js';
+import Loaded from '../components/Loaded.js';
+import Section from '../components/Section.js';
+import Table from '../components/Table.js';
+import { useQuery } from '../queries.js';
+import { capitalised, optionsOf } from '../words.js';
+
+const TYPES = optionsOf(['warehouse', 'factory', 'distribution']);
+
+const COLUMNS = {
+  Name: place => <strong>{place.name}</strong>,
+  GLN: place => <span className="code">{place.gln}</span>,
+  Type: place => capitalised(place.type),
+};
+
+const fields = place => (
+  <>
+    <Field label="Name" name="name" defaultValue={place?.name} />
+    <Field
+      label="GLN"
+      name="gln"
+      inputMode="numeric"
+      defaultValue={place?.gln}
+      readOnly={Boolean(place)}
+      hint="13 digits. Records name the location by it, so it cannot change."
+    />
+    <Field
+      label="Type"
+      name="type"
+      options={TYPES}
+      defaultValue={place?.type}
+    />
+  </>
+);
+
+const edit = place => (
+  <Action
+    label="Edit"
+    title="Edit location"
+    submitLabel="Save"
+    onSubmit={({ name, type }) =>
+      send('PUT', `/locations/${place.id}`, { name, type })
+    }
+  >
+    {fields(place)}
+  </Action>
+);
+
+export default function Locations() {
+  return (
+    <Section
+      main
+      title="Locations"
+      actions={
+        <Action
+          label="Add location"
+          look="primary"
+          submitLabel="Save"
+          onSubmit={values => send('POST', '/locations', values)}
+        >
+          {fields()}
+        </Action>
+      }
+    >
+      <Loaded query={useQuery('/locations')}>
+        {locations => (
+          <Table
+            rows={locations}
+            columns={COLUMNS}
+            actions={edit}
+            empty="No locations yet. Add each factory, warehouse and distribution point."
+          />
+        )}
+      </Loaded>
+    </Section>
+  );
+}

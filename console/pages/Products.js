@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { send } from '../api.js';
+import Action from '../components/Action.js';
+import CsvImport from '../components/CsvImport.js';
+import Field from '../components/Field.js';
+import Loaded from '../components/Loaded.js';
+import Section from '../components/Section.js';
+import Table from '../components/Table.js';
+import { useQuery } from '../queries.js';
+
+const COLUMNS = {
+  Name: product => <strong>{product.name}</strong>,
+  GTIN: product => <span className="code">{product.gtin}</span>,
+  'Alternate GTINs': product => product.altGtins.join(', '),
+};
+
+const fields = product => (
+  <>
+    <Field label="Name" name="name" defaultValue={product?.name} />
+    <Field
+      label="GTIN"
+      name="gtin"
+      inputMode="numeric"
+      defaultValue={product?.gtin}
+      readOnly={Boolean(product)}
+      hint="8, 12, 13 or 14 digits."
+    />
+    <Field
+      label="Alternate GTINs"
+      name="altGtins"
+      optional
+      defaultValue={product?.altGtins.join(', ')}
+      hint="Optional, separated by commas. They count as this product in picking."
+    />
+  </>
+);
+
+const actions = product => (
+  <>
+    <Action
+      label="Edit"
+      title="Edit product"
+      submitLabel="Save"
+      onSubmit={({ name, altGtins }) =>
+        send('PUT', `/products/${product.gtin}`, { name, altGtins })
+      }
+    >
+      {fields(product)}
+    </Action>
+    <Action
+      label="Delete"
+      title="Delete product"
+      onSubmit={() => send('DELETE', `/products/${product.gtin}`)}
+    >
+      <p>
+        Stock and events of {product.name} are kept, and show its GTIN instead.
+      </p>
+    </Action>
+  </>
+);
+
+export default function Products() {
+  const [search, setSearch] = useState('');
+  const wanted = search.trim().toLowerCase();
+  const matches = ({ name, gtin, altGtins }) =>
+    [name.toLowerCase(), gtin, ...altGtins].some(text => text.includes(wanted));
+
+  return (
+    <Section
+      main
+      title="Products"
+      actions={
+        <>
+          <CsvImport path="/products/import">
+            Columns: GTIN, Name and, if you have any, Alternate GTINs. A GTIN
+            that is already here is updated.
+          </CsvImport>
+          <Action
+            label="Add product"
+            look="primary"
+            submitLabel="Save"
+            onSubmit={values => send('POST', '/products', values)}
+          >
+            {fields()}
+          </Action>
+        </>
+      }
+    >
+      <div className="filters">
+        <Field
+          label="Search by name or GTIN"
+          type="search"
+          optional
+          value={search}
+          onChange={event => setSearch(event.target.value)}
+        />
+      </div>
+      <Loaded query={useQuery('/products')}>
+        {products => (
+          <Table
+            rows={products.filter(matches)}
+            rowKey={product => product.gtin}
+            columns={COLUMNS}
+            actions={actions}
+            empty={
+              wanted
+                ? 'No product matches. Try fewer letters or digits.'
+                : 'No products yet. Add one, or import a CSV file.'
+            }
+          />
+        )}
+      </Loaded>
+    </Section>
+  );
+}

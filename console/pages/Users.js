@@ -1,0 +1,86 @@
+import { send } from '../api.js';
+import Action from '../components/Action.js';
+import Chip from '../components/Chip.js';
+import Field from '../components/Field.js';
+import Loaded from '../components/Loaded.js';
+import Section from '../components/Section.js';
+import Table from '../components/Table.js';
+import { useQuery } from '../queries.js';
+
+const ROLES = { operator: 'Operator', admin: 'Administrator' };
+
+// Shown as typed: a slip in a hidden one could lock out the last administrator.
+const passwordField = (
+  <Field
+    label="Password"
+    name="password"
+    autoCapitalize="none"
+    spellCheck={false}
+    hint="At least 8 characters. Note it down: it is not shown again."
+  />
+);
+
+const COLUMNS = {
+  Name: user => <strong>{user.name}</strong>,
+  Username: user => user.username,
+  Role: user => ROLES[user.role],
+  Status: user =>
+    user.disabled ? (
+      <Chip tone="danger">Disabled</Chip>
+    ) : (
+      <Chip tone="success">Active</Chip>
+    ),
+};
+
+function actions({ id, name, disabled }) {
+  const label = disabled ? 'Enable' : 'Disable';
+  return (
+    <>
+      <Action
+        label="Reset password"
+        onSubmit={values => send('PUT', `/users/${id}/password`, values)}
+      >
+        <p>{name} is signed out everywhere and needs the new password.</p>
+        {passwordField}
+      </Action>
+      <Action
+        label={label}
+        title={`${label} user`}
+        onSubmit={() => send('PATCH', `/users/${id}`, { disabled: !disabled })}
+      >
+        <p>
+          {disabled
+            ? `${name} can sign in again.`
+            : `${name} is signed out at once. Their events are kept.`}
+        </p>
+      </Action>
+    </>
+  );
+}
+
+export default function Users() {
+  return (
+    <Section
+      main
+      title="Users"
+      about="Operators sign in on phones, and administrators here."
+      actions={
+        <Action
+          label="Add user"
+          look="primary"
+          submitLabel="Save"
+          onSubmit={values => send('POST', '/users', values)}
+        >
+          <Field label="Name" name="name" />
+          <Field label="Username" name="username" autoCapitalize="none" />
+          <Field label="Role" name="role" options={Object.entries(ROLES)} />
+          {passwordField}
+        </Action>
+      }
+    >
+      <Loaded query={useQuery('/users')}>
+        {users => <Table rows={users} columns={COLUMNS} actions={actions} />}
+      </Loaded>
+    </Section>
+  );
+}

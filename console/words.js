@@ -1,0 +1,25 @@
+export const capitalised = word => word[0].toUpperCase() + word.slice(1);
+
+export const optionsOf = words => words.map(word => [word, capitalised(word)]);
+
+export const placeOptions = (locations, value = 'id') =>
+  locations.map(place => [place[value], place.name]);
+
+export const FLAGS = {
+  not_in_stock: 'Not in stock',
+  already_in_stock: 'Already in stock',
+  expired: 'Expired',
+  left_parent: 'Left its container',
+  not_in_parent: 'Not in that container',
+  at_destination: 'Already at destination',
+  destroyed: 'Destroyed earlier',
+  cycle: 'Inside itself',
+  too_deep: 'Nested too deep',
+  future_time: 'Clock ahead',
+};
+
+export const STATES = {
+  inStock: 'In stock',
+  shipped: 'Shipped',
+  destroyed: 'Destroyed',
+};
