@@ -6,13 +6,19 @@ import operatorRoutes from './accounts/operatorRoutes.js';
 import adminRoutes from './admin/routes.js';
 import catalogueRoutes from './catalogue/routes.js';
 import { contextOf } from './company/context.js';
+import diagnosticsRoutes from './diagnostics/routes.js';
 import epcisRoutes from './epcis/routes.js';
 import {
   replyNotFound,
   replyToClientError,
   replyWithError,
 } from './http/errorReplies.js';
+import safeHeaders from './http/headers.js';
+import healthRoutes from './http/health.js';
 import { loggerOptions } from './http/logging.js';
+import openApi from './http/openApi.js';
+import pages from './http/pages.js';
+import shutdown from './http/shutdown.js';
 import storableText from './http/text.js';
 import { schemaErrorFormatter, validatorCompiler } from './http/validation.js';
 import ledgerRoutes from './ledger/routes.js';
@@ -27,21 +33,23 @@ const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
  *
  * log         `{ level, stream }`; silent without it
  * https       `{ cert, key }`
- * trustProxy  the addresses whose X-Forwarded headers are believed
+ * behindProxy whether to believe the X-Forwarded headers that the last hop adds
  * publicUrl   where phones reach the server, for invitation QR codes
+ * pagesDir    holds the built `app` and `admin` pages
  */
 export function buildServer({
   database,
   now = Date.now,
   log,
   https,
-  trustProxy = false,
+  behindProxy = false,
   publicUrl,
+  pagesDir,
 }) {
   const app = Fastify({
     logger: log && loggerOptions(log),
     https,
-    trustProxy,
+    trustProxy: behindProxy && ((address, hop) => hop === 0),
     requestTimeout: REQUEST_TIMEOUT_MS,
     // Room for a percent-encoded device id or code.
     routerOptions: { maxParamLength: 2048 },
@@ -67,13 +75,19 @@ export function buildServer({
   Object.entries(shared).forEach(([name, value]) => app.decorate(name, value));
 
   return app
+    .register(shutdown)
+    .register(safeHeaders)
     .register(storableText)
+    .register(openApi)
     .register(guards)
     .register(attempts)
     .register(realtimeRoutes, { sockets, channel })
     .register(operatorRoutes)
     .register(adminSessionRoutes)
     .register(catalogueRoutes)
+    .register(diagnosticsRoutes)
+    .register(healthRoutes)
+    .register(pages, { pagesDir })
     .register(ledgerRoutes)
     .register(epcisRoutes)
     .register(adminRoutes);

@@ -11,7 +11,9 @@ export class ApiError extends Error {
 /** A fault in how the server was set up, which the command line prints plainly. */
 export class SetupError extends Error {}
 
-export const invalid = sentence => new ApiError(422, 'invalid', sentence);
+/** `field` lets a form show the sentence beside the value at fault. */
+export const invalid = (sentence, field) =>
+  new ApiError(422, 'invalid', sentence, { field });
 
 export const notFound = thing =>
   new ApiError(404, 'not_found', `There is no such ${thing}.`);

@@ -17,6 +17,7 @@ export async function hashPassword(password) {
   ) {
     throw invalid(
       `A password needs ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters.`,
+      'password',
     );
   }
   return hash(composed(password));

@@ -1,5 +1,6 @@
 import { CONFIG_SCHEMA, readConfig } from '../company/config.js';
 import { listLocations, LOCATION_SCHEMA } from '../company/locations.js';
+import { listProducts } from '../company/products.js';
 import { listOf, objectOf, TEXT } from '../http/schemas.js';
 
 const CONFIG = objectOf({ tenantId: TEXT, ...CONFIG_SCHEMA.properties });
@@ -44,15 +45,7 @@ export default async function catalogueRoutes(app) {
     '/products',
     "The company's products",
     listOf(PRODUCT),
-    async ({ tenantId }) => {
-      const rows = await app.db
-        .selectFrom('products')
-        .select(['gtin', 'name', 'altGtins'])
-        .where('tenantId', '=', tenantId)
-        .orderBy('gtin')
-        .execute();
-      return rows.map(row => ({ ...row, altGtins: JSON.parse(row.altGtins) }));
-    },
+    ({ tenantId }) => listProducts(app, tenantId),
   );
 
   offer(

@@ -5,7 +5,11 @@ import { OPERATION_NAMES } from '../../core/operations.js';
 import { inTransaction } from '../db/transaction.js';
 import { invalid } from '../errors.js';
 import { listOf, textUpTo } from '../http/schemas.js';
-import { compileSchema, describeProblem } from '../http/validation.js';
+import {
+  compileSchema,
+  describeProblem,
+  fieldAtFault,
+} from '../http/validation.js';
 import { CONFIG_CHANGED } from './context.js';
 
 const COMPANY_PREFIX = /^\d{6,12}$/;
@@ -40,16 +44,25 @@ const fitsSchema = compileSchema(CONFIG_SCHEMA);
 
 function check(changes) {
   if (!fitsSchema(changes)) {
-    throw invalid(describeProblem(fitsSchema.errors, 'The configuration'));
+    throw invalid(
+      describeProblem(fitsSchema.errors, 'The configuration'),
+      fieldAtFault(fitsSchema.errors),
+    );
   }
   const { docNumberPattern, companyPrefixes } = changes;
   const problem = docNumberPattern && docNumberPatternProblem(docNumberPattern);
   if (problem) {
-    throw invalid(`The document number pattern cannot be used: ${problem}.`);
+    throw invalid(
+      `The document number pattern cannot be used: ${problem}.`,
+      'docNumberPattern',
+    );
   }
   const prefix = companyPrefixes?.find(text => !COMPANY_PREFIX.test(text));
   if (prefix) {
-    throw invalid(`"${prefix}" is not a company prefix of 6 to 12 digits.`);
+    throw invalid(
+      `"${prefix}" is not a company prefix of 6 to 12 digits.`,
+      'companyPrefixes',
+    );
   }
 }
 

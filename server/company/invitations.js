@@ -27,7 +27,10 @@ export async function addInvitation(app, tenantId, fields) {
     thing: 'user',
   });
   if (user.role !== 'operator' || user.disabled) {
-    throw invalid('Only an operator who is not disabled can be invited.');
+    throw invalid(
+      'Only an operator who is not disabled can be invited.',
+      'userId',
+    );
   }
   await findOwned(app.db, 'locations', {
     tenantId,

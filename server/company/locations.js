@@ -16,17 +16,23 @@ export const LOCATION_SCHEMA = objectOf({
 
 export async function addLocation(app, tenantId, { gln, name, type }) {
   if (!isGln(gln)) {
-    throw invalid('A GLN has 13 digits, and its check digit must be right.');
+    throw invalid(
+      'A GLN has 13 digits, and its check digit must be right.',
+      'gln',
+    );
   }
   if (!LOCATION_TYPES.includes(type)) {
-    throw invalid(`The type must be one of: ${LOCATION_TYPES.join(', ')}.`);
+    throw invalid(
+      `The type must be one of: ${LOCATION_TYPES.join(', ')}.`,
+      'type',
+    );
   }
   const location = { id: randomUUID(), gln, name: checkedName(name), type };
   await insertNew(
     app.db,
     'locations',
     { ...location, tenantId },
-    `There is already a location with the GLN ${gln}.`,
+    { clash: `There is already a location with the GLN ${gln}.`, field: 'gln' },
   );
   await app.notify(tenantId, CONFIG_CHANGED);
   return location;

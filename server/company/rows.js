@@ -5,13 +5,16 @@ export const MAX_NAME_LENGTH = 200;
 export function checkedName(text, label = 'name') {
   const name = text.trim();
   if (name === '' || name.length > MAX_NAME_LENGTH) {
-    throw invalid(`The ${label} needs 1 to ${MAX_NAME_LENGTH} characters.`);
+    throw invalid(
+      `The ${label} needs 1 to ${MAX_NAME_LENGTH} characters.`,
+      'name',
+    );
   }
   return name;
 }
 
 /** Inserts a row, or refuses with `clash` if one of its unique values is taken. */
-export async function insertNew(db, table, row, clash) {
+export async function insertNew(db, table, row, { clash, field }) {
   const inserted = await db
     .insertInto(table)
     .values(row)
@@ -19,7 +22,7 @@ export async function insertNew(db, table, row, clash) {
     .returning('id')
     .executeTakeFirst();
   if (!inserted) {
-    throw new ApiError(409, 'already_exists', clash);
+    throw new ApiError(409, 'already_exists', clash, { field });
   }
 }
 

@@ -21,7 +21,7 @@ export async function addTenant(app, { name, username = FIRST_ADMIN }) {
         config: JSON.stringify(DEFAULT_CONFIG),
         createdAt: app.now(),
       },
-      `There is already a company named "${tenant.name}".`,
+      { clash: `There is already a company named "${tenant.name}".` },
     );
     const admin = await addUser({ db, now: app.now }, tenant.id, {
       username,

@@ -19,10 +19,11 @@ export async function addUser(app, tenantId, fields) {
   if (!USERNAME.test(username)) {
     throw invalid(
       'A username has up to 64 letters, digits and the signs . _ @ + -',
+      'username',
     );
   }
   if (!ROLES.includes(role)) {
-    throw invalid(`The role must be one of: ${ROLES.join(', ')}.`);
+    throw invalid(`The role must be one of: ${ROLES.join(', ')}.`, 'role');
   }
   const name = checkedName(fields.name);
   const user = { id: randomUUID(), username, name, role };
@@ -31,7 +32,7 @@ export async function addUser(app, tenantId, fields) {
     app.db,
     'users',
     { ...user, tenantId, passwordHash, createdAt: app.now() },
-    `The username "${username}" is taken.`,
+    { clash: `The username "${username}" is taken.`, field: 'username' },
   );
   return { ...user, password };
 }

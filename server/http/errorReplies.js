@@ -1,10 +1,12 @@
 import { STATUS_CODES } from 'node:http';
 import { isOutage } from '../db/outage.js';
 import { ApiError } from '../errors.js';
+import { fieldAtFault } from './validation.js';
 
-const badRequest = sentence => new ApiError(400, 'bad_request', sentence);
+const badRequest = (sentence, field) =>
+  new ApiError(400, 'bad_request', sentence, { field });
 
-export const unavailable = () =>
+const unavailable = () =>
   new ApiError(
     503,
     'unavailable',
@@ -19,7 +21,7 @@ function refusalFor(error, request) {
     return error;
   }
   if (error.validation) {
-    return badRequest(error.message);
+    return badRequest(error.message, fieldAtFault(error.validation));
   }
   switch (error.code) {
     case 'FST_ERR_CTP_INVALID_JSON_BODY':

@@ -54,5 +54,9 @@ export function describeProblem([problem], whole) {
   }
 }
 
+/** The top-level field that the first of Ajv's errors is about, if any. */
+export const fieldAtFault = ([{ instancePath, params }]) =>
+  instancePath.split('/')[1] ?? params.missingProperty;
+
 export const schemaErrorFormatter = (problems, part) =>
   new Error(describeProblem(problems, PARTS[part]));

@@ -1,0 +1,45 @@
+import { addTenant } from '../company/tenants.js';
+import {
+  canonicalUsername,
+  setDisabled,
+  setPassword,
+} from '../company/users.js';
+import { SetupError } from '../errors.js';
+import { storeOf, withStore, withTenant } from './store.js';
+
+const printSignIn = (heading, { username, password }) =>
+  console.log(
+    `${heading} The password is shown only now.\n\n  Username: ${username}\n  Password: ${password}`,
+  );
+
+export const tenantAdd = (name, options) =>
+  withStore(storeOf(options), async app => {
+    const tenant = await addTenant(app, { name, username: options.admin });
+    printSignIn(
+      `Added "${tenant.name}". Its administrator signs in at /admin/.`,
+      tenant.admin,
+    );
+  });
+
+/** The way back in for a company that is locked out of its console. */
+export const adminReset = (typed, options) =>
+  withTenant(options, async (app, tenant) => {
+    const admins = await app.db
+      .selectFrom('users')
+      .select(['id', 'username'])
+      .where('tenantId', '=', tenant.id)
+      .where('role', '=', 'admin')
+      .orderBy('username')
+      .execute();
+    const username = canonicalUsername(typed);
+    const admin = admins.find(user => user.username === username);
+    if (!admin) {
+      const names = admins.map(user => user.username).join(', ');
+      throw new SetupError(
+        `"${tenant.name}" has no administrator "${username}". It has: ${names}.`,
+      );
+    }
+    const password = await setPassword(app, tenant.id, admin.id);
+    await setDisabled(app, tenant.id, admin.id, false);
+    printSignIn('Reset the password.', { username, password });
+  });
