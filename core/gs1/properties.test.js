@@ -72,6 +72,36 @@ test('any one changed digit of a GTIN or SSCC is refused', () => {
   });
 });
 
+test('keyFromUri agrees with the reader on a URI with one slip in it', () => {
+  const slips = fc.constantFrom(
+    '',
+    '0',
+    '7',
+    '.',
+    '/',
+    '%',
+    'A',
+    '12345678901',
+  );
+  const lengths = fc.integer({ min: 5, max: 12 });
+  fc.assert(
+    fc.property(
+      keys,
+      lengths,
+      fc.nat(),
+      fc.nat(1),
+      slips,
+      (key, length, place, cut, slip) => {
+        const uri = urnOf(key, length);
+        const at = 4 + (place % (uri.length - 4));
+        const wrong = uri.slice(0, at) + slip + uri.slice(at + cut);
+        expect(keyFromUri(wrong)).toBe(readScan(wrong).key);
+      },
+    ),
+    { seed: 1, numRuns: 5000 },
+  );
+});
+
 test('no input throws, and an accepted key is always valid', () => {
   const pieces = fc.oneof(
     fc.constantFrom(

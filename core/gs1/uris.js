@@ -1,6 +1,7 @@
+import { checkDigit, endsInCheckDigit } from './checkDigit.js';
 import { yearOf } from './dates.js';
 import { readDigitalLink } from './digitalLink.js';
-import { isSscc } from './keys.js';
+import { isSscc, sgtinKey } from './keys.js';
 import { escapeForLink, escapeForUrn } from './percent.js';
 import { MAX_SCAN_LENGTH } from './readScan.js';
 import { MAX_PREFIX_LENGTH, MIN_PREFIX_LENGTH, readUrn } from './urn.js';
@@ -44,10 +45,33 @@ export function glnUri(gln, prefixes = []) {
     : `${RESOLVER}/414/${gln}`;
 }
 
+const PLAIN_URN = /^urn:epc:id:sgtin:\d{6,12}\.\d{1,7}\.[\w-]{1,20}$/;
+const PLAIN_LINK = /^https:\/\/id\.gs1\.org\/01\/\d{14}\/21\/[\w-]{1,20}$/;
+
+/**
+ * A short cut for the bulk of an upload: an SGTIN as epcUri writes it, with
+ * nothing escaped. Its parts then stand at fixed places.
+ */
+function plainKey(uri) {
+  if (PLAIN_URN.test(uri) && uri[31] === '.') {
+    const dot = uri.indexOf('.');
+    const digits = uri[dot + 1] + uri.slice(17, dot) + uri.slice(dot + 2, 31);
+    return sgtinKey(digits + checkDigit(digits), uri.slice(32));
+  }
+  if (PLAIN_LINK.test(uri)) {
+    const gtin = uri.slice(22, 36);
+    return endsInCheckDigit(gtin) ? sgtinKey(gtin, uri.slice(40)) : undefined;
+  }
+  return undefined;
+}
+
 /** The key of a valid SGTIN or SSCC in either URI form, or undefined. */
 export function keyFromUri(uri) {
   if (typeof uri !== 'string' || uri.length > MAX_SCAN_LENGTH) {
     return undefined;
   }
-  return (/^u/i.test(uri) ? readUrn(uri) : readDigitalLink(uri, yearOf())).key;
+  return (
+    plainKey(uri) ??
+    (/^u/i.test(uri) ? readUrn(uri) : readDigitalLink(uri, yearOf())).key
+  );
 }
