@@ -71,8 +71,13 @@ export const read = path => json('GET', path);
 
 export const send = (...request) => changed(withJson(...request));
 
-export const upload = (path, file) =>
-  changed(json('POST', path, file, 'text/csv'));
+export async function upload(path, file) {
+  // A browser will not read a file that was saved again after it was chosen.
+  const bytes = await file.arrayBuffer().catch(() => {
+    throw failure('The file has changed. Choose it again.', { field: 'file' });
+  });
+  return changed(json('POST', path, bytes, 'text/csv'));
+}
 
 export async function download(path, filename) {
   const blob = await (await call('GET', path)).blob().catch(unreachable);

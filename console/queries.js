@@ -4,7 +4,7 @@ import useSWR from 'swr';
 import useSWRInfinite from 'swr/infinite';
 import { read, withQuery } from './api.js';
 
-const OPTIONS = { shouldRetryOnError: false };
+const OPTIONS = { shouldRetryOnError: false, dedupingInterval: 0 };
 
 export const useQuery = path => useSWR(path, read, OPTIONS);
 

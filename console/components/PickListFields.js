@@ -1,6 +1,7 @@
 import { useId, useState } from 'react';
 import { OPERATION_NAMES, OPERATIONS } from '../../core/operations.js';
 import Button from './Button.js';
+import Choice from './Choice.js';
 import Field from './Field.js';
 import { useProductNames, useQuery } from '../queries.js';
 import { optionsOf, placeOptions } from '../words.js';
@@ -64,13 +65,13 @@ export default function PickListFields({ list }) {
         value={op}
         onChange={event => setOp(event.target.value)}
       />
-      <Field
-        key={places.length}
+      <Choice
         label="Location"
         name="location"
-        options={places}
+        path="/locations"
+        optionsOf={() => places}
         defaultValue={list?.locationGln}
-        hint={places.length === 0 && 'Add one under Locations first.'}
+        empty="Add one under Locations first."
       />
       {OPERATIONS[op].counterpart && (
         <Field

@@ -2,6 +2,7 @@ import { Link, useNavigate } from 'react-router';
 import { send } from '../api.js';
 import Action from '../components/Action.js';
 import Chip from '../components/Chip.js';
+import Choice from '../components/Choice.js';
 import Field from '../components/Field.js';
 import Loaded from '../components/Loaded.js';
 import Section from '../components/Section.js';
@@ -26,6 +27,11 @@ const COLUMNS = {
   ),
 };
 
+const operatorOptions = users =>
+  users
+    .filter(user => user.role === 'operator' && !user.disabled)
+    .map(user => [user.id, `${user.name} (${user.username})`]);
+
 const actions = ({ id, status, userName }) =>
   status === 'open' && (
     <>
@@ -44,11 +50,6 @@ const actions = ({ id, status, userName }) =>
 
 export default function Invitations() {
   const navigate = useNavigate();
-  const { data: users = [] } = useQuery('/users');
-  const { data: locations = [] } = useQuery('/locations');
-  const operators = users.filter(
-    user => user.role === 'operator' && !user.disabled,
-  );
 
   async function invite({ days, ...values }) {
     const { id } = await send('POST', '/invitations', {
@@ -71,22 +72,19 @@ export default function Invitations() {
           submitLabel="Create"
           onSubmit={invite}
         >
-          <Field
+          <Choice
             label="Operator"
             name="userId"
-            options={operators.map(user => [
-              user.id,
-              `${user.name} (${user.username})`,
-            ])}
-            hint={
-              operators.length === 0 && 'Add an operator under Users first.'
-            }
+            path="/users"
+            optionsOf={operatorOptions}
+            empty="Add an operator under Users first."
           />
-          <Field
+          <Choice
             label="Location"
             name="locationId"
-            options={placeOptions(locations)}
-            hint={locations.length === 0 && 'Add one under Locations first.'}
+            path="/locations"
+            optionsOf={placeOptions}
+            empty="Add one under Locations first."
           />
           <Field
             label="Valid for (days)"

@@ -96,7 +96,7 @@ fieldset {
   gap: var(--space-md);
 }
 .filters .field {
-  flex: 1 1 200px;
+  flex: 1 1 160px;
   max-width: var(--size-dialog);
 }
 .filters .notice {

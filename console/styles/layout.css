@@ -76,7 +76,7 @@ main.band {
   gap: var(--space-md);
 }
 .heading > :first-child {
-  flex: 1 1 280px;
+  flex: 1 1 180px;
 }
 .heading h1 {
   font-size: var(--text-display);

@@ -1,7 +1,8 @@
 import { hasCheckDigit } from '../../core/gs1/index.js';
 import { MAX_PICK_QUANTITY } from '../../core/limits.js';
 import { MAX_NAME_LENGTH } from '../company/rows.js';
-import { badField, quoted } from './refusals.js';
+import { invalid } from '../errors.js';
+import { quoted } from './quoted.js';
 
 // Readers of one typed or imported value. Each takes the field's name and its
 // text, and returns the stored form or throws the cause.
@@ -25,10 +26,10 @@ const digitsOf = text => {
 };
 
 const identifierReader = (kind, shortest, length) => (field, text) => {
-  const refusal = cause => badField(field, `${kind} ${quoted(text)} ${cause}.`);
+  const refusal = cause => invalid(`${kind} ${quoted(text)} ${cause}.`, field);
   const digits = digitsOf(text);
   if (digits === '') {
-    throw badField(field, `The ${kind} is missing.`);
+    throw invalid(`The ${kind} is missing.`, field);
   }
   if (SCIENTIFIC.test(digits)) {
     throw refusal(ROUNDED);
@@ -59,8 +60,7 @@ export function readGtins(field, text) {
 }
 
 export function readQuantity(field, text) {
-  const refusal = cause =>
-    badField(field, `Quantity ${quoted(text)} ${cause}.`);
+  const refusal = cause => invalid(`Quantity ${quoted(text)} ${cause}.`, field);
   const value = unwrapped(text);
   if (SCIENTIFIC.test(value)) {
     throw refusal(ROUNDED);
@@ -79,13 +79,13 @@ export function readQuantity(field, text) {
 export function readName(field, text) {
   const name = text.normalize().replace(/\s+/g, ' ').trim();
   if (name === '') {
-    throw badField(field, 'The name is missing.');
+    throw invalid('The name is missing.', field);
   }
   if (name.length > MAX_NAME_LENGTH) {
-    throw badField(field, `A name has ${MAX_NAME_LENGTH} characters at most.`);
+    throw invalid(`A name has ${MAX_NAME_LENGTH} characters at most.`, field);
   }
   if (/[\p{Cc}\uFFFD]/u.test(name)) {
-    throw badField(field, `${quoted(name)} holds an unreadable character.`);
+    throw invalid(`${quoted(name)} holds an unreadable character.`, field);
   }
   return name;
 }

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { OPERATION_NAMES, OPERATIONS } from '../../../core/operations.js';
-import { notFound } from '../../errors.js';
+import { listProducts } from '../../company/products.js';
+import { invalid, notFound } from '../../errors.js';
 import { MAX_PICK_LINES } from '../limits.js';
-import { badField, quoted } from '../refusals.js';
+import { quoted } from '../quoted.js';
 import { readGln, readGtin, readName, readQuantity } from '../values.js';
 import { batchesOf } from './batches.js';
 import { mapRows, readTable } from './csv.js';
-import { ownersOf, storedProducts } from './products.js';
+import { ownersOf } from './products.js';
 
 const COLUMNS = {
   name: { titles: ['List', 'List name', 'Picking list'] },
@@ -32,7 +33,7 @@ async function contextOf(db, tenantId) {
   return {
     locations: await rowsOf('locations', ['id', 'gln', 'name']),
     listsByName: new Map(lists.map(list => [list.name, list])),
-    owners: ownersOf(await storedProducts(db, tenantId)),
+    owners: ownersOf(await listProducts({ db }, tenantId)),
   };
 }
 
@@ -41,13 +42,13 @@ function readPlace(field, text, locations) {
   const name = text.normalize().replace(/\s+/g, ' ').trim().toLowerCase();
   const named = locations.filter(place => place.name.toLowerCase() === name);
   if (named.length > 1) {
-    throw badField(
-      field,
+    throw invalid(
       `Several locations are named ${quoted(text)}: give the GLN.`,
+      field,
     );
   }
   if (named.length === 0 && /\p{L}{2}/u.test(name)) {
-    throw badField(field, `No location is named ${quoted(text)}.`);
+    throw invalid(`No location is named ${quoted(text)}.`, field);
   }
   return named[0]?.gln ?? readGln(field, text);
 }
@@ -56,24 +57,24 @@ function readHeading({ counterpart = '', ...texts }, { locations }) {
   const name = readName('name', texts.name);
   const op = texts.op.toLowerCase();
   if (!PICKING_OPS.includes(op)) {
-    throw badField(
-      'op',
+    throw invalid(
       `Operation ${quoted(texts.op)} must be one of ${PICKING_OPS.join(', ')}.`,
+      'op',
     );
   }
   const gln = readPlace('location', texts.location, locations);
   const location = locations.find(place => place.gln === gln);
   if (!location) {
-    throw badField('location', `None of your locations has GLN ${gln}.`);
+    throw invalid(`None of your locations has GLN ${gln}.`, 'location');
   }
   const counterpartGln = counterpart.trim()
     ? readPlace('counterpart', counterpart, locations)
     : null;
   if (counterpartGln && !OPERATIONS[op].counterpart) {
-    throw badField('counterpart', `An ${op} has no counterpart.`);
+    throw invalid(`An ${op} has no counterpart.`, 'counterpart');
   }
   if (counterpartGln === gln) {
-    throw badField('counterpart', 'The counterpart must be another location.');
+    throw invalid('The counterpart must be another location.', 'counterpart');
   }
   return { name, op, locationId: location.id, counterpartGln };
 }
@@ -88,15 +89,15 @@ function readLine(field, texts, { owners }) {
 
 function addLine(field, lines, line) {
   if (lines.some(({ gtin }) => gtin === line.gtin)) {
-    throw badField(
-      `${field}.gtin`,
+    throw invalid(
       `Product ${line.gtin} is on this list twice: give one total.`,
+      `${field}.gtin`,
     );
   }
   if (lines.length === MAX_PICK_LINES) {
-    throw badField(
-      `${field}.gtin`,
+    throw invalid(
       `A list has ${MAX_PICK_LINES} lines at most.`,
+      `${field}.gtin`,
     );
   }
   lines.push(line);
@@ -104,9 +105,9 @@ function addLine(field, lines, line) {
 
 function requireOpen(list) {
   if (list?.closedAt) {
-    throw badField(
-      'name',
+    throw invalid(
       `List ${quoted(list.name)} has been picked: a new list needs a new name.`,
+      'name',
     );
   }
 }
@@ -150,7 +151,7 @@ export async function savePickList(scope, texts, id) {
   };
   const namesake = context.listsByName.get(list.name);
   if (namesake && namesake !== current) {
-    throw badField('name', `A list is already named ${quoted(list.name)}.`);
+    throw invalid(`A list is already named ${quoted(list.name)}.`, 'name');
   }
   texts.lines.forEach((line, at) =>
     addLine(`lines.${at}`, list.lines, readLine(`lines.${at}`, line, context)),
@@ -182,9 +183,9 @@ export async function importPickLists(scope, bytes) {
     }
     const list = lists.get(name);
     if (Object.keys(heading).some(field => heading[field] !== list[field])) {
-      throw badField(
-        'name',
+      throw invalid(
         `An earlier row gives list ${quoted(name)} another operation, location or counterpart.`,
+        'name',
       );
     }
     addLine('line', list.lines, line);

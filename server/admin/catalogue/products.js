@@ -1,6 +1,7 @@
-import { notFound } from '../../errors.js';
+import { listProducts } from '../../company/products.js';
+import { invalid, notFound } from '../../errors.js';
 import { MAX_ALTERNATE_GTINS } from '../limits.js';
-import { badField, quoted } from '../refusals.js';
+import { quoted } from '../quoted.js';
 import { readGtin, readGtins, readName } from '../values.js';
 import { batchesOf } from './batches.js';
 import { mapRows, readTable } from './csv.js';
@@ -15,16 +16,6 @@ const COLUMNS = {
   },
 };
 
-export async function storedProducts(db, tenantId) {
-  const rows = await db
-    .selectFrom('products')
-    .select(['gtin', 'name', 'altGtins'])
-    .where('tenantId', '=', tenantId)
-    .orderBy('gtin')
-    .execute();
-  return rows.map(row => ({ ...row, altGtins: JSON.parse(row.altGtins) }));
-}
-
 const gtinsOf = product => [product.gtin, ...product.altGtins];
 
 /** Each main or alternate GTIN, with the product that it stands for. */
@@ -35,9 +26,9 @@ function readAlternates(text, gtin) {
   const alternates = new Set(readGtins('altGtins', text));
   alternates.delete(gtin);
   if (alternates.size > MAX_ALTERNATE_GTINS) {
-    throw badField(
-      'altGtins',
+    throw invalid(
       `A product has ${MAX_ALTERNATE_GTINS} alternate GTINs at most.`,
+      'altGtins',
     );
   }
   return [...alternates];
@@ -60,9 +51,9 @@ function claim(owners, product) {
   for (const gtin of gtinsOf(product)) {
     const owner = owners.get(gtin);
     if (owner) {
-      throw badField(
-        gtin === product.gtin ? 'gtin' : 'altGtins',
+      throw invalid(
         `GTIN ${gtin} already belongs to ${quoted(owner.name)}.`,
+        gtin === product.gtin ? 'gtin' : 'altGtins',
       );
     }
   }
@@ -92,7 +83,7 @@ async function write(db, tenantId, products) {
 
 /** With `replacedGtin`, that product is changed. */
 export async function saveProduct({ db, tenantId }, texts, replacedGtin) {
-  const stored = await storedProducts(db, tenantId);
+  const stored = await listProducts({ db }, tenantId);
   const others = stored.filter(({ gtin }) => gtin !== replacedGtin);
   if (replacedGtin !== undefined && others.length === stored.length) {
     throw notFound('product');
@@ -106,7 +97,7 @@ export async function saveProduct({ db, tenantId }, texts, replacedGtin) {
 /** Adds the file's products, and replaces those whose GTIN is stored. */
 export async function importProducts({ db, tenantId }, bytes) {
   const stored = new Map(
-    (await storedProducts(db, tenantId)).map(p => [p.gtin, p]),
+    (await listProducts({ db }, tenantId)).map(p => [p.gtin, p]),
   );
   const { rows, ignoredColumns } = readTable(bytes, COLUMNS, texts =>
     readProduct(texts, stored),

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { strToU8, zipSync } from 'fflate';
 import { DAY_MS } from '../../../core/limits.js';
 import {
   addCompany,
@@ -134,7 +135,7 @@ test('a device is listed, sends diagnostics, and is revoked', async () => {
   const id = 'dock/7 %';
   const path = `/devices/${encodeURIComponent(id)}`;
   const { accessToken } = await enrolOperator(server, 0, id);
-  const zip = Buffer.from('PK\x03\x04 contents');
+  const zip = Buffer.from(zipSync({ 'log.txt': strToU8('A line') }));
   const body = new FormData();
   body.append(
     'file',

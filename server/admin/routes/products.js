@@ -1,10 +1,7 @@
+import { listProducts } from '../../company/products.js';
 import { listOf, objectOf, TEXT } from '../../http/schemas.js';
 import { changeCatalogue, deleteFromCatalogue } from '../catalogue/change.js';
-import {
-  importProducts,
-  saveProduct,
-  storedProducts,
-} from '../catalogue/products.js';
+import { importProducts, saveProduct } from '../catalogue/products.js';
 import { TYPED } from '../schemas.js';
 import { offerImport } from './importing.js';
 
@@ -19,7 +16,7 @@ export default function products(app, route) {
     'GET',
     '/products',
     { summary: 'List products', reply: listOf(PRODUCT) },
-    tenantId => storedProducts(app.db, tenantId),
+    tenantId => listProducts(app, tenantId),
   );
 
   route(

@@ -1,6 +1,6 @@
 import { MAX_SCAN_LENGTH, readScan } from '../../../core/gs1/index.js';
 import { OPERATION_NAMES } from '../../../core/operations.js';
-import { notFound } from '../../errors.js';
+import { invalid, notFound } from '../../errors.js';
 import { listOf, objectOf, TEXT, textUpTo } from '../../http/schemas.js';
 import {
   codeHistory,
@@ -8,7 +8,6 @@ import {
   listEvents,
   listStock,
 } from '../../ledger/queries.js';
-import { badField } from '../refusals.js';
 import { BOOLEAN, BY_ID, TYPED, withIsoTimes } from '../schemas.js';
 
 const PAGE_SIZE = 100;
@@ -38,13 +37,13 @@ function readCode(app, field, text) {
     today: new Date(app.now()),
   });
   if (!reading.ok) {
-    throw badField(
-      field,
+    throw invalid(
       `This code cannot be read: ${CAUSES[reading.reason]}.`,
+      field,
     );
   }
   if (reading.kind === 'details') {
-    throw badField(field, 'This code has neither a GTIN nor an SSCC.');
+    throw invalid('This code has neither a GTIN nor an SSCC.', field);
   }
   return reading;
 }
@@ -135,9 +134,9 @@ export default function records(app, route) {
     async (tenantId, { query }) => {
       const { key } = readCode(app, 'code', query.code);
       if (!key) {
-        throw badField(
-          'code',
+        throw invalid(
           'This is a product with no serial number. Search for it under Stock.',
+          'code',
         );
       }
       const { entry, events } = await codeHistory(app, tenantId, key);
