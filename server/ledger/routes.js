@@ -1,1 +1,98 @@
-export default async function ledgerRoutes() {}
+import { createInOrder } from '../../core/index.js';
+import { CONFIG_CHANGED, STOCK_CHANGED } from '../company/context.js';
+import { ApiError } from '../errors.js';
+import { acceptEvent } from './acceptEvent.js';
+import { pageOfChanges } from './changes.js';
+import { malformed, readEvent } from './readEvent.js';
+import { EVENT, EVENT_REPLY, STOCK_PAGE, STOCK_QUERY } from './schemas.js';
+
+const MAX_EVENT_BYTES = 64 * 1024 * 1024;
+
+export default async function ledgerRoutes(app) {
+  const { dialect } = app;
+  app.addHook('onRequest', app.requireOperator);
+
+  // A tenant's writers wait here, not on its lock with a pooled connection each.
+  const writers = new Map();
+  function write(tenantId, work) {
+    if (!writers.has(tenantId)) {
+      writers.set(tenantId, createInOrder());
+    }
+    return writers.get(tenantId)(() =>
+      app.db.transaction().execute(db => work({ db, dialect, tenantId })),
+    );
+  }
+
+  const read = (tenantId, work) =>
+    app.db
+      .transaction()
+      .setAccessMode('read only')
+      .setIsolationLevel('repeatable read')
+      .execute(db => work({ db, dialect, tenantId }));
+
+  app.post(
+    '/events',
+    {
+      bodyLimit: MAX_EVENT_BYTES,
+      attachValidation: true,
+      schema: {
+        summary: 'Record one event. A repeated id gets the first reply again',
+        body: EVENT,
+        response: { 200: EVENT_REPLY },
+      },
+    },
+    async ({ auth, body, validationError }) => {
+      if (validationError) {
+        throw malformed(validationError.message);
+      }
+      const { tenantId } = auth;
+      const upload = readEvent(body, auth);
+      const { event, rejection, changedSites, closedList } = await write(
+        tenantId,
+        scope => acceptEvent(scope, upload, auth, app.now),
+      );
+      if (rejection) {
+        throw rejection;
+      }
+      if (changedSites.length > 0) {
+        app.notify(tenantId, STOCK_CHANGED, changedSites);
+      }
+      if (closedList) {
+        app.notify(tenantId, CONFIG_CHANGED, [event.siteGln]);
+      }
+      return {
+        id: body.id,
+        status: 'synced',
+        version: event.version,
+        eventTime: new Date(event.eventTime).toISOString(),
+        flags: event.flags,
+      };
+    },
+  );
+
+  app.get(
+    '/stock',
+    {
+      schema: {
+        summary: "A page of changes to the stock of the device's location",
+        querystring: STOCK_QUERY,
+        response: { 200: STOCK_PAGE },
+      },
+    },
+    async ({ auth, query }) => {
+      const { tenantId, locationId, siteGln } = auth;
+      if (query.locationId && query.locationId !== locationId) {
+        throw new ApiError(
+          403,
+          'other_location',
+          "A device reads only its own location's stock.",
+        );
+      }
+      const cursor = query.cursor || undefined;
+      const page = await read(tenantId, scope =>
+        pageOfChanges(scope, { locationId, siteGln, cursor, now: app.now() }),
+      );
+      return { ...page, serverTime: new Date(app.now()).toISOString() };
+    },
+  );
+}

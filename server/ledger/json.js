@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+
+// Turning a JSON array into rows, each with a column `value`, is the one thing
+// that SQLite and PostgreSQL spell differently.
+const SPELLINGS = {
+  sqlite: {
+    elements: json => sql`json_each(${json})`,
+    texts: json => sql`json_each(${json})`,
+  },
+  postgres: {
+    elements: json => sql`jsonb_array_elements(cast(${json} as jsonb))`,
+    texts: json => sql`jsonb_array_elements_text(cast(${json} as jsonb))`,
+  },
+};
+
+export const jsonRows = dialect => SPELLINGS[dialect];
+
+/**
+ * Folds neighbouring rows that agree on `fields` into `[...values, keys]`. The
+ * codes of one event mostly agree, so this is far smaller than a row for each.
+ */
+export function toRuns(rows, fields) {
+  const runs = [];
+  let last;
+  let keys;
+  for (const row of rows) {
+    if (!last || fields.some(field => row[field] !== last[field])) {
+      last = row;
+      keys = [];
+      runs.push([...fields.map(field => row[field] ?? null), keys]);
+    }
+    keys.push(row.key);
+  }
+  return runs;
+}
+
+export function fromRuns(runs, fields) {
+  const rows = [];
+  for (const run of runs) {
+    const shared = Object.fromEntries(
+      fields.map((field, at) => [field, run[at]]),
+    );
+    run[fields.length].forEach(key => rows.push({ key, ...shared }));
+  }
+  return rows;
+}
