@@ -44,12 +44,15 @@ export function withSession(client, { tokens, now, onTokens, onRefused }) {
 
   async function refresh() {
     try {
-      const { accessToken, refreshToken } = await client.post(
+      const reply = await client.post(
         '/refresh',
         { refreshToken: current.refreshToken },
-        { expects: reply => reply.accessToken && reply.refreshToken },
+        { expects: data => data.accessToken && data.refreshToken },
       );
-      current = { accessToken, refreshToken };
+      current = {
+        accessToken: reply.accessToken,
+        refreshToken: reply.refreshToken,
+      };
       await onTokens(current);
     } catch (error) {
       if (error.status === 401) {

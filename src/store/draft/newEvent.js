@@ -1,4 +1,4 @@
-import uuid from 'react-native-uuid';
+import { v4 as uuid } from 'react-native-uuid/dist/v4.js';
 import { dayOf, formatDocNumber } from '../../../core/index.js';
 
 /** A draft's fields, and `numberWith`, which writes its number in any pattern. */
@@ -15,7 +15,7 @@ export async function newEvent(app, op) {
       deviceId: device.id,
     });
   const event = {
-    id: uuid.v4(),
+    id: uuid(),
     op,
     status: 'draft',
     userId: user.id,

@@ -1,4 +1,4 @@
-import uuid from 'react-native-uuid';
+import { v4 as uuid } from 'react-native-uuid/dist/v4.js';
 import { levelOf, verdictOn } from '../../../core/index.js';
 
 // When several scans are stored together, the operator hears of the gravest.
@@ -6,7 +6,7 @@ const GRAVITY = { hint: 0, accept: 1, warn: 2, confirm: 3, refuse: 4 };
 
 function codeFrom(open, { reading, text, source, time }) {
   return {
-    id: uuid.v4(),
+    id: uuid(),
     seq: open.nextSeq++,
     key: reading.key,
     raw: text,
