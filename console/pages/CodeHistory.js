@@ -28,9 +28,7 @@ export default function CodeHistory() {
           Code: labelOf(key),
           Product: products.get(partsOf(key).gtin),
           State: STATES[entry?.state],
-          [entry?.state === 'shipped' ? 'Shipped from' : 'Location']: placeName(
-            entry?.siteGln,
-          ),
+          Location: placeName(entry?.siteGln),
           Inside: entry?.parentKey && <CodeLink value={entry.parentKey} />,
           Level: entry?.level && capitalised(entry.level),
           Lot: entry?.lot,

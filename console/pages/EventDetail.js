@@ -1,4 +1,5 @@
 import { useParams } from 'react-router';
+import { OPERATIONS } from '../../core/operations.js';
 import CodeLink from '../components/CodeLink.js';
 import CodeTable from '../components/CodeTable.js';
 import Facts from '../components/Facts.js';
@@ -13,6 +14,12 @@ const SCAN_COLUMNS = {
   Scanned: code => <Time value={code.scannedAt} />,
   Entry: code => (code.manual ? 'Typed' : 'Scanned'),
 };
+
+// A reason is one of the operation's own words, or the operator's text.
+const reasonOf = ({ op, reason }) =>
+  OPERATIONS[op].reasons?.includes(reason)
+    ? capitalised(reason.replaceAll('_', ' '))
+    : reason;
 
 const keyList = (title, count, keys = []) =>
   count > 0 &&
@@ -42,7 +49,7 @@ export default function EventDetail() {
           Location: placeName(event.siteGln),
           Counterpart: placeName(event.counterpartGln),
           Container: event.parentKey && <CodeLink value={event.parentKey} />,
-          Reason: event.reason,
+          Reason: reasonOf(event),
           Confirmed: <Time value={event.eventTime} />,
           Received: <Time value={event.recordTime} />,
           Operator: event.userName,

@@ -6,6 +6,7 @@ import invitations from './routes/invitations.js';
 import locations from './routes/locations.js';
 import pickLists from './routes/pickLists.js';
 import products from './routes/products.js';
+import records from './routes/records.js';
 import settings from './routes/settings.js';
 import users from './routes/users.js';
 
@@ -17,6 +18,7 @@ const GROUPS = [
   settings,
   products,
   pickLists,
+  records,
   epcisTokens,
 ];
 
