@@ -12,7 +12,11 @@ export function nativeSqlite(platform, folder) {
 
   function execute(database, { sql, params }) {
     const statement = database.prepare(sql);
-    const values = bindAs(platform, sql, params);
+    const bound = bindAs(platform, sql, params);
+    // better-sqlite3 takes numbered variables, such as ?1, by name.
+    const values = /\?\d/.test(sql)
+      ? Object.fromEntries(bound.map((value, at) => [at + 1, value]))
+      : bound;
     if (!statement.reader) {
       return { rowsAffected: statement.run(values).changes };
     }

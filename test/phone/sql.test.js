@@ -1,0 +1,226 @@
+// One shift through the real stores and server, on the oldest SQLite at hand.
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+import { SHIPPED_RETENTION_MS, DAY_MS } from '../../core/index.js';
+import { LOCATIONS, PRODUCTS } from '../../server/demo/sample.js';
+import { item, sscc } from '../../server/ledger/testing/events.js';
+import { startTestServer } from '../../server/testing/index.js';
+import {
+  begin,
+  enrolPhone,
+  perform,
+  scan,
+  shownStock,
+} from '../../simulation/support/operator.js';
+import { oldSqlite } from './support/oldSqlite.js';
+
+// More than one statement's 999 variables can name.
+const UNITS = Array.from({ length: 1000 }, (_, index) => item(`Ay${index}`));
+const GLOVES = item('G1', 1);
+const [CASE, PALLET] = [sscc(1), sscc(2)];
+
+const keysIn = rows => rows.map(row => row.key);
+
+/** The names of the repository's methods that have not been called yet. */
+function watchCalls(workspace) {
+  const uncalled = new Set();
+  for (const part of ['events', 'stock', 'ledger']) {
+    for (const [name, method] of Object.entries(workspace[part])) {
+      uncalled.add(`${part}.${name}`);
+      workspace[part][name] = (...args) => {
+        uncalled.delete(`${part}.${name}`);
+        return method(...args);
+      };
+    }
+  }
+  return uncalled;
+}
+
+test('this SQLite refuses what Android 7 refuses', async () => {
+  const db = oldSqlite('android');
+  await db.batch([['CREATE TABLE t (a PRIMARY KEY)', []]]);
+  await assert.rejects(
+    db.query('INSERT INTO t VALUES (1) ON CONFLICT DO NOTHING'),
+    /syntax error/,
+  );
+  await assert.rejects(db.query('SELECT ?1000'), /\?999/);
+});
+
+for (const platform of ['android', 'ios']) {
+  describe(`with the values that ${platform} binds`, () => {
+    const db = oldSqlite(platform);
+    let server;
+    let phone;
+    let uncalled;
+
+    const sync = async () => assert.equal(await phone.sync.sync(), true);
+    const stateOf = async key => (await phone.stock.lookUp(key))?.state;
+    const refuseOnce = (url, status, data) => {
+      const { intercept } = phone;
+      phone.intercept = (config, send) => {
+        if (config.url !== url) {
+          return send(config);
+        }
+        phone.intercept = intercept;
+        throw Object.assign(new Error(), { response: { status, data } });
+      };
+    };
+
+    before(async () => {
+      server = await startTestServer();
+      phone = await enrolPhone(server, 0, { openDatabase: () => db });
+      uncalled = watchCalls(phone.app.workspace());
+    });
+    after(async () => {
+      phone.kill();
+      await server.close();
+    });
+
+    test('a full receipt is stored offline, and syncs', async () => {
+      phone.online = false;
+      const { id } = await perform(phone, 'receipt', UNITS);
+      await perform(phone, 'receipt', [`${GLOVES}\u001d10Lot7\u001d17991200`]);
+      assert.equal(phone.events.pendingCount, 2);
+      const { codes, docNumber } = await phone.events.detail(id);
+      assert.deepEqual(keysIn(codes).reverse(), UNITS);
+      assert.match(docNumber, /-0001$/);
+
+      phone.online = true;
+      await sync();
+      assert.equal(phone.events.pendingCount, 0);
+      assert.equal((await shownStock(phone)).size, 1001);
+    });
+
+    test('stock is grouped, paged and searched', async () => {
+      const { stock } = phone;
+      const counts = (await stock.groups('inStock')).map(group => group.count);
+      assert.deepEqual(counts, [1, 1000]);
+      const page = await stock.codesOf(PRODUCTS[0].gtin, { offset: 990 });
+      assert.deepEqual(keysIn(page), [...UNITS].sort().slice(990));
+      const found = async text => keysIn((await stock.search(text)).rows);
+      assert.deepEqual(await found('aY999'), [UNITS[999]]);
+      assert.deepEqual(await found('lot7'), [GLOVES]);
+      assert.deepEqual(await found(GLOVES), [GLOVES]);
+    });
+
+    test('a draft is edited, reopened and deleted', async () => {
+      await begin(phone, 'shipment');
+      const { id } = phone.draft.event;
+      await scan(phone, UNITS[0]);
+      await scan(phone, UNITS[1]);
+      await scan(phone, item('AY2'));
+      await phone.draft.remove(UNITS[0]);
+      await phone.draft.close();
+
+      await phone.draft.open(id);
+      assert.deepEqual(keysIn(phone.draft.rows), [item('AY2'), UNITS[1]]);
+      assert.ok(JSON.stringify(phone.draft.rows[0]).includes(UNITS[2]));
+      await phone.draft.close();
+      await phone.events.deleteDraft(id);
+      assert.deepEqual(phone.events.drafts, []);
+    });
+
+    test('a packed pallet ships with its contents', async () => {
+      await perform(phone, 'aggregation', [CASE, ...UNITS.slice(0, 999)]);
+      await perform(phone, 'aggregation', [PALLET, CASE]);
+      const [inner] = await phone.stock.children(PALLET);
+      assert.deepEqual([inner.level, inner.childCount], ['case', 999]);
+      await perform(phone, 'shipment', [PALLET], {
+        to: LOCATIONS.distribution.gln,
+      });
+      await sync();
+      const unit = await phone.stock.lookUp(UNITS[5]);
+      assert.equal(unit.state, 'shipped');
+      assert.deepEqual(keysIn(unit.above), [PALLET, CASE]);
+    });
+
+    test('a container comes back empty', async () => {
+      await begin(phone, 'return');
+      await scan(phone, PALLET);
+      await phone.draft.declareEmpty(PALLET);
+      await phone.draft.confirm();
+      await sync();
+      assert.equal(await stateOf(PALLET), 'inStock');
+      assert.deepEqual(await phone.stock.children(PALLET), []);
+    });
+
+    test('an inventory keeps its report', async () => {
+      await begin(phone, 'inventory');
+      for (const key of [PALLET, UNITS[999], item('stray')]) {
+        await scan(phone, key);
+      }
+      const expected = (await phone.draft.review()).report;
+      assert.ok(expected.missing.includes(GLOVES));
+      const { id } = await phone.draft.confirm();
+      await sync();
+      const { report } = await phone.events.detail(id);
+      assert.deepEqual(report.missing.sort(), expected.missing.sort());
+      assert.deepEqual(report.extra, [item('stray')]);
+    });
+
+    test('a rejected event is edited and sent again', async () => {
+      refuseOnce('/events', 422, { code: 'invalid', error: 'Not this one' });
+      const { id } = await perform(phone, 'destruction', [GLOVES, UNITS[999]]);
+      await sync();
+      assert.equal((await phone.events.detail(id)).error, 'Not this one');
+
+      await phone.draft.open(id);
+      await phone.draft.remove(GLOVES);
+      await phone.draft.confirm();
+      await sync();
+      assert.equal(await stateOf(GLOVES), 'inStock');
+      assert.equal(await stateOf(UNITS[999]), 'destroyed');
+    });
+
+    test('events are listed by page and by operation', async () => {
+      const ops = async page =>
+        (await phone.events.list(page)).map(event => event.op);
+      assert.deepEqual(await ops({ offset: 1, limit: 2 }), [
+        'inventory',
+        'return',
+      ]);
+      assert.deepEqual(await ops({ op: 'receipt' }), ['receipt', 'receipt']);
+    });
+
+    test('stock is pulled whole from a restored server', async () => {
+      const shown = await shownStock(phone);
+      refuseOnce('/stock', 409, { code: 'cursor_unknown', error: 'Restored' });
+      await sync();
+      await sync();
+      assert.deepEqual(await shownStock(phone), shown);
+    });
+
+    test('only long-shipped entries are dropped', async () => {
+      const { ledger } = phone.app.workspace();
+      await ledger.prune(Date.now() + 2 * DAY_MS);
+      assert.equal(await stateOf(UNITS[5]), 'shipped');
+      await ledger.prune(Date.now() + SHIPPED_RETENTION_MS + DAY_MS);
+      assert.equal(await stateOf(UNITS[5]), undefined);
+      assert.equal(await stateOf(GLOVES), 'inStock');
+    });
+
+    test('the cache serves a restart with no network', async () => {
+      const { products } = phone.reference;
+      phone.online = false;
+      await phone.restart();
+      assert.equal(products.length, PRODUCTS.length);
+      assert.deepEqual(phone.reference.products, products);
+    });
+
+    test('the shift called every method of the repository', () => {
+      assert.deepEqual([...uncalled], []);
+    });
+
+    test('no query walks all of stock or all of the codes', () => {
+      const walks = [...db.statements.keys()]
+        .filter(sql => sql.startsWith('SELECT'))
+        .flatMap(sql => db.planOf(sql).map(step => `${step}: ${sql}`))
+        .filter(step =>
+          /^SCAN TABLE (stock|codes|findings)\b(?! USING INDEX stockChangedHere)/.test(
+            step,
+          ),
+        );
+      assert.deepEqual(walks, []);
+    });
+  });
+}
