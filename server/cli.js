@@ -64,7 +64,7 @@ program
   .description('run on loopback with a sample company')
   .option(...DATA, '.demo')
   .addOption(port())
-  .action(run('demo', 'demo'));
+  .action(run('demo', 'runDemo'));
 
 program
   .command('tenant')

@@ -2,8 +2,15 @@ import { hash, verify } from '@node-rs/argon2';
 import { ApiError, invalid } from '../errors.js';
 import { newToken, readableSecret } from './secrets.js';
 
-export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 200;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 200;
+
+export const credentialsInvalid = () =>
+  new ApiError(
+    401,
+    'credentials_invalid',
+    'The username or password is wrong.',
+  );
 
 export const newPassword = () => readableSecret(16).toLowerCase();
 
@@ -33,11 +40,7 @@ export async function usersWithPassword(users, password) {
     users.map(user => verify(user.passwordHash, composed(password))),
   );
   if (!fits.includes(true)) {
-    throw new ApiError(
-      401,
-      'credentials_invalid',
-      'The username or password is wrong.',
-    );
+    throw credentialsInvalid();
   }
   return users.filter((_, index) => fits[index]);
 }

@@ -1,10 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '../../core/limits.js';
+import { credentialsInvalid } from './passwords.js';
 import { hashToken, newToken } from './secrets.js';
 
 export const ACCESS_TOKEN_LIFE_MS = 15 * 60 * 1000;
 export const DEVICE_SESSION_LIFE_MS = 30 * DAY_MS;
 export const ADMIN_SESSION_LIFE_MS = DAY_MS / 2;
+
+// A hash takes long enough to check for the password to be reset meanwhile. The
+// empty update holds the row until the session is there for a reset to end.
+async function holdUnchanged(trx, { id, passwordHash }) {
+  await trx
+    .updateTable('users')
+    .set({ disabled: 0 })
+    .where(eb => eb.and({ id, passwordHash, disabled: 0 }))
+    .returning('id')
+    .executeTakeFirstOrThrow(() => credentialsInvalid());
+}
 
 /**
  * A session with a device is an operator's, and its token is the refresh
@@ -14,22 +26,25 @@ export async function startSession({ db, now }, user, deviceId) {
   const id = randomUUID();
   const token = newToken();
   const life = deviceId ? DEVICE_SESSION_LIFE_MS : ADMIN_SESSION_LIFE_MS;
-  await db
-    .deleteFrom('sessions')
-    .where('userId', '=', user.id)
-    .where('expiresAt', '<=', now())
-    .execute();
-  await db
-    .insertInto('sessions')
-    .values({
-      id,
-      tenantId: user.tenantId,
-      userId: user.id,
-      deviceId,
-      tokenHash: hashToken(token),
-      expiresAt: now() + life,
-    })
-    .execute();
+  await db.transaction().execute(async trx => {
+    await holdUnchanged(trx, user);
+    await trx
+      .deleteFrom('sessions')
+      .where('userId', '=', user.id)
+      .where('expiresAt', '<=', now())
+      .execute();
+    await trx
+      .insertInto('sessions')
+      .values({
+        id,
+        tenantId: user.tenantId,
+        userId: user.id,
+        deviceId,
+        tokenHash: hashToken(token),
+        expiresAt: now() + life,
+      })
+      .execute();
+  });
   return { id, token };
 }
 

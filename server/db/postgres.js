@@ -11,6 +11,7 @@ export function connectPostgres(connectionString) {
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
     fallback_application_name: 'sct',
   };
   const pool = new pg.Pool({ ...settings, types });

@@ -2,6 +2,8 @@
 export const loggerOptions = ({ level, stream }) => ({
   level,
   stream,
+  // The WebSocket plugin logs a whole address under this name.
+  redact: ['path'],
   serializers: {
     req: ({ method, url, ip }) => ({ method, path: url.split(/[?#;]/)[0], ip }),
     // A database error's other fields can quote a whole row.

@@ -1,4 +1,5 @@
 import websocket from '@fastify/websocket';
+import fp from 'fastify-plugin';
 import { ApiError } from '../errors.js';
 import { objectOf, TEXT } from '../http/schemas.js';
 
@@ -15,7 +16,7 @@ function isPing(data) {
   }
 }
 
-export default async function realtimeRoutes(app, { sockets, channel }) {
+async function realtimeRoutes(app, { sockets, channel }) {
   await app.register(websocket, {
     options: { maxPayload: MAX_MESSAGE_BYTES, closeTimeout: CLOSE_TIMEOUT_MS },
   });
@@ -72,3 +73,6 @@ export default async function realtimeRoutes(app, { sockets, channel }) {
     await stopListening();
   });
 }
+
+// An upgrade can be asked of any address, so the plugin's hooks must cover all.
+export default fp(realtimeRoutes);

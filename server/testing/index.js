@@ -7,6 +7,7 @@ import { seedDemo } from '../demo/seed.js';
 import { createTestStore } from './database.js';
 
 export { createTestStore, isPostgres } from './database.js';
+export { openSocket } from './socket.js';
 
 async function listen(store, { prepare, ...options }) {
   const database = await openDatabase(store);
@@ -64,6 +65,12 @@ export async function call(
     headers: reply.headers,
     body: isJson ? reply.json() : reply.body,
   };
+}
+
+/** Asserts that a reply is a refusal in the API's form. */
+export function assertRefused({ status, body }, expectedStatus, code) {
+  assert.deepEqual([status, body.code], [expectedStatus, code]);
+  assert.match(body.error, /\w+ \w+/);
 }
 
 async function succeed(server, url, body) {
