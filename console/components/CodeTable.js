@@ -1,13 +1,11 @@
 import { partsOf } from '../../core/gs1/index.js';
 import { useProductNames } from '../queries.js';
-import { capitalised } from '../words.js';
 import CodeLink from './CodeLink.js';
 import Table from './Table.js';
 
 const columnsOf = products => ({
   Code: row => <CodeLink value={row.key} />,
   Product: row => products.get(partsOf(row.key).gtin),
-  Level: row => row.level && capitalised(row.level),
   Lot: row => row.lot,
   Expiry: row => row.expiry && <time>{row.expiry}</time>,
 });

@@ -13,7 +13,7 @@ import {
   useProductNames,
   useQuery,
 } from '../queries.js';
-import { capitalised, STATES } from '../words.js';
+import { STATES } from '../words.js';
 
 export default function CodeHistory() {
   const [{ code }, setFilters] = useFilters();
@@ -30,7 +30,6 @@ export default function CodeHistory() {
           State: STATES[entry?.state],
           Location: placeName(entry?.siteGln),
           Inside: entry?.parentKey && <CodeLink value={entry.parentKey} />,
-          Level: entry?.level && capitalised(entry.level),
           Lot: entry?.lot,
           Expiry: entry?.expiry,
         }}

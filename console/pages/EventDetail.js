@@ -11,7 +11,8 @@ import { usePlaceNames, useQuery } from '../queries.js';
 import { capitalised, FLAGS } from '../words.js';
 
 const SCAN_COLUMNS = {
-  Scanned: code => <Time value={code.scannedAt} />,
+  Level: code => capitalised(code.level),
+  Time: code => <Time value={code.scannedAt} />,
   Entry: code => (code.manual ? 'Typed' : 'Scanned'),
 };
 

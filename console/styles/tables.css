@@ -12,7 +12,7 @@ td strong {
   font-family: var(--font-semiBold);
 }
 
-@media (min-width: 900px) {
+@media (min-width: 1100px) {
   table {
     border-radius: var(--radius-card);
     background: var(--color-card);
@@ -20,7 +20,7 @@ td strong {
   }
   th,
   td {
-    padding: var(--space-xs) var(--space-lg);
+    padding: var(--space-xs) var(--space-md);
     text-align: left;
   }
   th {
@@ -28,12 +28,11 @@ td strong {
     white-space: nowrap;
   }
   td {
-    min-width: 96px;
-    max-width: 360px;
+    max-width: 280px;
+    overflow-wrap: break-word;
     height: 57px;
     border-top: var(--size-line) solid var(--color-line);
   }
-  td > .code,
   td time {
     white-space: nowrap;
   }
@@ -43,8 +42,8 @@ td strong {
   }
 }
 
-/* On a phone each row is a card of labels and values, as in the app. */
-@media (max-width: 899.98px) {
+/* On a narrow screen each row is a card of labels and values, as in the app. */
+@media (max-width: 1099.98px) {
   table {
     display: block;
   }

@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { strToU8, zipSync } from 'fflate';
 import { labelOf } from '../../core/index.js';
-import { ITEM, movePallet, STRAY } from '../../server/admin/testing/events.js';
+import {
+  ITEM,
+  movePallet,
+  sendEvent,
+  STRAY,
+} from '../../server/admin/testing/events.js';
 import {
   call,
   enrolOperator,
@@ -56,6 +61,23 @@ test("stock leads to a code's history across locations", async () => {
   await admin.page.getByRole('link', { name: labelOf(ITEM) }).click();
   await admin.row('AGG-1').getByText('North factory').waitFor();
   await admin.row('RCV-1').getByText('Central warehouse').waitFor();
+});
+
+test('a long list shows more on request', async () => {
+  const keys = Array.from({ length: 230 }, (_, serial) => `${STRAY}-${serial}`);
+  await sendEvent(server, warehouse, {
+    op: 'receipt',
+    docNumber: 'RCV-2',
+    counterpartGln: '9521141000014',
+    keys,
+  });
+  await admin.open('Stock');
+  const rows = admin.row('Nitrile gloves');
+  await admin.button('Show more').click();
+  await rows.nth(150).waitFor();
+  await admin.button('Show more').click();
+  await admin.button('Show more').waitFor({ state: 'detached' });
+  assert.equal(await rows.count(), keys.length);
 });
 
 test('a wrong import names its row, and the corrected file goes in', async () => {
