@@ -22,6 +22,12 @@ export const versionsIn = trail => wordsOf(trail).map(Number);
 
 const withWord = (text, word) => (text ? `${text} ${word}` : word);
 
+/** The codes that a stored event named or changed, and the parents they had. */
+const reachOf = event =>
+  keysOf(event)
+    .concat(event.undo.flatMap(({ key, parentKey }) => [key, parentKey]))
+    .filter(Boolean);
+
 const UNTOUCHED = { trail: '', seenBy: '', touchedAt: 0, version: 0 };
 
 /**
@@ -92,13 +98,7 @@ export class Timeline {
       await this.view.load(keys, this.source);
       const found = await this.laterThan(event, met);
       found.forEach(other => later.push(other));
-      keys = Array.from(
-        new Set(
-          found.flatMap(other =>
-            keysOf(other).concat(other.undo.map(entry => entry.key)),
-          ),
-        ),
-      );
+      keys = Array.from(new Set(found.flatMap(reachOf)));
     }
     later.sort(byOrder);
     for (const { undo } of later.toReversed()) {
