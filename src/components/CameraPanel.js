@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useCameraPermission } from '../device/cameraPermission';
 import { sizes, space } from '../theme';
 import Button from './Button';
@@ -27,11 +27,11 @@ export default function CameraPanel({
         ? [t('scanner.denied'), t('scanner.openSettings'), openSettings]
         : [t('scanner.failed'), t('common.tryAgain'), () => setFailed(false)];
     return (
-      <View style={styles.notice}>
+      <ScrollView style={styles.notice} contentContainerStyle={styles.padded}>
         <Notice tone="warning" title={title} text={fallback}>
           <Button kind="outline" label={label} onPress={onPress} />
         </Notice>
-      </View>
+      </ScrollView>
     );
   }
   return (
@@ -50,4 +50,7 @@ export default function CameraPanel({
   );
 }
 
-const styles = StyleSheet.create({ notice: { padding: space.sm } });
+const styles = StyleSheet.create({
+  notice: { flexGrow: 0, maxHeight: sizes.viewfinderMax },
+  padded: { padding: space.sm },
+});

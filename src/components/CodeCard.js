@@ -1,39 +1,73 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, sizes, space, themedStyles } from '../theme';
 import Badge from './Badge';
+import Chip from './Chip';
 import CodeSummary from './CodeSummary';
-import { LEVEL_ICONS } from './glyphs';
+import { LEVEL_ICONS, STATE_LOOKS } from './glyphs';
 import { Tag } from './icons';
+import Row from './Row';
+import Text from './Text';
 import { TONES } from './tones';
 import Touchable from './Touchable';
 
-const toneOf = ({ problem, warnings }) =>
-  problem ? 'danger' : warnings?.length > 0 ? 'warning' : undefined;
+function toneOf({ problem, warnings }) {
+  if (problem) {
+    return 'danger';
+  }
+  return warnings?.length > 0 ? 'warning' : undefined;
+}
 
-/** A unit in a list. `children` sit at its right, and `press` is Touchable props for the rest. */
-export default function CodeCard({ code, productName, press, children }) {
+/** A unit in a list. `link` is `{ label, onPress }` for a tap on it, `children` sit at its right and `footer` below. */
+export default function CodeCard({
+  code,
+  productName,
+  link,
+  footer,
+  children,
+}) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const tone = toneOf(code);
-  const Main = press ? Touchable : View;
+  const { label, ...press } = link ?? {};
+  const Main = link ? Touchable : View;
   return (
     <View style={[styles.card, styles[tone]]}>
-      <Main style={styles.main} {...press}>
-        <Badge
-          tone={tone}
-          icon={TONES[tone]?.icon ?? LEVEL_ICONS[code.level] ?? Tag}
-        />
-        <CodeSummary code={code} productName={productName} />
-      </Main>
-      {children}
+      <View style={styles.line}>
+        <Main accessible style={styles.main} {...press}>
+          <Badge
+            tone={tone}
+            icon={TONES[tone]?.icon ?? LEVEL_ICONS[code.level] ?? Tag}
+          />
+          <CodeSummary code={code} productName={productName}>
+            {code.state || label ? (
+              <Row wrap>
+                {code.state && (
+                  <Chip
+                    label={t(`state.${code.state}`)}
+                    {...STATE_LOOKS[code.state]}
+                  />
+                )}
+                {label && (
+                  <Text variant="label" color="link">
+                    {label}
+                  </Text>
+                )}
+              </Row>
+            ) : null}
+          </CodeSummary>
+        </Main>
+        {children}
+      </View>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  footer: { padding: space.sm, paddingTop: 0 },
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: space.xs,
     borderWidth: sizes.line,
     borderColor: colors.line,
     borderRadius: radii.card,

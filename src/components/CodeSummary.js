@@ -11,7 +11,7 @@ import Column from './Column';
 import Text from './Text';
 
 /** The lines that name a unit. All but `code.key` is optional. */
-export default function CodeSummary({ code, productName }) {
+export default function CodeSummary({ code, productName, children }) {
   const { t } = useTranslation();
   const {
     key,
@@ -21,6 +21,7 @@ export default function CodeSummary({ code, productName }) {
     scannedAt,
     manual,
     contents,
+    childCount,
     insideKey,
     problem,
   } = code;
@@ -28,6 +29,7 @@ export default function CodeSummary({ code, productName }) {
   const levelName = level && t(`level.${level}`);
   const details = joinParts(
     gtin && levelName,
+    childCount > 0 && !contents && t('code.childCount', { count: childCount }),
     lot && t('code.lotIs', { lot }),
     expiry && t('code.expiresOn', { date: formatDate(t, expiry) }),
     scannedAt && formatClock(t, scannedAt),
@@ -61,6 +63,7 @@ export default function CodeSummary({ code, productName }) {
         problem && reasonText(t, { reason: problem, limit: MAX_NESTING }),
         'dangerText',
       )}
+      {children}
     </Column>
   );
 }

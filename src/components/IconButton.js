@@ -2,10 +2,17 @@ import { StyleSheet } from 'react-native';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-export default function IconButton({ icon, label, color, style, ...props }) {
+export default function IconButton({
+  icon,
+  label,
+  color,
+  size,
+  style,
+  ...props
+}) {
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...props}>
-      <Icon glyph={icon} color={color} />
+      <Icon glyph={icon} color={color} size={size} />
     </Touchable>
   );
 }

@@ -1,21 +1,44 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, SectionList, StyleSheet } from 'react-native';
+import { space } from '../theme';
+import Text from './Text';
 import useContentStyle from './useContentStyle';
 
-/** A virtualised list with a small window, so that its cost does not follow its length. */
-export default function List(props) {
+const renderTitle = ({ section: { title } }) =>
+  title ? (
+    <Text role="heading" variant="strong" style={styles.title}>
+      {title}
+    </Text>
+  ) : null;
+
+/**
+ * A virtualised list of `data`, or of titled `sections` with the empty ones left
+ * out. Its window is small, so that its cost does not follow its length.
+ */
+export default function List({ sections, ...props }) {
   const content = useContentStyle();
-  return (
-    <FlatList
-      role="list"
-      keyboardShouldPersistTaps="handled"
-      initialNumToRender={8}
-      maxToRenderPerBatch={8}
-      windowSize={3}
-      contentContainerStyle={content}
-      style={styles.list}
-      {...props}
+  const shared = {
+    keyboardShouldPersistTaps: 'handled',
+    initialNumToRender: 10,
+    windowSize: 3,
+    contentContainerStyle: content,
+    ListHeaderComponentStyle: props.ListHeaderComponent && styles.header,
+    style: styles.list,
+    ...props,
+  };
+  return sections ? (
+    <SectionList
+      sections={sections.filter(({ data }) => data.length > 0)}
+      renderSectionHeader={renderTitle}
+      stickySectionHeadersEnabled={false}
+      {...shared}
     />
+  ) : (
+    <FlatList role="list" {...shared} />
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 } });
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  header: { paddingBottom: space.sm },
+  title: { paddingVertical: space.sm },
+});

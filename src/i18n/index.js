@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 import i18next from 'i18next';
+import { useLayoutEffect } from 'react';
 import { initReactI18next } from 'react-i18next';
 import en from './en.json';
 import es from './es.json';
@@ -16,9 +17,18 @@ i18next.use(initReactI18next).init({
   resources: { en: { translation: en }, es: { translation: es } },
   lng: 'en',
   fallbackLng: 'en',
+  supportedLngs: LANGUAGES.map(({ value }) => value),
   initAsync: false,
   // React escapes text itself.
   interpolation: { escapeValue: false },
 });
 
-export default i18next;
+const phoneLanguage = () =>
+  Intl.DateTimeFormat().resolvedOptions().locale.split('-')[0];
+
+/** Speaks the chosen language, or the phone's until one is chosen. */
+export function useLanguage(chosen) {
+  useLayoutEffect(() => {
+    i18next.changeLanguage(chosen ?? phoneLanguage());
+  }, [chosen]);
+}

@@ -8,7 +8,7 @@ import { DEFAULT_SERVER } from '../device/serverAddress';
 import storage from '../device/storage';
 import { createStores } from './createStores.js';
 
-export { PIN_PATTERN } from './pin.js';
+export { PIN_ATTEMPTS, PIN_LENGTH } from './pin.js';
 
 export const {
   useDraft,

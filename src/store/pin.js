@@ -2,7 +2,10 @@ import { pbkdf2Async } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
-export const PIN_PATTERN = /^\d{4,6}$/;
+export const PIN_LENGTH = { min: 4, max: 6 };
+export const PIN_PATTERN = new RegExp(
+  `^\\d{${PIN_LENGTH.min},${PIN_LENGTH.max}}$`,
+);
 export const PIN_ATTEMPTS = 5;
 
 // Hermes interprets this, and an unlock has to feel immediate.

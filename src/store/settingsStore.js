@@ -10,6 +10,8 @@ export function createSettingsStore({ device }) {
     language: null,
     /** 'camera' or 'scanner'. */
     scanMode: 'camera',
+    /** Preparation's switch. */
+    showOptional: true,
     deviceId: '',
     appVersion: device.appVersion,
 

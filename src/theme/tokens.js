@@ -110,7 +110,7 @@ export const sizes = {
   stroke: 3,
   edge: 6,
   progress: 10,
-  column: 130,
+  quantity: 88,
   swipeAction: 96,
   viewfinderMin: 128,
   viewfinderMax: 240,

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { OPERATIONS } from '../../core/index.js';
 
 const LEVELS = ['pallet', 'case', 'item'];
 
@@ -19,3 +20,7 @@ export const formatLevels = (t, counts) =>
 
 /** Joins the parts of a line of small print, leaving out those that are empty. */
 export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** An event keeps a listed reason by its name, and any other as it was typed. */
+export const formatReason = (t, { op, reason }) =>
+  OPERATIONS[op].reasons?.includes(reason) ? t(`cause.${reason}`) : reason;

@@ -1,6 +1,7 @@
 import { labelOf } from '../../core/index.js';
 
 const SHOWN_LENGTH = 80;
+const UNPRINTABLE = /[^ -~\u00a0-\uffff]/g;
 
 const optionalLabel = key => key && labelOf(key);
 
@@ -19,11 +20,13 @@ export function reasonText(t, { reason, hint, ai, insideKey, limit, line }) {
 }
 
 /** The code that a verdict is about: a cycle's whole path, a unit, or the text as read. */
-export function subjectText({ path, key, raw }) {
+export function subjectText({ path, key, text }) {
   if (path?.length > 1) {
     return path.map(labelOf).join(' › ');
   }
-  return optionalLabel(key) ?? raw?.slice(0, SHOWN_LENGTH);
+  return (
+    optionalLabel(key) ?? text?.replace(UNPRINTABLE, ' ').slice(0, SHOWN_LENGTH)
+  );
 }
 
 export function warningTexts(t, { warnings = [], nearMatch, parentKey }) {

@@ -1,5 +1,7 @@
+import i18next from 'i18next';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { errorMessage } from './errorMessage';
 
 const SHOWN_MS = { success: 2500, info: 3000, warning: 4000, danger: 5000 };
 const ACTION_SHOWN_MS = 7000;
@@ -17,3 +19,9 @@ export function showToast(tone, title, { text, action } = {}) {
 }
 
 export const hideToast = () => Toast.hide();
+
+/** For a store action that failed. */
+export function showError(error) {
+  const { title, text } = errorMessage(i18next.t, error);
+  showToast('danger', title, { text });
+}

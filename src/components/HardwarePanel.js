@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { space, themedStyles } from '../theme';
+import Column from './Column';
+import Icon from './Icon';
+import { ScanBarcode } from './icons';
+import Text from './Text';
+
+/** Takes the viewfinder's place while a hardware scanner is in use. */
+export default function HardwarePanel({ title, caption, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.panel}>
+      <Icon glyph={ScanBarcode} size="iconLarge" color="onBand" />
+      <Column gap="xxs" grow>
+        <Text variant="strong" color="onBand">
+          {title}
+        </Text>
+        <Text variant="label" color="onBandMuted">
+          {caption}
+        </Text>
+      </Column>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  panel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    padding: space.lg,
+    backgroundColor: colors.navy,
+  },
+}));

@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createSight, readInvitation } from '../../core/index.js';
+import AuthLayout from '../components/AuthLayout';
+import Button from '../components/Button';
+import CameraPanel from '../components/CameraPanel';
+import Credentials from '../components/Credentials';
+import Field from '../components/Field';
+import { QrCode, Server, Ticket, X } from '../components/icons';
+import Notice from '../components/Notice';
+import Text from '../components/Text';
+import { useSession } from '../store';
+import { showToast } from '../utils/toast';
+import useAction from './hooks/useAction';
+import useAndroidBack from './hooks/useAndroidBack';
+import useRequiredFields from './hooks/useRequiredFields';
+import SessionNotice from './parts/SessionNotice';
+
+export default function Enrolment() {
+  const { t } = useTranslation();
+  const { server, enrol, readServer, showSignIn } = useSession.getState();
+  const isEnrolled = useSession(session => session.device !== null);
+  const form = useRequiredFields({
+    invitationCode: '',
+    username: '',
+    password: '',
+    server,
+  });
+  const [scanning, setScanning] = useState(false);
+  const [isPresented] = useState(createSight);
+  const { host } = readServer(form.values.server);
+
+  function takeInvitation(text) {
+    const invitation = readInvitation(text);
+    if (invitation) {
+      form.fill(invitation);
+      setScanning(false);
+    }
+    return Boolean(invitation);
+  }
+
+  function onRead({ text }) {
+    if (!takeInvitation(text) && isPresented(text, Date.now())) {
+      showToast('danger', t('enrolment.notInvitation'));
+    }
+  }
+
+  const [submit, busy, problem] = useAction(
+    async () => {
+      // A pasted QR text changes the server, which must be seen before a password goes there.
+      if (!takeInvitation(form.values.invitationCode) && form.check()) {
+        await enrol(form.values);
+      }
+    },
+    { inline: true },
+  );
+
+  const stopScanning = () => setScanning(false);
+  useAndroidBack(scanning ? stopScanning : isEnrolled && showSignIn);
+
+  return (
+    <AuthLayout title={t('enrolment.title')} text={t('enrolment.help')}>
+      <SessionNotice />
+      {scanning && (
+        <CameraPanel
+          caption={t('enrolment.aim')}
+          fallback={t('enrolment.typeInstead')}
+          onRead={onRead}
+        />
+      )}
+      <Field
+        label={t('enrolment.code')}
+        icon={Ticket}
+        action={
+          scanning
+            ? { icon: X, label: t('scanner.close'), onPress: stopScanning }
+            : {
+                icon: QrCode,
+                label: t('enrolment.scan'),
+                onPress: () => setScanning(true),
+              }
+        }
+        onBlur={() => takeInvitation(form.values.invitationCode)}
+        {...form.field('invitationCode')}
+      />
+      <Credentials field={form.field} onSubmit={submit} />
+      <Field
+        label={t('enrolment.server')}
+        icon={Server}
+        inputMode="url"
+        onSubmitEditing={submit}
+        {...form.field('server')}
+      />
+      {host && (
+        <Text variant="small" color="textMuted">
+          {t('signIn.sentTo', { host })}
+        </Text>
+      )}
+      {problem && (
+        <Notice tone="danger" title={problem.title} text={problem.text} />
+      )}
+      <Button label={t('enrolment.submit')} busy={busy} onPress={submit} />
+      {isEnrolled && (
+        <Button
+          kind="link"
+          label={t('enrolment.backToSignIn')}
+          onPress={showSignIn}
+        />
+      )}
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  MAX_DOC_NUMBER_LENGTH,
+  MAX_PICK_QUANTITY,
+  OPERATIONS,
+} from '../../core/index.js';
+import Body from '../components/Body';
+import Card from '../components/Card';
+import Field from '../components/Field';
+import Footer from '../components/Footer';
+import { FileText } from '../components/icons';
+import Loading from '../components/Loading';
+import SwitchRow from '../components/SwitchRow';
+import Text from '../components/Text';
+import { useDraft, useSettings } from '../store';
+import { showError } from '../utils/toast';
+import Page from './parts/Page';
+import Counterpart from './preparation/Counterpart';
+import PickList from './preparation/PickList';
+import Reason from './preparation/Reason';
+
+const CONTROLS = {
+  counterpart: Counterpart,
+  reason: Reason,
+  pickList: PickList,
+};
+
+const update = fields => useDraft.getState().update(fields).catch(showError);
+const setShowOptional = showOptional =>
+  useSettings.getState().choose({ showOptional }).catch(showError);
+
+export default function Preparation({ navigation }) {
+  const { t } = useTranslation();
+  const event = useDraft(draft => draft.event);
+  const problems = useDraft(draft => draft.problems);
+  const showOptional = useSettings(settings => settings.showOptional);
+  const [checked, setChecked] = useState(false);
+
+  if (!event) {
+    return (
+      <Page>
+        <Loading />
+      </Page>
+    );
+  }
+
+  const { fields } = OPERATIONS[event.op];
+  const named = need =>
+    Object.keys(fields).filter(name => fields[name] === need);
+  const optional = named('optional');
+
+  // A whole GLN is judged at once; the rest wait until the operator moves on.
+  const errorOf = name =>
+    problems[name] && (checked || problems[name] === 'check_digit')
+      ? t(`problem.${problems[name]}`, { most: MAX_PICK_QUANTITY })
+      : undefined;
+
+  function control(name) {
+    const Control = CONTROLS[name];
+    return (
+      <Control
+        key={name}
+        event={event}
+        error={errorOf(name)}
+        onChange={update}
+      />
+    );
+  }
+
+  function start() {
+    setChecked(true);
+    if (Object.keys(problems).length === 0) {
+      navigation.navigate('Scan');
+    } else if (optional.some(name => problems[name])) {
+      setShowOptional(true);
+    }
+  }
+
+  return (
+    <Page title={t(`op.${event.op}`)}>
+      <Body>
+        <Text variant="small" color="textMuted">
+          {t(`opHelp.${event.op}`)}
+        </Text>
+        <Card>
+          <Field
+            label={t('event.docNumber')}
+            icon={FileText}
+            autoCapitalize="characters"
+            maxLength={MAX_DOC_NUMBER_LENGTH}
+            value={event.docNumber}
+            error={errorOf('docNumber')}
+            onChangeText={docNumber => update({ docNumber })}
+          />
+          {named('required').map(control)}
+        </Card>
+        {optional.length > 0 && (
+          <Card>
+            <SwitchRow
+              label={t('preparation.showOptional')}
+              value={showOptional}
+              onChange={setShowOptional}
+            />
+            {showOptional && optional.map(control)}
+          </Card>
+        )}
+      </Body>
+      <Footer
+        left={{ label: t('common.back'), onPress: navigation.goBack }}
+        right={{ label: t('preparation.start'), onPress: start }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import Awaiting from '../components/Awaiting';
+import { useDraft } from '../store';
+import useQuery from './hooks/useQuery';
+import Page from './parts/Page';
+import ReviewFooter from './review/ReviewFooter';
+import ReviewList from './review/ReviewList';
+
+export default function Review() {
+  const { t } = useTranslation();
+  const event = useDraft(draft => draft.event);
+  const query = useQuery(
+    useDraft.getState().review,
+    useDraft(draft => draft.rows),
+  );
+  const review = query.data;
+  return (
+    <Page title={t('review.title')}>
+      {event && review ? (
+        <>
+          <ReviewList event={event} review={review} />
+          <ReviewFooter event={event} review={review} />
+        </>
+      ) : (
+        <Awaiting query={query} />
+      )}
+    </Page>
+  );
+}

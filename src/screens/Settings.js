@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Body from '../components/Body';
+import Button from '../components/Button';
+import Card from '../components/Card';
+import Dialog from '../components/Dialog';
+import Facts from '../components/Facts';
+import { LogOut, Send } from '../components/icons';
+import Notice from '../components/Notice';
+import RadioGroup from '../components/RadioGroup';
+import Text from '../components/Text';
+import { LANGUAGES } from '../i18n';
+import { useEvents, useSession, useSettings, useSync } from '../store';
+import { showError, showToast } from '../utils/toast';
+import useAction from './hooks/useAction';
+import Page from './parts/Page';
+
+export default function Settings() {
+  const { t, i18n } = useTranslation();
+  const { deviceId, appVersion, scanMode, choose } = useSettings();
+  const { user, server, signOut } = useSession();
+  const queued = useSync(sync => sync.diagnosticsQueued);
+  const pendingCount = useEvents(events => events.pendingCount);
+  const [asking, setAsking] = useState(false);
+
+  const [send, sending] = useAction(async () => {
+    if ((await useSync.getState().sendDiagnostics()) === 'sent') {
+      showToast('success', t('settings.diagnosticsSent'));
+    } else {
+      showToast('warning', t('settings.diagnosticsQueued'));
+    }
+  });
+  const [leave] = useAction(() => {
+    setAsking(false);
+    return signOut();
+  });
+
+  return (
+    <Page title={t('settings.title')}>
+      <Body>
+        <Card title={t('settings.language')}>
+          <RadioGroup
+            label={t('settings.language')}
+            options={LANGUAGES}
+            value={i18n.resolvedLanguage}
+            onChange={language => choose({ language }).catch(showError)}
+          />
+        </Card>
+        <Card title={t('settings.scanWith')}>
+          <RadioGroup
+            label={t('settings.scanWith')}
+            options={[
+              { value: 'camera', label: t('settings.camera') },
+              { value: 'scanner', label: t('settings.scanner') },
+            ]}
+            value={scanMode}
+            onChange={mode => choose({ scanMode: mode }).catch(showError)}
+          />
+        </Card>
+        <Card title={t('settings.support')}>
+          <Facts
+            facts={[
+              { label: t('settings.operator'), value: user?.name },
+              { label: t('settings.version'), value: appVersion },
+              { label: t('settings.deviceId'), value: deviceId, wide: true },
+              { label: t('enrolment.server'), value: server, wide: true },
+            ]}
+          />
+          <Text variant="small" color="textMuted">
+            {t('settings.diagnosticsHelp')}
+          </Text>
+          {queued && !sending && (
+            <Notice text={t('settings.diagnosticsWaiting')} />
+          )}
+          <Button
+            icon={Send}
+            label={t('settings.sendDiagnostics')}
+            busy={sending}
+            onPress={send}
+          />
+        </Card>
+        <Button
+          kind="danger"
+          icon={LogOut}
+          label={t('settings.signOut')}
+          onPress={() => setAsking(true)}
+        />
+      </Body>
+      {asking && (
+        <Dialog
+          title={t('settings.signOutTitle')}
+          text={
+            pendingCount > 0
+              ? t('settings.signOutPending', { count: pendingCount })
+              : t('settings.signOutText')
+          }
+          confirm={{ label: t('settings.signOut'), onPress: leave }}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import AuthLayout from '../components/AuthLayout';
+import Button from '../components/Button';
+import Credentials from '../components/Credentials';
+import Notice from '../components/Notice';
+import { useSession } from '../store';
+import { joinParts } from '../utils/format';
+import useAction from './hooks/useAction';
+import useAndroidBack from './hooks/useAndroidBack';
+import useRequiredFields from './hooks/useRequiredFields';
+import SessionNotice from './parts/SessionNotice';
+
+export default function SignIn() {
+  const { t } = useTranslation();
+  const {
+    server,
+    location,
+    hasPin,
+    readServer,
+    signIn,
+    showPin,
+    showEnrolment,
+  } = useSession();
+  const form = useRequiredFields({ username: '', password: '' });
+  const [submit, busy, problem] = useAction(
+    () => form.check() && signIn(form.values),
+    { inline: true },
+  );
+  useAndroidBack(hasPin && showPin);
+
+  return (
+    <AuthLayout
+      title={t('signIn.title')}
+      text={joinParts(location?.name, readServer(server).host)}
+    >
+      <SessionNotice />
+      <Credentials field={form.field} onSubmit={submit} />
+      {problem && (
+        <Notice tone="danger" title={problem.title} text={problem.text} />
+      )}
+      <Button label={t('signIn.title')} busy={busy} onPress={submit} />
+      {hasPin && (
+        <Button
+          kind="outline"
+          label={t('signIn.backToPin')}
+          onPress={showPin}
+        />
+      )}
+      <Button
+        kind="link"
+        label={t('signIn.newInvitation')}
+        onPress={showEnrolment}
+      />
+    </AuthLayout>
+  );
+}

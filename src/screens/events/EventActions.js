@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Dialog from '../../components/Dialog';
+import Footer from '../../components/Footer';
+import { useEvents } from '../../store';
+import { showToast } from '../../utils/toast';
+import useAction from '../hooks/useAction';
+import useOpenEvent from '../hooks/useOpenEvent';
+
+/** Delete and Edit for a draft, Edit and Retry for a failed event, and nothing for the rest. */
+export default function EventActions({
+  event: { id, status, editable, docNumber, codeCount },
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [asking, setAsking] = useState(false);
+  const [open, opening] = useOpenEvent();
+  const [retry, retrying] = useAction(() => useEvents.getState().retry(id));
+  const [deleteDraft] = useAction(async () => {
+    setAsking(false);
+    await useEvents.getState().deleteDraft(id);
+    showToast('success', t('event.deleted'), { text: docNumber });
+    navigation.goBack();
+  });
+  const edit = editable && {
+    label: t('event.edit'),
+    busy: opening,
+    onPress: () => open(id),
+  };
+
+  if (status === 'failed') {
+    return (
+      <Footer
+        left={edit}
+        right={{ label: t('event.retry'), busy: retrying, onPress: retry }}
+      />
+    );
+  }
+  return status === 'draft' ? (
+    <Footer
+      left={{
+        kind: 'danger',
+        label: t('event.delete'),
+        onPress: () => setAsking(true),
+      }}
+      right={edit}
+    >
+      {asking && (
+        <Dialog
+          tone="danger"
+          title={t('event.deleteTitle')}
+          text={t('event.deleteText', { count: codeCount, docNumber })}
+          confirm={{
+            kind: 'danger',
+            label: t('event.deleteYes'),
+            onPress: deleteDraft,
+          }}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Footer>
+  ) : null;
+}

@@ -1,0 +1,5 @@
+import { useReference } from '../../store';
+
+export default function useProductName(gtin) {
+  return useReference(reference => reference.productsByGtin.get(gtin)?.name);
+}

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createSight } from '../../../core/index.js';
+import { buzz } from '../../device/haptics';
+import { useStock } from '../../store';
+import { reasonText, subjectText } from '../../utils/scanMessages';
+import { showToast } from '../../utils/toast';
+
+/**
+ * Reads labels outside an event. `take(reading)` returns the reason for which a
+ * valid label is of no use here, or nothing. The result says if it was taken.
+ */
+export default function useReader(take) {
+  const { t } = useTranslation();
+  const [isPresented] = useState(createSight);
+
+  return ({ text, format, source = 'camera' }) => {
+    const reading = useStock.getState().read({ text, format, source });
+    if (source === 'camera' && !isPresented(text, Date.now())) {
+      return false;
+    }
+    const reason = reading.ok ? take(reading) : reading.reason;
+    buzz(reason ? 'refused' : 'accepted');
+    if (reason) {
+      showToast(
+        reading.ok ? 'info' : 'danger',
+        reasonText(t, { ...reading, reason }),
+        { text: subjectText({ text }) },
+      );
+    }
+    return !reason;
+  };
+}

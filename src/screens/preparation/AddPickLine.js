@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Dropdown from '../../components/Dropdown';
+import { ScanBarcode } from '../../components/icons';
+import { useDraft, useReference } from '../../store';
+import { showError } from '../../utils/toast';
+import useReader from '../hooks/useReader';
+import Scanner from '../parts/Scanner';
+
+const add = gtin => useDraft.getState().addPickLine(gtin).catch(showError);
+
+/** Adds one of a product to the list, chosen by name or scanned. */
+export default function AddPickLine() {
+  const { t } = useTranslation();
+  const products = useReference(reference => reference.products);
+  const [scanning, setScanning] = useState(false);
+  const onRead = useReader(({ gtin }) => {
+    if (!gtin) {
+      return 'no_product';
+    }
+    add(gtin);
+  });
+  return (
+    <>
+      {scanning ? (
+        <Scanner
+          caption={t('picking.aim')}
+          fallback={t('picking.chooseInstead')}
+          onRead={onRead}
+        />
+      ) : (
+        <Dropdown
+          label={t('picking.addProduct')}
+          placeholder={t('picking.chooseProduct')}
+          items={products.map(({ gtin, name }) => ({
+            value: gtin,
+            label: name,
+          }))}
+          onChange={add}
+        />
+      )}
+      <Button
+        kind="outline"
+        icon={ScanBarcode}
+        label={scanning ? t('scanner.close') : t('picking.scanProduct')}
+        onPress={() => setScanning(!scanning)}
+      />
+    </>
+  );
+}

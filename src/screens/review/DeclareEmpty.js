@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Dialog from '../../components/Dialog';
+import { useDraft } from '../../store';
+import { formatLevels } from '../../utils/format';
+import useAction from '../hooks/useAction';
+
+/** For a container that no longer holds what the records say. */
+export default function DeclareEmpty({ container: { key, contents } }) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const [declare, busy] = useAction(() => {
+    setAsking(false);
+    return useDraft.getState().declareEmpty(key);
+  });
+  return (
+    <>
+      <Button
+        kind="outline"
+        label={t('review.isEmpty')}
+        busy={busy}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <Dialog
+          title={t('review.emptyTitle')}
+          text={t('review.emptyText', { contents: formatLevels(t, contents) })}
+          confirm={{ label: t('review.emptyYes'), onPress: declare }}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Dialog from '../../components/Dialog';
+import Footer from '../../components/Footer';
+import Text from '../../components/Text';
+import { useDraft } from '../../store';
+import { showToast } from '../../utils/toast';
+import useAction from '../hooks/useAction';
+
+export default function ReviewFooter({ event, review }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const picking = useDraft(draft => draft.picking);
+  const obstacle = useDraft(draft => draft.finishObstacle);
+  // `{ packNext }` while a short or over pick waits for the operator's word.
+  const [question, setQuestion] = useState(null);
+
+  const [save, busy] = useAction(async ({ packNext }) => {
+    setQuestion(null);
+    const { confirm, confirmAndPackNext } = useDraft.getState();
+    const saved = await (packNext ? confirmAndPackNext() : confirm());
+    if (saved) {
+      showToast('success', t('review.saved'), { text: saved.docNumber });
+      navigation.popTo(packNext ? 'Scan' : 'Home');
+    }
+  });
+  const ask = picking && !picking.exact ? setQuestion : save;
+  const disabled = obstacle !== null || review.problems.length > 0;
+
+  return (
+    <Footer
+      left={{
+        label: t('common.back'),
+        disabled: busy,
+        onPress: navigation.goBack,
+      }}
+      right={{
+        label: event.eventTime ? t('event.retry') : t('review.confirm'),
+        disabled,
+        busy,
+        onPress: () => ask({ packNext: false }),
+      }}
+    >
+      {obstacle && (
+        <Text variant="label" color="textMuted">
+          {t(`error.${obstacle}`)}
+        </Text>
+      )}
+      {review.offersPackNext && (
+        <Button
+          kind="outline"
+          label={t('review.packNext')}
+          disabled={disabled || busy}
+          onPress={() => ask({ packNext: true })}
+        />
+      )}
+      {question && (
+        <Dialog
+          tone="warning"
+          title={picking.short ? t('review.shortTitle') : t('review.overTitle')}
+          text={[
+            picking.short && t('review.short'),
+            picking.over && t('review.over'),
+          ]
+            .filter(Boolean)
+            .join('\n')}
+          confirm={{
+            label: t('review.confirmAnyway'),
+            onPress: () => save(question),
+          }}
+          onCancel={() => setQuestion(null)}
+        />
+      )}
+    </Footer>
+  );
+}

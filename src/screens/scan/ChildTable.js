@@ -1,0 +1,86 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import Awaiting from '../../components/Awaiting';
+import CheckRow from '../../components/CheckRow';
+import Column from '../../components/Column';
+import EmptyState from '../../components/EmptyState';
+import List from '../../components/List';
+import Text from '../../components/Text';
+import { useDraft, useStock } from '../../store';
+import { showError } from '../../utils/toast';
+import useQuery from '../hooks/useQuery';
+import ChildRow from './ChildRow';
+
+const setAll = all => useDraft.getState().setAllChildren(all).catch(showError);
+
+/** Disaggregation: the parent's children, each to be ticked or scanned. */
+export default function ChildTable() {
+  const { t } = useTranslation();
+  const parentKey = useDraft(draft => draft.parent?.key);
+  const all = useDraft(draft => Boolean(draft.event?.allChildren));
+  const rows = useDraft(draft => draft.rows);
+  const query = useQuery(
+    useCallback(
+      async () => ({
+        parentKey,
+        children: parentKey
+          ? await useStock.getState().children(parentKey)
+          : [],
+      }),
+      [parentKey],
+    ),
+    useStock(stock => stock.revision),
+  );
+
+  if (!parentKey) {
+    return (
+      <EmptyState
+        title={t('unpack.noParent')}
+        text={t('unpack.noParentHelp')}
+      />
+    );
+  }
+  if (query.data?.parentKey !== parentKey) {
+    return <Awaiting query={query} />;
+  }
+
+  const { children } = query.data;
+  const chosen = new Set(rows.map(row => row.key));
+  const held = new Set(children.map(child => child.key));
+  const data = rows.filter(row => !held.has(row.key)).concat(children);
+
+  return (
+    <List
+      data={data}
+      renderItem={({ item }) => (
+        <ChildRow code={item} checked={all || chosen.has(item.key)} />
+      )}
+      ListHeaderComponent={
+        <CheckRow
+          head
+          label={t('unpack.selectAll')}
+          checked={all}
+          onChange={setAll}
+        >
+          <Column grow>
+            <Text variant="value">{t('unpack.selectAll')}</Text>
+          </Column>
+          {data.length > 0 && (
+            <Text variant="label" color="textMuted">
+              {t('unpack.selected', {
+                selected: all ? data.length : rows.length,
+                total: data.length,
+              })}
+            </Text>
+          )}
+        </CheckRow>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          title={t('code.contentsUnknown')}
+          text={t('unpack.unknownHelp')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Footer from '../../components/Footer';
+import ManualEntry from '../../components/ManualEntry';
+import Text from '../../components/Text';
+import { useDraft, useSettings } from '../../store';
+import { showError } from '../../utils/toast';
+
+async function scanTyped(text) {
+  const verdict = await useDraft
+    .getState()
+    .scan({ text, source: 'typed' })
+    .catch(showError);
+  // Only text that could not be read as a unit is worth correcting.
+  return (
+    Boolean(verdict) && (verdict.outcome !== 'refuse' || Boolean(verdict.key))
+  );
+}
+
+export default function ScanFooter() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const obstacle = useDraft(draft => draft.finishObstacle);
+  const isEdit = useDraft(draft => Boolean(draft.event?.eventTime));
+  const canType = useDraft(draft => draft.event?.config.manualEntryAllowed);
+  const usesCamera = useSettings(settings => settings.scanMode === 'camera');
+  return (
+    <Footer
+      left={{
+        label: isEdit ? t('common.close') : t('scan.saveDraft'),
+        onPress: () => navigation.popToTop(),
+      }}
+      right={{
+        label: t('scan.finish'),
+        disabled: obstacle !== null,
+        onPress: () => navigation.navigate('Review'),
+      }}
+    >
+      {obstacle === 'pick_incomplete' && (
+        <Text variant="label" color="textMuted">
+          {t('error.pick_incomplete')}
+        </Text>
+      )}
+      {canType && usesCamera && (
+        <ManualEntry submitLabel={t('scan.add')} onSubmit={scanTyped} />
+      )}
+    </Footer>
+  );
+}

@@ -1,0 +1,39 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import ListItem from '../../components/ListItem';
+import SwipeToRemove from '../../components/SwipeToRemove';
+import { useDraft } from '../../store';
+import { showError } from '../../utils/toast';
+import useContentsLink from '../hooks/useContentsLink';
+import RemoveButton, { removeWithUndo } from '../parts/RemoveButton';
+import Unit from '../parts/Unit';
+
+function levelLink(t, { key, sscc, level }) {
+  const other = level === 'case' ? 'pallet' : 'case';
+  return (
+    sscc && {
+      label: t(`scan.markAs.${other}`),
+      onPress: () => useDraft.getState().setLevel(key, other).catch(showError),
+    }
+  );
+}
+
+function ScannedRow({ row }) {
+  const { t } = useTranslation();
+  const contentsLink = useContentsLink();
+  const rejected = useDraft(draft => draft.event?.errorKeys.includes(row.key));
+  return (
+    <ListItem>
+      <SwipeToRemove onRemove={() => removeWithUndo(t, row.key)}>
+        <Unit
+          code={rejected ? { ...row, problem: row.problem ?? 'rejected' } : row}
+          link={contentsLink(row) ?? levelLink(t, row)}
+        >
+          <RemoveButton code={row.key} />
+        </Unit>
+      </SwipeToRemove>
+    </ListItem>
+  );
+}
+
+export default memo(ScannedRow);

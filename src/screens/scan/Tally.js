@@ -1,0 +1,9 @@
+import Counter from '../../components/Counter';
+import { useDraft } from '../../store';
+
+export default function Tally() {
+  const count = useDraft(draft => draft.count);
+  const limit = useDraft(draft => draft.event?.config.maxUnitsPerEvent);
+  const totals = useDraft(draft => draft.totals);
+  return <Counter count={count} limit={limit} levels={totals} />;
+}

@@ -1,0 +1,16 @@
+import { MAX_NESTING } from '../../core/index.js';
+
+/** `{ title, text }` for a store's error. One that names no known cause came from storage. */
+export function errorMessage(t, { code, status, message }) {
+  const text = t(`errorHelp.${code}`, { defaultValue: '' });
+  const title = t([`error.${code}`, `reason.${code}`], {
+    defaultValue: '',
+    limit: MAX_NESTING,
+  });
+  if (title) {
+    return { title, text };
+  }
+  return status
+    ? { title: t('error.refused'), text: message }
+    : { title: t('error.storage'), text: t('errorHelp.storage') };
+}
