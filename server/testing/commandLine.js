@@ -5,9 +5,9 @@ import { fileURLToPath } from 'node:url';
 const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 
 /** Starts `sct` on a test store. `ended` gives `{ status, output }`. */
-export function startSct({ dataDir, databaseUrl }, ...args) {
+export function startSct({ dataDir, databaseUrl, env }, ...args) {
   const child = spawn(process.execPath, [CLI, ...args, '--data', dataDir], {
-    env: { ...process.env, DATABASE_URL: databaseUrl },
+    env: { ...process.env, ...env, DATABASE_URL: databaseUrl },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
