@@ -68,7 +68,6 @@ test('a long list shows more on request', async () => {
   await sendEvent(server, warehouse, {
     op: 'receipt',
     docNumber: 'RCV-2',
-    counterpartGln: '9521141000014',
     keys,
   });
   await admin.open('Stock');
