@@ -25,7 +25,7 @@ import Startup from './src/screens/Startup';
 import Stock from './src/screens/Stock';
 import { useDraft, useSession, useSettings } from './src/store';
 import { SchemeContext, useColors } from './src/theme';
-import { hideToast } from './src/utils/toast';
+import { leaveToastBehind } from './src/utils/toast';
 
 const Stack = createNativeStackNavigator();
 
@@ -57,7 +57,7 @@ function Navigation() {
   const place = useRef(undefined);
 
   useEffect(() => {
-    hideToast();
+    leaveToastBehind();
     // Every sign-in passes through here, and starts at Home.
     if (phase === 'pinSetup') {
       place.current = undefined;
@@ -65,6 +65,10 @@ function Navigation() {
   }, [phase]);
 
   function follow(state) {
+    const isNewScreen = state.index !== (place.current?.index ?? 0);
+    if (isNewScreen) {
+      leaveToastBehind();
+    }
     place.current = state;
     const { event, close } = useDraft.getState();
     if (event && !state.routes.some(route => route.name === 'Preparation')) {

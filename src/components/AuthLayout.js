@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,16 +9,19 @@ import Frame from './Frame';
 import Text from './Text';
 import useShortWindow from './useShortWindow';
 
-/** A navy upper part with the mark, over a white form. */
-export default function AuthLayout({ title, text, children }) {
+/** A navy upper part with the mark, over a white form. `revealEnd` keeps the form's end in view. */
+export default function AuthLayout({ title, text, revealEnd, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const scroll = useRef(null);
   const short = useShortWindow();
   const size = short ? sizes.iconLarge : sizes.iconHuge;
   return (
     <Frame>
       <ScrollView
+        ref={scroll}
+        onContentSizeChange={() => revealEnd && scroll.current.scrollToEnd()}
         keyboardShouldPersistTaps="handled"
         style={styles.page}
         contentContainerStyle={styles.content}

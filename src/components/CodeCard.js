@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isSscc } from '../../core/index.js';
 import { radii, sizes, space, themedStyles } from '../theme';
 import Badge from './Badge';
 import Chip from './Chip';
 import CodeSummary from './CodeSummary';
 import { LEVEL_ICONS, STATE_LOOKS } from './glyphs';
-import { Tag } from './icons';
 import Row from './Row';
 import Text from './Text';
 import { TONES } from './tones';
@@ -19,13 +19,7 @@ function toneOf({ problem, warnings }) {
 }
 
 /** A unit in a list. `link` is `{ label, onPress }` for a tap on it, `children` sit at its right and `footer` below. */
-export default function CodeCard({
-  code,
-  productName,
-  link,
-  footer,
-  children,
-}) {
+export default function CodeCard({ code, link, footer, children, ...summary }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const tone = toneOf(code);
@@ -37,9 +31,12 @@ export default function CodeCard({
         <Main accessible style={styles.main} {...press}>
           <Badge
             tone={tone}
-            icon={TONES[tone]?.icon ?? LEVEL_ICONS[code.level] ?? Tag}
+            icon={
+              TONES[tone]?.icon ??
+              LEVEL_ICONS[code.level ?? (isSscc(code.key) ? 'case' : 'item')]
+            }
           />
-          <CodeSummary code={code} productName={productName}>
+          <CodeSummary code={code} {...summary}>
             {code.state || label ? (
               <Row wrap>
                 {code.state && (

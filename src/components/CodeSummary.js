@@ -10,8 +10,13 @@ import { reasonText, warningTexts } from '../utils/scanMessages';
 import Column from './Column';
 import Text from './Text';
 
-/** The lines that name a unit. All but `code.key` is optional. */
-export default function CodeSummary({ code, productName, children }) {
+/** The lines that name a unit. All but `code.key` is optional; `underProduct` leaves out the product's name. */
+export default function CodeSummary({
+  code,
+  productName,
+  underProduct,
+  children,
+}) {
   const { t } = useTranslation();
   const {
     key,
@@ -44,11 +49,13 @@ export default function CodeSummary({ code, productName, children }) {
 
   return (
     <Column gap="xxs" grow>
-      <Text variant="value" numberOfLines={2}>
-        {gtin
-          ? (productName ?? t('code.gtinIs', { gtin }))
-          : (levelName ?? t('code.container'))}
-      </Text>
+      {!(gtin && underProduct) && (
+        <Text variant="value" numberOfLines={2}>
+          {gtin
+            ? (productName ?? t('code.gtinIs', { gtin }))
+            : (levelName ?? t('code.container'))}
+        </Text>
+      )}
       <Text variant="code">{sscc ?? t('code.serialIs', { serial })}</Text>
       {contents
         ? note(

@@ -10,7 +10,6 @@ import {
   sizes,
   space,
   themedStyles,
-  typography,
   useColors,
 } from '../theme';
 import Icon from './Icon';
@@ -121,11 +120,9 @@ const useStyles = themedStyles(colors => ({
   placeholder: { color: colors.textMuted },
   sheet: { flex: 1, backgroundColor: colors.card },
   head: {
-    paddingLeft: space.lg,
-    paddingRight: space.xs,
     borderBottomColor: colors.line,
   },
-  title: { ...typography.title, color: colors.text },
+  title: { paddingLeft: space.sm },
   close: {
     width: sizes.target,
     height: sizes.target,

@@ -4,8 +4,9 @@ import { useColors } from '../theme';
 import Icon from './Icon';
 import { TONES } from './tones';
 
-const HOLD_MS = { success: 150, info: 150, warning: 450, danger: 450 };
+const HOLD_MS = { success: 150, warning: 450, danger: 450 };
 const FADE_MS = 250;
+const OPACITY = 0.8;
 
 /** Washes its parent in a tone, with the tone's icon, each time that `signal` is a new object. */
 export default function Flash({ signal }) {
@@ -16,7 +17,7 @@ export default function Flash({ signal }) {
     if (!signal) {
       return undefined;
     }
-    opacity.setValue(0.88);
+    opacity.setValue(OPACITY);
     const fade = Animated.timing(opacity, {
       toValue: 0,
       delay: HOLD_MS[signal.tone],
@@ -53,6 +54,7 @@ const styles = StyleSheet.create({
   flash: {
     alignItems: 'center',
     justifyContent: 'center',
+    overflow: 'hidden',
     pointerEvents: 'none',
   },
 });

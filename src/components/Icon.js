@@ -1,6 +1,7 @@
 import { sizes, useColors } from '../theme';
 
-const KEEP_SIZE = { flexShrink: 0 };
+// A browser gives an SVG none of a View's defaults.
+const LIKE_A_VIEW = { flexShrink: 0, position: 'relative' };
 
 export default function Icon({ glyph: Glyph, size = 'icon', color = 'text' }) {
   const colors = useColors();
@@ -8,7 +9,7 @@ export default function Icon({ glyph: Glyph, size = 'icon', color = 'text' }) {
     <Glyph
       size={sizes[size]}
       color={colors[color]}
-      style={KEEP_SIZE}
+      style={LIKE_A_VIEW}
       aria-hidden
     />
   );

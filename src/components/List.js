@@ -17,6 +17,7 @@ const renderTitle = ({ section: { title } }) =>
 export default function List({ sections, ...props }) {
   const content = useContentStyle();
   const shared = {
+    role: 'list',
     keyboardShouldPersistTaps: 'handled',
     initialNumToRender: 10,
     windowSize: 3,
@@ -33,7 +34,7 @@ export default function List({ sections, ...props }) {
       {...shared}
     />
   ) : (
-    <FlatList role="list" {...shared} />
+    <FlatList {...shared} />
   );
 }
 

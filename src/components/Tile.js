@@ -3,12 +3,22 @@ import { space } from '../theme';
 import Badge from './Badge';
 import Card from './Card';
 import Text from './Text';
+import useShortWindow from './useShortWindow';
 
-export default function Tile({ icon, label, onPress }) {
+export default function Tile({ icon, tone, label, onPress }) {
+  const short = useShortWindow();
   return (
-    <Card aria-label={label} style={styles.tile} onPress={onPress}>
-      <Badge icon={icon} />
-      <Text variant="label" style={styles.label}>
+    <Card
+      aria-label={label}
+      style={[styles.tile, short && styles.short]}
+      onPress={onPress}
+    >
+      <Badge icon={icon} tone={tone} />
+      <Text
+        variant={short ? 'label' : 'value'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {label}
       </Text>
     </Card>
@@ -21,7 +31,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.xxs,
-    paddingVertical: space.lg,
+    paddingVertical: space.xl,
   },
-  label: { textAlign: 'center' },
+  short: { gap: space.xs, paddingVertical: space.sm },
 });

@@ -43,6 +43,7 @@ export default function Viewfinder({
           onError={onError}
         />
       )}
+      <View style={styles.shade} />
       <View style={styles.frame}>
         {CORNERS.map(corner => (
           <View key={corner} style={[styles.corner, styles[corner]]} />
@@ -71,17 +72,25 @@ export default function Viewfinder({
 
 const useStyles = themedStyles(colors => ({
   viewfinder: { overflow: 'hidden', backgroundColor: colors.viewfinder },
+  shade: {
+    ...StyleSheet.absoluteFill,
+    borderWidth: space.md,
+    borderColor: colors.scrim,
+    pointerEvents: 'none',
+  },
+  // The corners lie in the shade, where they show against a white label too.
   frame: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    margin: space.md,
+    margin: space.md - sizes.stroke,
+    paddingBottom: space.sm,
     pointerEvents: 'none',
   },
   corner: {
     position: 'absolute',
-    width: sizes.icon,
-    height: sizes.icon,
+    width: sizes.iconLarge,
+    height: sizes.iconLarge,
     borderColor: colors.onBand,
   },
   topLeft: {
@@ -89,28 +98,24 @@ const useStyles = themedStyles(colors => ({
     left: 0,
     borderTopWidth: sizes.stroke,
     borderLeftWidth: sizes.stroke,
-    borderTopLeftRadius: radii.card,
   },
   topRight: {
     top: 0,
     right: 0,
     borderTopWidth: sizes.stroke,
     borderRightWidth: sizes.stroke,
-    borderTopRightRadius: radii.card,
   },
   bottomLeft: {
     bottom: 0,
     left: 0,
     borderBottomWidth: sizes.stroke,
     borderLeftWidth: sizes.stroke,
-    borderBottomLeftRadius: radii.card,
   },
   bottomRight: {
     bottom: 0,
     right: 0,
     borderBottomWidth: sizes.stroke,
     borderRightWidth: sizes.stroke,
-    borderBottomRightRadius: radii.card,
   },
   caption: {
     marginHorizontal: space.xl,

@@ -59,7 +59,11 @@ export default function Enrolment() {
   useAndroidBack(scanning ? stopScanning : isEnrolled && showSignIn);
 
   return (
-    <AuthLayout title={t('enrolment.title')} text={t('enrolment.help')}>
+    <AuthLayout
+      title={t('enrolment.title')}
+      text={t('enrolment.help')}
+      revealEnd={Boolean(problem) && !scanning}
+    >
       <SessionNotice />
       {scanning && (
         <CameraPanel

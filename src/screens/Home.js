@@ -106,6 +106,18 @@ export default function Home({ navigation }) {
                 onPress={() => begin(op)}
               />
             ))}
+            <Tile
+              icon={ListChecks}
+              tone="info"
+              label={t('events.title')}
+              onPress={open('EventList')}
+            />
+            <Tile
+              icon={Boxes}
+              tone="info"
+              label={t('stock.title')}
+              onPress={open('Stock')}
+            />
           </Grid>
           <Grid>
             <CountCard
@@ -129,16 +141,6 @@ export default function Home({ navigation }) {
               onPress={open('Stock')}
             />
           </Grid>
-          <LinkRow
-            icon={ListChecks}
-            title={t('events.title')}
-            onPress={open('EventList')}
-          />
-          <LinkRow
-            icon={Boxes}
-            title={t('stock.title')}
-            onPress={open('Stock')}
-          />
         </Column>
       </ScrollView>
       <RoundButton

@@ -49,6 +49,7 @@ export default function Preparation({ navigation }) {
   const named = need =>
     Object.keys(fields).filter(name => fields[name] === need);
   const optional = named('optional');
+  const isComplete = Object.keys(problems).length === 0;
 
   // A whole GLN is judged at once; the rest wait until the operator moves on.
   const errorOf = name =>
@@ -70,7 +71,7 @@ export default function Preparation({ navigation }) {
 
   function start() {
     setChecked(true);
-    if (Object.keys(problems).length === 0) {
+    if (isComplete) {
       navigation.navigate('Scan');
     } else if (optional.some(name => problems[name])) {
       setShowOptional(true);
@@ -109,7 +110,13 @@ export default function Preparation({ navigation }) {
       <Footer
         left={{ label: t('common.back'), onPress: navigation.goBack }}
         right={{ label: t('preparation.start'), onPress: start }}
-      />
+      >
+        {checked && !isComplete && (
+          <Text variant="label" color="dangerText">
+            {t('preparation.incomplete')}
+          </Text>
+        )}
+      </Footer>
     </Page>
   );
 }

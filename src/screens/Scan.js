@@ -10,6 +10,7 @@ import Prompt from './scan/Prompt';
 import Reader from './scan/Reader';
 import ScanFooter from './scan/ScanFooter';
 import ScanLists from './scan/ScanLists';
+import Tally from './scan/Tally';
 
 // Each part takes what it shows from the store, so a scan redraws one row and the counter.
 export default function Scan() {
@@ -28,6 +29,7 @@ export default function Scan() {
       {ready ? (
         <>
           <Reader />
+          <Tally />
           {hasParent && <Parent />}
           {effect === 'unpack' ? <ChildTable /> : <ScanLists />}
           <ScanFooter />

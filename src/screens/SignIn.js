@@ -30,6 +30,7 @@ export default function SignIn() {
 
   return (
     <AuthLayout
+      revealEnd={Boolean(problem)}
       title={t('signIn.title')}
       text={joinParts(location?.name, readServer(server).host)}
     >

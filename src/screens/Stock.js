@@ -68,7 +68,7 @@ export default function Stock() {
           onChangeText={setText}
         />
       </Strip>
-      <Tabs scrolls tabs={tabs} value={tab} onChange={setTab}>
+      <Tabs tabs={tabs} value={tab} onChange={setTab}>
         <StockList state={tab === 'all' ? undefined : tab} text={text} />
       </Tabs>
     </Page>

@@ -6,8 +6,11 @@ import { errorMessage } from './errorMessage';
 const SHOWN_MS = { success: 2500, info: 3000, warning: 4000, danger: 5000 };
 const ACTION_SHOWN_MS = 7000;
 
+let lastTone;
+
 /** `action` is `{ label, onPress }`. */
 export function showToast(tone, title, { text, action } = {}) {
+  lastTone = tone;
   Toast.show({
     type: tone,
     text1: title,
@@ -18,7 +21,12 @@ export function showToast(tone, title, { text, action } = {}) {
   AccessibilityInfo.announceForAccessibility(title);
 }
 
-export const hideToast = () => Toast.hide();
+/** A toast is about the screen that showed it, unless it says that the screen's work was saved. */
+export function leaveToastBehind() {
+  if (lastTone !== 'success') {
+    Toast.hide();
+  }
+}
 
 /** For a store action that failed. */
 export function showError(error) {

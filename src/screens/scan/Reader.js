@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { useDraft } from '../../store';
 import { showError } from '../../utils/toast';
 import Scanner from '../parts/Scanner';
-import Tally from './Tally';
+
 import Verdicts from './Verdicts';
 
 const onRead = read => useDraft.getState().scan(read).catch(showError);
 
-/** The scanner and the counter, which each verdict washes in its colour. */
+/** The scanner, which each verdict washes in its colour. */
 export default function Reader() {
   const { t } = useTranslation();
   const needsParent = useDraft(draft => draft.finishObstacle === 'no_parent');
@@ -22,7 +22,6 @@ export default function Reader() {
         behindDialog={behindDialog}
         onRead={onRead}
       />
-      <Tally />
       <Verdicts />
     </View>
   );

@@ -31,6 +31,7 @@ export default function StockList({ state, text }) {
       {item.row && (
         <Unit
           code={item.row}
+          underProduct={item.depth > 0}
           link={{
             onPress: () => navigation.push('Lookup', { code: item.row.key }),
           }}
