@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import { radii, sizes, space, themedStyles } from '../theme';
 import Column from './Column';
 import Frame from './Frame';
 import Text from './Text';
+import useRevealEnd from './useRevealEnd';
 import useShortWindow from './useShortWindow';
 
 /** A navy upper part with the mark, over a white form. `revealEnd` keeps the form's end in view. */
@@ -14,14 +14,13 @@ export default function AuthLayout({ title, text, revealEnd, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const scroll = useRef(null);
+
   const short = useShortWindow();
   const size = short ? sizes.iconLarge : sizes.iconHuge;
   return (
     <Frame>
       <ScrollView
-        ref={scroll}
-        onContentSizeChange={() => revealEnd && scroll.current.scrollToEnd()}
+        {...useRevealEnd(revealEnd)}
         keyboardShouldPersistTaps="handled"
         style={styles.page}
         contentContainerStyle={styles.content}

@@ -71,6 +71,8 @@ const useStyles = themedStyles(colors => ({
     width: '100%',
     maxWidth: sizes.dialog,
     maxHeight: '100%',
+    borderWidth: sizes.line,
+    borderColor: colors.line,
     borderRadius: radii.card,
     overflow: 'hidden',
     backgroundColor: colors.card,

@@ -56,6 +56,8 @@ export default function Dropdown({
     <Labelled label={label} error={error} hint={hint}>
       <DropDownPicker
         listMode="MODAL"
+        // A full-screen list needs no measuring of the room around the control.
+        dropDownDirection="BOTTOM"
         modalTitle={label}
         open={open}
         setOpen={setOpen}

@@ -4,7 +4,8 @@ import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { radii, sizes, space, themedStyles } from '../theme';
 import Text from './Text';
 
-export default function SwipeToRemove({ onRemove, children }) {
+/** `onSwiping` is told when the row leaves its place and when it is back. */
+export default function SwipeToRemove({ onRemove, onSwiping, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -12,6 +13,8 @@ export default function SwipeToRemove({ onRemove, children }) {
       rightThreshold={sizes.swipeAction}
       useNativeAnimations={Platform.OS !== 'web'}
       containerStyle={styles.row}
+      onSwipeableOpenStartDrag={() => onSwiping(true)}
+      onSwipeableClose={() => onSwiping(false)}
       onSwipeableOpen={(_, swipeable) => {
         // A removal that fails leaves the row in the list, so it must not stay open.
         swipeable.close();

@@ -12,7 +12,8 @@ export default function Tabs({
 }) {
   const styles = useStyles();
   const colors = useColors();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const overflows = scrolls || fontScale > 1;
   return (
     <TabView
       initialLayout={{ width }}
@@ -26,11 +27,11 @@ export default function Tabs({
       renderTabBar={props => (
         <TabBar
           {...props}
-          scrollEnabled={scrolls}
+          scrollEnabled={overflows}
           activeColor={colors.primary}
           inactiveColor={colors.textMuted}
           style={styles.bar}
-          tabStyle={[styles.tab, scrolls && styles.fitted]}
+          tabStyle={[styles.tab, overflows && styles.fitted]}
           indicatorStyle={styles.underline}
         />
       )}

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { space } from '../theme';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { sizes, space } from '../theme';
 import Badge from './Badge';
 import Card from './Card';
 import Text from './Text';
@@ -7,6 +7,7 @@ import useShortWindow from './useShortWindow';
 
 export default function Tile({ icon, tone, label, onPress }) {
   const short = useShortWindow();
+  const narrow = useWindowDimensions().width < sizes.narrowWindow;
   return (
     <Card
       aria-label={label}
@@ -15,7 +16,7 @@ export default function Tile({ icon, tone, label, onPress }) {
     >
       <Badge icon={icon} tone={tone} />
       <Text
-        variant={short ? 'label' : 'value'}
+        variant={narrow ? 'label' : 'value'}
         numberOfLines={1}
         adjustsFontSizeToFit
       >

@@ -52,6 +52,8 @@ const useStyles = themedStyles(colors => ({
     width: '96%',
     maxWidth: sizes.content,
     paddingLeft: space.sm,
+    borderWidth: sizes.line,
+    borderColor: colors.outline,
     borderLeftWidth: sizes.edge,
     borderRadius: radii.sm,
     backgroundColor: colors.card,

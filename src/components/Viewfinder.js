@@ -91,7 +91,7 @@ const useStyles = themedStyles(colors => ({
     position: 'absolute',
     width: sizes.iconLarge,
     height: sizes.iconLarge,
-    borderColor: colors.onBand,
+    borderColor: colors.accent,
   },
   topLeft: {
     top: 0,

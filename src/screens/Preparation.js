@@ -13,6 +13,7 @@ import { FileText } from '../components/icons';
 import Loading from '../components/Loading';
 import SwitchRow from '../components/SwitchRow';
 import Text from '../components/Text';
+import useRevealEnd from '../components/useRevealEnd';
 import { useDraft, useSettings } from '../store';
 import { showError } from '../utils/toast';
 import Page from './parts/Page';
@@ -36,6 +37,9 @@ export default function Preparation({ navigation }) {
   const problems = useDraft(draft => draft.problems);
   const showOptional = useSettings(settings => settings.showOptional);
   const [checked, setChecked] = useState(false);
+  // The scanner for picking lines is the form's last control.
+  const [scanning, setScanning] = useState(false);
+  const revealEnd = useRevealEnd(scanning);
 
   if (!event) {
     return (
@@ -65,6 +69,7 @@ export default function Preparation({ navigation }) {
         event={event}
         error={errorOf(name)}
         onChange={update}
+        onScanning={setScanning}
       />
     );
   }
@@ -80,7 +85,7 @@ export default function Preparation({ navigation }) {
 
   return (
     <Page title={t(`op.${event.op}`)}>
-      <Body>
+      <Body {...revealEnd}>
         <Text variant="small" color="textMuted">
           {t(`opHelp.${event.op}`)}
         </Text>

@@ -3,6 +3,7 @@ import Awaiting from '../components/Awaiting';
 import { useDraft } from '../store';
 import useQuery from './hooks/useQuery';
 import Page from './parts/Page';
+import ScanCatcher from './parts/ScanCatcher';
 import ReviewFooter from './review/ReviewFooter';
 import ReviewList from './review/ReviewList';
 
@@ -24,6 +25,7 @@ export default function Review() {
       ) : (
         <Awaiting query={query} />
       )}
+      <ScanCatcher />
     </Page>
   );
 }

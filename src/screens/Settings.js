@@ -60,7 +60,7 @@ export default function Settings() {
         <Card title={t('settings.support')}>
           <Facts
             facts={[
-              { label: t('settings.operator'), value: user?.name },
+              { label: t('settings.operator'), value: user?.name, wide: true },
               { label: t('settings.version'), value: appVersion },
               { label: t('settings.deviceId'), value: deviceId, wide: true },
               { label: t('enrolment.server'), value: server, wide: true },

@@ -5,6 +5,7 @@ const light = {
   slate: '#566F84',
   onBand: '#FFFFFF',
   onBandMuted: '#C9D6E2',
+  accent: '#8FE0CF',
   bandTint: 'rgba(255, 255, 255, 0.14)',
 
   page: '#F6F8FA',
@@ -44,8 +45,8 @@ const light = {
 
 const dark = {
   ...light,
-  navy: '#172A3A',
-  slate: '#2F4557',
+  navy: '#1F3A52',
+  slate: '#38536A',
 
   page: '#0E161D',
   card: '#19242E',
@@ -117,5 +118,7 @@ export const sizes = {
   dialog: 400,
   content: 640,
   /** Below this window height, ornament gives way to content. */
-  shortWindow: 640,
+  shortWindow: 700,
+  /** Below this width, a third of the window is too narrow for a long word in bold. */
+  narrowWindow: 390,
 };

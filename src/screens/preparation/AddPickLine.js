@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Dropdown from '../../components/Dropdown';
@@ -11,10 +11,14 @@ import Scanner from '../parts/Scanner';
 const add = gtin => useDraft.getState().addPickLine(gtin).catch(showError);
 
 /** Adds one of a product to the list, chosen by name or scanned. */
-export default function AddPickLine() {
+export default function AddPickLine({ onScanning }) {
   const { t } = useTranslation();
   const products = useReference(reference => reference.products);
   const [scanning, setScanning] = useState(false);
+  useEffect(() => {
+    onScanning(scanning);
+    return () => onScanning(false);
+  }, [scanning, onScanning]);
   const onRead = useReader(({ gtin }) => {
     if (!gtin) {
       return 'no_product';

@@ -10,7 +10,7 @@ const NONE = 'none';
 const ENTERED = 'entered';
 
 /** A list that the administrator issued, one entered here, or none. */
-export default function PickList({ event, error }) {
+export default function PickList({ event, error, onScanning }) {
   const { t } = useTranslation();
   const { op, pickListId, pickLines } = event;
   const { choosePickList, setPickLines } = useDraft.getState();
@@ -72,7 +72,7 @@ export default function PickList({ event, error }) {
           onRemove={() => replaceLine(gtin)}
         />
       ))}
-      {entering && <AddPickLine />}
+      {entering && <AddPickLine onScanning={onScanning} />}
     </>
   );
 }

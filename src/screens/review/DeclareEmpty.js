@@ -5,6 +5,7 @@ import Dialog from '../../components/Dialog';
 import { useDraft } from '../../store';
 import { formatLevels } from '../../utils/format';
 import useAction from '../hooks/useAction';
+import ScanCatcher from '../parts/ScanCatcher';
 
 /** For a container that no longer holds what the records say. */
 export default function DeclareEmpty({ container: { key, contents } }) {
@@ -28,7 +29,9 @@ export default function DeclareEmpty({ container: { key, contents } }) {
           text={t('review.emptyText', { contents: formatLevels(t, contents) })}
           confirm={{ label: t('review.emptyYes'), onPress: declare }}
           onCancel={() => setAsking(false)}
-        />
+        >
+          <ScanCatcher />
+        </Dialog>
       )}
     </>
   );

@@ -8,6 +8,7 @@ import Text from '../../components/Text';
 import { useDraft } from '../../store';
 import { showToast } from '../../utils/toast';
 import useAction from '../hooks/useAction';
+import ScanCatcher from '../parts/ScanCatcher';
 
 export default function ReviewFooter({ event, review }) {
   const { t } = useTranslation();
@@ -71,7 +72,9 @@ export default function ReviewFooter({ event, review }) {
             onPress: () => save(question),
           }}
           onCancel={() => setQuestion(null)}
-        />
+        >
+          <ScanCatcher />
+        </Dialog>
       )}
     </Footer>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Dialog from '../../components/Dialog';
 import { useDraft } from '../../store';
 import { showError } from '../../utils/toast';
+import ScanCatcher from '../parts/ScanCatcher';
 import Unit from '../parts/Unit';
 
 const answer = yes => useDraft.getState().answer(yes).catch(showError);
@@ -21,6 +22,9 @@ export default function Prompt() {
       onCancel={() => answer(false)}
     >
       <Unit code={{ key: prompt.key }} />
+      <ScanCatcher
+        onRead={read => useDraft.getState().scan(read).catch(showError)}
+      />
     </Dialog>
   ) : null;
 }

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ListItem from '../../components/ListItem';
 import SwipeToRemove from '../../components/SwipeToRemove';
@@ -22,12 +22,18 @@ function ScannedRow({ row }) {
   const { t } = useTranslation();
   const contentsLink = useContentsLink();
   const rejected = useDraft(draft => draft.event?.errorKeys.includes(row.key));
+  // In a browser, a drag ends in a click on the row.
+  const [swiping, setSwiping] = useState(false);
+  const link = contentsLink(row) ?? levelLink(t, row);
   return (
     <ListItem>
-      <SwipeToRemove onRemove={() => removeWithUndo(t, row.key)}>
+      <SwipeToRemove
+        onSwiping={setSwiping}
+        onRemove={() => removeWithUndo(t, row.key)}
+      >
         <Unit
           code={rejected ? { ...row, problem: row.problem ?? 'rejected' } : row}
-          link={contentsLink(row) ?? levelLink(t, row)}
+          link={link && { ...link, disabled: swiping }}
         >
           <RemoveButton code={row.key} />
         </Unit>

@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { buzz } from '../../device/haptics';
+import ScannerInput from '../../device/ScannerInput';
+import { useSettings } from '../../store';
+import { showToast } from '../../utils/toast';
+
+/**
+ * Takes a hardware scan where none is expected, and by default refuses it.
+ * Otherwise it would vanish, and its closing Enter would press a button.
+ */
+export default function ScanCatcher({ onRead }) {
+  const { t } = useTranslation();
+  const focused = useIsFocused();
+  const usesScanner = useSettings(settings => settings.scanMode === 'scanner');
+
+  function refuse() {
+    buzz('refused');
+    showToast('danger', t('review.notScanning'));
+  }
+
+  return usesScanner && focused ? (
+    <ScannerInput onRead={onRead ?? refuse} />
+  ) : null;
+}
