@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Chip from './Chip';
 import Column from './Column';
-import ProgressBar from './ProgressBar';
+import Meter from './Meter';
 import Row from './Row';
 import Text from './Text';
 
@@ -25,7 +25,7 @@ export default function PickProgress({
   return (
     <Column gap="sm">
       <Text variant="value">{name}</Text>
-      <ProgressBar
+      <Meter
         label={name}
         value={scannedQty}
         max={expectedQty}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { radii, sizes, themedStyles, useColors } from '../theme';
 import { TONES } from './tones';
 
-export default function ProgressBar({ label, value, max, tone = 'info' }) {
+export default function Meter({ label, value, max, tone = 'info' }) {
   const styles = useStyles();
   const colors = useColors();
   const share = max > 0 ? Math.min(value / max, 1) : 1;
