@@ -7,7 +7,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { version } from '../../package.json';
 import { nativeFiles, nativeZip, sandboxFolders } from './nativeFiles.js';
 import { nativeSqlite } from './nativeSqlite.js';
-import { askForCamera, installAppState, system } from './system.js';
+import { askForCamera, installAppState, system, WINDOW } from './system.js';
 
 const sandbox = `${tmpdir()}/sct-phone-${randomUUID()}`;
 const folders = sandboxFolders(Platform.OS, sandbox);
@@ -19,6 +19,14 @@ Object.assign(NativeModules, {
   SQLite: nativeSqlite(Platform.OS, folders.databases),
   RNFSManager: { ...emitter, ...nativeFiles(folders) },
   RNZipArchive: { ...emitter, ...nativeZip() },
+  RNCSafeAreaContext: {
+    getConstants: () => ({
+      initialWindowMetrics: {
+        frame: WINDOW,
+        insets: { top: 47, right: 0, bottom: 34, left: 0 },
+      },
+    }),
+  },
   RNHapticFeedback: { triggerPattern: jest.fn() },
   RNDeviceInfo: {
     ...emitter,

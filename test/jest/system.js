@@ -1,5 +1,7 @@
 import { AppState, DeviceEventEmitter } from 'react-native';
 
+export const WINDOW = { x: 0, y: 0, width: 390, height: 844 };
+
 /** What the operating system would answer. Tests change it as a user would. */
 export const system = {
   camera: 'granted', // or 'denied', or 'unasked'
