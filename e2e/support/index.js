@@ -2,3 +2,6 @@ export { openBrowser } from './browser.js';
 export { eventually } from './eventually.js';
 export { openPhone } from './phone.js';
 export { sct, startDemo } from './server.js';
+export { openCompany } from './company.js';
+export * from './goods.js';
+export { operatorOf, PIN, say } from './operator/index.js';

@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
 import { closeWebcam, openWebcam } from './browser/webcam.js';
-import { watchForeground } from './foreground';
 
 // A page learns the answer by opening the camera. Any other failure, such as a
 // computer that has none, is for the Camera component to report.
@@ -13,6 +12,17 @@ const ask = () =>
     error => (error.name === 'NotAllowedError' ? 'denied' : 'granted'),
   );
 
+// A browser's setting is changed beside the page, which never leaves the foreground.
+function watchPermission(listener) {
+  const permission = navigator.permissions.query({ name: 'camera' });
+  const listen = onchange =>
+    permission.then(status => Object.assign(status, { onchange }));
+  listen(listener);
+  return () => {
+    listen(null);
+  };
+}
+
 export function useCameraPermission() {
   const [status, setStatus] = useState('checking');
   const check = useCallback(() => ask().then(setStatus), []);
@@ -22,7 +32,7 @@ export function useCameraPermission() {
       check();
     }
     if (status === 'denied') {
-      return watchForeground(isActive => isActive && check());
+      return watchPermission(check);
     }
   }, [status, check]);
 

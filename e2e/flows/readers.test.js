@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  container,
+  FACTORY,
+  item,
+  openCompany,
+  say,
+} from '../support/index.js';
+
+test('with manual entry off, a hardware scanner gets codes in and typing does not', async t => {
+  const company = await openCompany(t, { manualEntryAllowed: false });
+  const operator = await company.enrol('warehouse1');
+  const labels = Array.from({ length: 12 }, (_, index) => item(`H${index}`));
+  await operator.start('receipt', { from: FACTORY });
+  await operator.useHardwareScanner();
+
+  await operator.typeOnKeyboard(container(1));
+  await operator.seesToast(say('reason.manual_off'));
+  assert.equal(await operator.count(), 0);
+
+  for (const label of labels) {
+    await operator.pullTrigger(label);
+  }
+  await operator.seesCount(labels.length);
+  await operator.pullTrigger(labels.at(-1));
+  await operator.seesToast(say('reason.duplicate'));
+  await operator.finish();
+  await operator.confirm();
+  await operator.seesSynced();
+  assert.deepEqual(await company.events(), [['receipt', labels.length]]);
+});
+
+test('a denied camera leaves typing or an explanation, and works once it is granted', async t => {
+  const company = await openCompany(t);
+  const operator = await company.enrol('warehouse1');
+  const { camera } = operator.phone;
+  await camera.deny();
+
+  await operator.start('receipt', { from: FACTORY });
+  await operator.sees(say('scanner.denied'));
+  await operator.button(say('scanner.openSettings')).waitFor();
+  await operator.type(item('TYPED1'));
+
+  await company.server.setConfig('manualEntryAllowed', false);
+  await operator.start('receipt', { from: FACTORY });
+  await operator.sees(say('scanner.blocked'));
+  assert.equal(await operator.manualField().count(), 0);
+
+  await camera.allow();
+  await operator.scan(item('SEEN1'));
+  await operator.seesListed([item('SEEN1')]);
+});
+
+test('the camera refuses a label with a wrong check digit, and goes on scanning', async t => {
+  const company = await openCompany(t);
+  const operator = await company.enrol('warehouse1');
+  const pallet = container(1);
+  const printed = pallet.printed.replace(
+    /\d$/,
+    digit => (Number(digit) + 1) % 10,
+  );
+
+  await operator.start('receipt', { from: FACTORY });
+  await operator.scanRefused({ ...pallet, printed }, say('reason.check_digit'));
+  assert.equal(await operator.count(), 0);
+  await operator.scan(pallet);
+  await operator.seesListed([pallet]);
+});

@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { eventually } from '../eventually.js';
+import { say } from './screen.js';
+
+const HUMAN_KEY_MS = 120;
+
+// A label that returns sooner than about 1.5 s never left the camera's view.
+const OUT_OF_VIEW_MS = 2500;
+
+/** Preparation, Scan and Review. A label is what goods.js makes. */
+export function scanning(
+  phone,
+  { role, field, tap, button, seesToast },
+  { goHome },
+) {
+  const counter = () =>
+    role('status').filter({ hasText: /^[\d,]+ \/ [\d,]+$/ });
+  const count = async () =>
+    parseInt((await counter().innerText()).replace(/,/g, ''), 10);
+  const seesCount = expected =>
+    eventually(async () => assert.equal(await count(), expected));
+  const manualField = () => field(say('scanner.typeCode'));
+  const readAt = new Map();
+
+  async function holdUp({ printed, symbology }) {
+    const wait = (readAt.get(printed) ?? 0) + OUT_OF_VIEW_MS - Date.now();
+    if (wait > 0) {
+      await phone.camera.clear();
+      await phone.page.waitForTimeout(wait);
+    }
+    await phone.camera.show(printed, symbology);
+  }
+
+  async function choose(dropdown, option) {
+    await role('button', `${dropdown}:`, false).click();
+    await tap(option);
+  }
+
+  async function addsOne(action) {
+    const before = await count();
+    await action();
+    await seesCount(before + 1);
+  }
+
+  async function start(op, { from, to, pickList } = {}) {
+    await goHome();
+    await tap(say(`op.${op}`));
+    if (from ?? to) {
+      await choose(
+        say(from ? 'counterpart.sourceGln' : 'counterpart.destGln'),
+        from ?? to,
+      );
+    }
+    if (pickList) {
+      await role('switch', say('preparation.showOptional')).setChecked(true);
+      await choose(say('event.pickList'), pickList);
+    }
+    await tap(say('preparation.start'));
+    await counter().waitFor();
+  }
+
+  async function scan(...labels) {
+    for (const label of labels) {
+      await addsOne(() => holdUp(label));
+      readAt.set(label.printed, Date.now());
+    }
+    await phone.camera.clear();
+  }
+
+  const finish = () => tap(say('scan.finish'));
+
+  async function confirm() {
+    await tap(say('review.confirm'));
+    await button(say('lookup.title')).waitFor();
+  }
+
+  async function sendKeys(text, delay) {
+    await phone.page
+      .getByTestId('scanner-input')
+      .and(phone.page.locator(':focus'))
+      .waitFor();
+    await phone.page.keyboard.type(text, { delay });
+    await phone.page.keyboard.press('Enter');
+  }
+
+  return {
+    start,
+    scan,
+    holdUp,
+    finish,
+    confirm,
+    count,
+    seesCount,
+    manualField,
+    finishButton: () => button(say('scan.finish')),
+    resume: op =>
+      role(
+        'button',
+        say('home.resume', { op: say(`op.${op}`) }),
+        false,
+      ).click(),
+    useHardwareScanner: () => tap(say('scanner.useHardware')),
+    pullTrigger: label => sendKeys(label.elementString, 0),
+    typeOnKeyboard: label => sendKeys(label.elementString, HUMAN_KEY_MS),
+    tick: label => role('checkbox').filter({ hasText: label.name }).click(),
+    tickAll: () => role('checkbox', say('unpack.selectAll')).click(),
+
+    async swipeAway(label) {
+      const row = role('listitem').filter({ hasText: label.name });
+      const { x, y, width, height } = await row.boundingBox();
+      const { mouse } = phone.page;
+      await mouse.move(x + width * 0.8, y + height / 2);
+      await mouse.down();
+      await mouse.move(x, y + height / 2, { steps: 12 });
+      await mouse.up();
+    },
+
+    async scanRefused(label, reason) {
+      await holdUp(label);
+      await seesToast(reason);
+      await phone.camera.clear();
+    },
+
+    async type(...labels) {
+      for (const label of labels) {
+        await manualField().fill(label.printed);
+        await addsOne(() => manualField().press('Enter'));
+      }
+    },
+
+    /** A whole event, from Home back to Home. */
+    async record(op, labels, form) {
+      await start(op, form);
+      await scan(...labels);
+      await finish();
+      await confirm();
+    },
+  };
+}
