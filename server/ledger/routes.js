@@ -3,6 +3,7 @@ import { CONFIG_CHANGED, STOCK_CHANGED } from '../company/context.js';
 import { ApiError } from '../errors.js';
 import { acceptEvent } from './acceptEvent.js';
 import { pageOfChanges } from './changes.js';
+import { requireLastEvent } from './continuity.js';
 import { malformed, readEvent } from './readEvent.js';
 import { EVENT, EVENT_REPLY, STOCK_PAGE, STOCK_QUERY } from './schemas.js';
 
@@ -11,6 +12,7 @@ const MAX_EVENT_BYTES = 64 * 1024 * 1024;
 export default async function ledgerRoutes(app) {
   const { dialect } = app;
   app.addHook('onRequest', app.requireOperator);
+  app.addHook('preHandler', requireLastEvent(app));
 
   // A tenant's writers wait here, not on its lock with a pooled connection each.
   const writers = new Map();

@@ -6,6 +6,9 @@ const BULK_TIMEOUT_MS = 5 * 60 * 1000;
 
 const isSession = reply => reply.accessToken && reply.device && reply.location;
 
+// A server that no longer has this event answers 'history_lost'.
+const after = lastEventId => lastEventId && { 'X-Last-Event': lastEventId };
+
 export const enrol = (client, body) =>
   client.post('/enrol', body, { expects: isSession });
 
@@ -22,17 +25,19 @@ export function sessionCalls(request) {
     pickLists: list('/picklists'),
     products: list('/products', BULK_TIMEOUT_MS),
 
-    stock: (locationId, cursor) =>
+    stock: (locationId, cursor, lastEventId) =>
       request({
         url: '/stock',
         params: { locationId, cursor },
+        headers: after(lastEventId),
         expects: page => Array.isArray(page.entries) && page.cursor,
       }),
 
-    sendEvent: data =>
+    sendEvent: (data, lastEventId) =>
       request({
         method: 'post',
         url: '/events',
+        headers: after(lastEventId),
         data,
         timeout:
           TIMEOUT_MS +

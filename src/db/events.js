@@ -97,6 +97,11 @@ export function eventsTable(db) {
     latestTime: async () =>
       (await single('SELECT max(eventTime) AS value FROM events')) ?? 0,
 
+    /** The event that the server acknowledged last. */
+    lastSyncedId: () =>
+      single(`SELECT id AS value FROM events
+        WHERE version > 0 ORDER BY version DESC LIMIT 1`),
+
     /** Oldest first. */
     async codes(id) {
       const rows = await db.query(
@@ -171,6 +176,7 @@ export function eventsTable(db) {
             WHERE status = 'synced' AND listedAt > ?`,
           [now - RESEND_MS],
         ],
+        ['UPDATE events SET version = NULL WHERE version > 0', []],
       ]),
   };
 }

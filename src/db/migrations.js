@@ -39,6 +39,7 @@ const MIGRATIONS = [
     `CREATE INDEX eventsByOp ON events (op, listedAt)`,
     `CREATE INDEX eventsByStatus ON events (status, listedAt)`,
     `CREATE INDEX eventsByTime ON events (eventTime)`,
+    `CREATE INDEX eventsByVersion ON events (version)`,
     `CREATE INDEX eventsByInclusion ON events (included, eventTime)`,
     `CREATE TABLE codes (
       eventId TEXT NOT NULL,

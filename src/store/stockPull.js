@@ -6,16 +6,20 @@ import { coalesce } from './coalesce.js';
  * page, and a pull that breaks off carries on from the page that it reached.
  */
 export function createStockPull(workspace, device, onServerRestored) {
-  const { api, ledger, location } = workspace;
+  const { api, events, ledger, location } = workspace;
   let pull;
 
   const startFrom = cursor => ({ cursor, whole: !cursor, entries: new Map() });
 
   async function nextPage() {
     try {
-      return await api.stock(location.id, pull.cursor ?? undefined);
+      return await api.stock(
+        location.id,
+        pull.cursor ?? undefined,
+        await events.lastSyncedId(),
+      );
     } catch (error) {
-      if (error.code !== 'cursor_unknown') {
+      if (!['cursor_unknown', 'history_lost'].includes(error.code)) {
         throw error;
       }
       await onServerRestored();

@@ -27,11 +27,13 @@ export async function startSyncer(app, workspace, show) {
     return savedQueue.write(queue);
   }
 
-  const pullStock = createStockPull(workspace, device, async () => {
+  async function sendRecentAgain() {
     log.write('the server was restored from a backup: sending events again');
     await events.queueRecentAgain(workspace.now());
     sync();
-  });
+  }
+
+  const pullStock = createStockPull(workspace, device, sendRecentAgain);
 
   const pullers = Object.fromEntries(
     [...BEFORE_EVENT, 'products'].map(kind => [
@@ -55,7 +57,11 @@ export async function startSyncer(app, workspace, show) {
   async function sendQueue() {
     for (let event; workspace.isOpen && (event = await events.nextPending());) {
       const { companyPrefixes } = app.useReference.getState().config;
-      await sendEvent(workspace, event, companyPrefixes);
+      await sendEvent(workspace, event, companyPrefixes).catch(error =>
+        error.code === 'history_lost'
+          ? sendRecentAgain()
+          : Promise.reject(error),
+      );
       await app.useEvents.getState().refresh();
     }
   }

@@ -18,6 +18,7 @@ export async function sendEvent(workspace, event, prefixes) {
   try {
     const reply = await api.sendEvent(
       eventBody({ event, codes, report, device, prefixes }),
+      await events.lastSyncedId(),
     );
     const { version, flags } = reply;
     fields = { status: 'synced', version, flags, ...timeFrom(reply) };
