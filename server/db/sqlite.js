@@ -16,6 +16,19 @@ export const sqliteFile = dataDir => join(dataDir, 'sct.sqlite');
 // A deferred transaction that reads and then writes fails at once, without
 // waiting, if another process wrote in between.
 class ImmediateDriver extends SqliteDriver {
+  constructor({ database }) {
+    super({ database });
+    this.database = database;
+  }
+
+  // On a full disk SQLite rolls back by itself, and a second rollback's error
+  // would hide the cause.
+  async rollbackTransaction(connection) {
+    if (this.database.inTransaction) {
+      await super.rollbackTransaction(connection);
+    }
+  }
+
   async beginTransaction(connection, { accessMode }) {
     const begin = accessMode === 'read only' ? 'begin' : 'begin immediate';
     await connection.executeQuery(CompiledQuery.raw(begin));

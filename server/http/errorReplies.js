@@ -80,6 +80,8 @@ export const replyNotFound = (request, reply) =>
 
 const CLIENT_ERRORS = {
   ERR_HTTP_REQUEST_TIMEOUT: [408, 'timeout', 'The request took too long.'],
+  // Not 400, which would tell a phone that its event can never be accepted.
+  HPE_INVALID_EOF_STATE: [408, 'incomplete', 'The request was cut short.'],
   HPE_HEADER_OVERFLOW: [431, 'too_large', 'The headers are too large.'],
 };
 const NOT_HTTP = [400, 'bad_request', 'The request is not valid HTTP.'];

@@ -1,5 +1,6 @@
 import fp from 'fastify-plugin';
 import { ApiError } from '../errors.js';
+import { checkJsonSize } from './jsonSize.js';
 
 // JSON can carry a NUL or half of a surrogate pair only as one of these escapes,
 // so most bodies need no second look.
@@ -37,11 +38,13 @@ export default fp(async function storableText(app) {
 
   app.addContentTypeParser(
     'application/json',
-    { parseAs: 'string' },
-    async (request, text) => {
-      if (text === '') {
+    { parseAs: 'buffer' },
+    async (request, bytes) => {
+      if (bytes.length === 0) {
         return undefined;
       }
+      checkJsonSize(bytes);
+      const text = bytes.toString();
       const body = await new Promise((resolve, reject) =>
         parseJson(request, text, (error, value) =>
           error ? reject(error) : resolve(value),
