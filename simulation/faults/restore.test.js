@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { copyFile, readdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { describe, test } from 'node:test';
+import { sqliteFile } from '../../server/db/sqlite.js';
+import { runSct } from '../../server/testing/commandLine.js';
+import { isPostgres } from '../../server/testing/index.js';
+import { perform } from '../support/operator.js';
+import { drained } from './support/crew.js';
+import { BOUNDED, openDock } from './support/dock.js';
+import { passOn } from './support/proxy.js';
+
+/** Two phones that have synced some work, and a backup taken then. */
+async function backedUpDock(t) {
+  const dock = await openDock(t);
+  const { deployment, server, proxy, crew } = dock;
+  const { dataDir } = deployment.store;
+  const backup = join(dataDir, 'backup');
+  while (crew.phones.length < 2) {
+    await crew.receive(await crew.enrol(proxy.url), 5);
+  }
+  await crew.assertSettles();
+  assert.equal((await runSct(deployment.store, 'backup', backup)).status, 0);
+
+  async function restore() {
+    await server.kill();
+    for (const name of await readdir(dataDir)) {
+      if (name !== 'backup') {
+        await rm(join(dataDir, name));
+      }
+    }
+    await copyFile(backup, sqliteFile(dataDir));
+    proxy.target = (await deployment.serve()).url;
+  }
+  return { ...dock, restore };
+}
+
+const skip = isPostgres && 'PostgreSQL is backed up with its own tools';
+
+describe(
+  'the server is restored from an older backup',
+  { skip, concurrency: true },
+  () => {
+    test('phones send again what it has lost', BOUNDED, async t => {
+      const { crew, restore } = await backedUpDock(t);
+      const [early, late] = crew.phones;
+      for (const phone of [early, late, early, late, early, late]) {
+        await crew.work(phone);
+      }
+      await crew.assertSettles();
+      late.setOnline(false);
+      await crew.work(late);
+      await restore();
+
+      // By the time this phone returns, the versions that it knew are in use again.
+      for (let done = 0; done < 6; done += 1) {
+        await crew.work(early);
+      }
+      await drained(early);
+      late.setOnline(true);
+      await crew.assertSettles();
+    });
+
+    test('also an event that no pull has shown them yet', BOUNDED, async t => {
+      const { crew, proxy, restore } = await backedUpDock(t);
+      const [phone] = crew.phones;
+      proxy.fault = exchange =>
+        exchange.request.url.startsWith('/stock')
+          ? exchange.response.destroy()
+          : passOn(exchange);
+      await crew.receive(phone, 3);
+      await drained(phone);
+      phone.setOnline(false);
+      await crew.receive(phone, 3);
+      await restore();
+      proxy.fault = undefined;
+      phone.setOnline(true);
+      await crew.assertSettles();
+    });
+
+    test('also an inventory, which changes no stock', BOUNDED, async t => {
+      const { crew, restore } = await backedUpDock(t);
+      const [keys] = crew.events.values();
+      const { id } = await perform(crew.phones[0], 'inventory', keys);
+      crew.events.set(id, keys);
+      await crew.assertSettles();
+      await restore();
+      await crew.assertSettles();
+    });
+  },
+);

@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { eventually } from '../../../e2e/support/eventually.js';
+import { item, sscc } from '../../../server/ledger/testing/events.js';
+import { perform, shownStock, until } from '../../support/operator.js';
+import { createPhone } from '../../support/phone.js';
+import { seededRandom } from '../../support/seededRandom.js';
+import { assertStoredOnce, keysInStock } from './audit.js';
+
+export const drained = phone =>
+  until(phone.app.useEvents, events => events.pendingCount === 0);
+
+export const listEvents = phone => phone.events.list({ limit: -1 });
+
+async function keysShown(phone) {
+  const rows = Array.from((await shownStock(phone)).values());
+  return rows
+    .filter(row => row.state === 'inStock')
+    .map(row => row.key)
+    .sort();
+}
+
+/**
+ * Live phones at the warehouse, and a record of what their operators were told
+ * is saved, against which the server and the phones are checked.
+ */
+export function createCrew(t, deployment) {
+  const random = seededRandom(t.name);
+  const phones = [];
+  const events = new Map();
+  const inStock = new Set();
+  // What each phone has received and can move, as `[label, ...contents]`.
+  const shelves = new Map();
+  let drawn = 0;
+  t.after(() => phones.forEach(phone => phone.kill()));
+
+  const crew = {
+    random,
+    phones,
+    events,
+
+    freshKeys: count => Array.from({ length: count }, () => item(drawn++)),
+
+    async enrol(server, options) {
+      const phone = createPhone({ live: true, ...options });
+      await phone.launch();
+      phones.push(phone);
+      shelves.set(phone, []);
+      return phone.enrol({ ...(await deployment.enrolment()), server });
+    },
+
+    noteReceipt(id, keys) {
+      events.set(id, keys);
+      keys.forEach(key => inStock.add(key));
+    },
+
+    async receive(phone, count) {
+      const keys = crew.freshKeys(count);
+      crew.noteReceipt((await perform(phone, 'receipt', keys)).id, keys);
+      shelves.get(phone).push({ keys });
+    },
+
+    /** One event: a receipt, which is later packed and then shipped by its label. */
+    async work(phone, maxCodes = 20) {
+      const shelf = shelves.get(phone);
+      const goods = random.next() < 0.6 && shelf.pop();
+      if (!goods) {
+        await crew.receive(phone, 1 + Math.floor(random.next() * maxCodes));
+      } else if (goods.parent) {
+        const { id } = await perform(phone, 'shipment', [goods.parent]);
+        events.set(id, [goods.parent]);
+        [goods.parent, ...goods.keys].forEach(key => inStock.delete(key));
+      } else {
+        const parent = sscc(drawn++);
+        const scans = [parent, ...goods.keys];
+        events.set((await perform(phone, 'aggregation', scans)).id, goods.keys);
+        inStock.add(parent);
+        shelf.push({ ...goods, parent });
+      }
+    },
+
+    /** Touches no phone: each must send its queue and catch up by itself. */
+    async assertSettles() {
+      const expected = Array.from(inStock).sort();
+      await Promise.all(phones.map(drained));
+      await eventually(async () => {
+        const listed = (await Promise.all(phones.map(listEvents))).flat();
+        assert.deepEqual(
+          listed.map(({ id, status, error }) => [id, status, error]).sort(),
+          Array.from(events.keys(), id => [id, 'synced', null]).sort(),
+        );
+        await deployment.inspect(async app => {
+          await assertStoredOnce(app, events);
+          assert.deepEqual(await keysInStock(app), expected);
+        });
+        for (const phone of phones) {
+          assert.deepEqual(await keysShown(phone), expected);
+        }
+      });
+    },
+  };
+  return crew;
+}

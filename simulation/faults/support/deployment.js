@@ -1,0 +1,67 @@
+import { createInOrder } from '../../../core/index.js';
+import { withStore } from '../../../server/commands/store.js';
+import { seedDemo } from '../../../server/demo/seed.js';
+import { startSct } from '../../../server/testing/commandLine.js';
+import {
+  createTestStore,
+  inviteOperator,
+} from '../../../server/testing/index.js';
+
+const REPORT_PEAK = new URL('reportPeak.js', import.meta.url).href;
+
+/** `sct serve` in a process of its own. `heapMiB` caps its JavaScript heap. */
+async function serve(store, { heapMiB } = {}) {
+  const cap = heapMiB ? `--max-old-space-size=${heapMiB}` : '';
+  const env = { NODE_OPTIONS: `--import=${REPORT_PEAK} ${cap}` };
+  const sct = startSct({ ...store, env }, 'serve', '--port', '0');
+  return {
+    url: await sct.printed(/(http:\/\/127\.0\.0\.1:\d+)\D/),
+    kill: () => sct.stop('SIGKILL'),
+
+    /** Rejects if the process had crashed. */
+    async stop() {
+      const { status, output } = await sct.stop();
+      if (status !== 0) {
+        throw new Error(`The server ended badly:\n${output.slice(-3000)}`);
+      }
+      return { peakMiB: /peak memory: (\d+)/.exec(output)[1] / 1024 };
+    },
+  };
+}
+
+/**
+ * The sample company in a fresh database, and the servers started on it.
+ * Nothing else holds the database open, so a killed server leaves it as a real
+ * crash would.
+ */
+export async function createDeployment(t, store) {
+  store ??= await createTestStore();
+  const servers = [];
+  t.after(async () => {
+    await Promise.all(servers.map(server => server.kill()));
+    await store.remove();
+  });
+  const demo = await withStore(store, seedDemo);
+  // Two SQLite connections in one thread would block each other.
+  const inOrder = createInOrder();
+  const inspect = work => inOrder(() => withStore(store, work));
+  return {
+    store,
+    demo,
+
+    async serve(options) {
+      const server = await serve(store, options);
+      servers.push(server);
+      return server;
+    },
+
+    /** Runs `work(app)` on the database, as a command would. */
+    inspect,
+
+    /** What a new phone enters to enrol at the warehouse. */
+    enrolment: async () => ({
+      ...demo.operators[0],
+      invitationCode: await inspect(app => inviteOperator({ app, demo }, 0)),
+    }),
+  };
+}
