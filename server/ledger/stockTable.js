@@ -47,19 +47,25 @@ export function stockTable({ db, dialect, tenantId }) {
   // The rows are many, and already carry the names that the code uses.
   const plain = db.withoutPlugins();
 
-  const matching = column => async keys => {
-    const { rows } = await sql`
+  // Without statistics SQLite would walk the tenant's whole stock for each parent.
+  const byParentIndex =
+    dialect === 'sqlite' ? 'indexed by stock_by_parent' : '';
+
+  const matching =
+    (column, index = '') =>
+    async keys => {
+      const { rows } = await sql`
       select s.key, ${SELECTED}
       from ${texts(JSON.stringify(keys))} as wanted
-      cross join stock s
+      cross join stock s ${sql.raw(index)}
       where s.tenant_id = ${tenantId} and ${sql.ref(`s.${column}`)} = wanted.value
     `.execute(plain);
-    return rows;
-  };
+      return rows;
+    };
 
   return {
     byKeys: matching('key'),
-    byParents: matching('parent_key'),
+    byParents: matching('parent_key', byParentIndex),
 
     write: rows =>
       sql`
