@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_CODES_PER_EVENT } from '../../core/index.js';
 import { eventBody, item } from '../../server/ledger/testing/events.js';
+import { enrolClient } from './support/client.js';
 import { createDeployment } from './support/deployment.js';
 import { BOUNDED } from './support/dock.js';
 
@@ -13,21 +14,7 @@ test(
   async t => {
     const deployment = await createDeployment(t);
     const server = await deployment.serve({ heapMiB: HEAP_MIB });
-    async function post(path, body, token) {
-      const reply = await fetch(server.url + path, {
-        method: 'POST',
-        headers: {
-          'content-type': 'application/json',
-          authorization: `Bearer ${token}`,
-        },
-        body,
-      });
-      return { status: reply.status, body: await reply.json() };
-    }
-    const enrolment = { ...(await deployment.enrolment()), deviceId: 'phone' };
-    const { body: session } = await post('/enrol', JSON.stringify(enrolment));
-    const statusOf = async body =>
-      (await post('/events', body, session.accessToken)).status;
+    const { session, upload } = await enrolClient(deployment, server);
     const receiptOf = length =>
       JSON.stringify(
         eventBody(
@@ -42,9 +29,9 @@ test(
       `{"codes":[${'0,'.repeat(30e6)}0]}`,
       '['.repeat(30e6) + ']'.repeat(30e6),
     ];
-    assert.deepEqual(await Promise.all(swollen.map(statusOf)), [413, 413, 413]);
-    assert.equal(await statusOf(receiptOf(MAX_CODES_PER_EVENT + 1)), 422);
-    assert.equal(await statusOf(receiptOf(1)), 200);
+    assert.deepEqual(await Promise.all(swollen.map(upload)), [413, 413, 413]);
+    assert.equal(await upload(receiptOf(MAX_CODES_PER_EVENT + 1)), 422);
+    assert.equal(await upload(receiptOf(1)), 200);
     const { peakMiB } = await server.stop();
     t.diagnostic(`peak memory ${Math.round(peakMiB)} MiB`);
   },
