@@ -30,7 +30,7 @@ test('check 11: a rejected event fails, and editing and Retry make it pending', 
   await receiver.tap(say('scan.removeRejected', { count: 1 }));
   await receiver.seesCount(1);
   await receiver.finish();
-  await receiver.tap(say('event.retry'));
+  await receiver.retry();
   await receiver.seesToast(say('review.saved'));
   await receiver.seesPending(1);
   await receiver.openEvent('receipt', 'pending');

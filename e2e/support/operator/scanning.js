@@ -69,8 +69,8 @@ export function scanning(
 
   const finish = () => tap(say('scan.finish'));
 
-  async function confirm() {
-    await tap(say('review.confirm'));
+  async function confirm(wording = 'review.confirm') {
+    await tap(say(wording));
     await button(say('lookup.title')).waitFor();
   }
 
@@ -89,6 +89,7 @@ export function scanning(
     holdUp,
     finish,
     confirm,
+    retry: () => confirm('event.retry'),
     count,
     seesCount,
     manualField,
