@@ -8,10 +8,7 @@ const UNIT_LINE = new RegExp(
 );
 
 /** Home's counts, the Event list and Stock. */
-export function records(
-  { role, button, text, tap, seesToast },
-  { goHome, open },
-) {
+export function records({ role, button, text, seesToast }, { goHome, open }) {
   /** The serials and SSCCs of the list in front, from the top. */
   async function listed() {
     const lines = (await role('listitem').allInnerTexts()).join('\n');
@@ -42,7 +39,7 @@ export function records(
 
     async syncNow() {
       await goHome();
-      await tap(say('sync.now'));
+      await role('button', say('sync.now'), false).click();
       await seesToast(say('sync.done'));
     },
 
