@@ -26,8 +26,11 @@ export function stockSource(db, siteGln) {
     byKeys: keys => selectIn(db, `${SELECT} WHERE key`, keys).then(placed),
     byParents: keys =>
       selectIn(db, `${SELECT} WHERE parentKey`, keys).then(placed),
+    // Old SQLite takes the partial index only for a test of its column.
     changedHere: () =>
-      db.query(`${SELECT} WHERE pulled IS NOT NULL`, []).then(placed),
+      db
+        .query(`${SELECT} WHERE pulled IS NOT NULL AND updatedAt >= 0`, [])
+        .then(placed),
     shippedBefore: time =>
       db.query(
         `${SELECT} WHERE state = 'shipped' AND updatedAt < ? AND pulled IS NULL`,

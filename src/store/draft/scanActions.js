@@ -74,7 +74,10 @@ export function scanActions({ app, turn, set, get }) {
       const reading = readScan(text, { source, format, today: new Date(time) });
       if (
         source === 'camera' &&
-        !isPresented(reading.key ?? text, app.device.now())
+        !isPresented(
+          `${get().event?.id} ${reading.key ?? text}`,
+          app.device.now(),
+        )
       ) {
         return undefined;
       }
