@@ -1,0 +1,75 @@
+import { DESTROYED, item, sscc, stocked, TEA } from '../testing/goods.js';
+import { draftOf, scan } from '../testing/scanning.js';
+
+const [A, B] = ['A', 'B'].map(serial => item(serial));
+const [PALLET, CASE] = [1, 2].map(sscc);
+
+test.each([
+  ['receipt', {}, 'no_codes'],
+  ['receipt', { codes: [{ key: A }] }, null],
+  ['aggregation', { codes: [{ key: A }] }, 'no_parent'],
+  ['aggregation', { parentKey: CASE }, 'no_codes'],
+  ['disaggregation', { parentKey: CASE }, 'no_codes'],
+  ['disaggregation', { parentKey: CASE, allChildren: true }, null],
+  ['inventory', {}, null],
+  ['shipment', { eventTime: 5 }, null],
+])('Finish of %s %j is held by %s', (op, fields, obstacle) => {
+  expect(draftOf(op, fields).finishObstacle()).toBe(obstacle);
+});
+
+test('a row shows its contents, and the lot and expiry that its label lacked', () => {
+  const facts = { lot: 'L1', expiry: '2030-01-31' };
+  const draft = draftOf('shipment', {
+    stock: stocked([PALLET, [CASE, A, B]], facts),
+  });
+  expect(draft.row({ key: PALLET })).toMatchObject({
+    level: 'pallet',
+    contents: { pallet: 0, case: 1, item: 2 },
+  });
+  expect(draft.row({ key: A })).toMatchObject({ gtin: TEA, ...facts });
+  expect(draft.row({ key: A, lot: 'L2' }).lot).toBe('L2');
+});
+
+test('an unknown pallet is received with unknown contents, and may be called a case', () => {
+  const code = { key: PALLET, level: 'case' };
+  const draft = draftOf('receipt', { codes: [code] });
+  expect(draft.row(code)).toMatchObject({
+    level: 'case',
+    contents: null,
+    warnings: [],
+  });
+  expect(draft.tally.levels).toEqual({ pallet: 0, case: 1, item: 0 });
+});
+
+test('a near match is named, and the serial stays as it was read', () => {
+  const draft = draftOf('shipment', {
+    stock: stocked(A),
+    nearMatches: new Map([[item('a'), A]]),
+  });
+  expect(scan(draft, item('a'))).toMatchObject({
+    key: item('a'),
+    warnings: ['not_in_stock'],
+    nearMatch: A,
+  });
+});
+
+describe('checked again after stock has changed, a row', () => {
+  const problemOf = (op, key, fields) =>
+    draftOf(op, { codes: [{ key }], ...fields }).row({ key }).problem;
+
+  test('cannot be received once it is destroyed', () => {
+    expect(problemOf('receipt', A, { stock: stocked(A, DESTROYED) })).toBe(
+      'destroyed',
+    );
+  });
+
+  test('cannot be packed once it holds the parent', () => {
+    const fields = { stock: stocked([PALLET, CASE]), parentKey: CASE };
+    expect(problemOf('aggregation', PALLET, fields)).toBe('cycle');
+  });
+
+  test('of an edited event is not held by a later destruction', () => {
+    const stock = stocked(A, { ...DESTROYED, updatedAt: 9 });
+    expect(problemOf('receipt', A, { stock, eventTime: 5 })).toBeUndefined();
+  });
+});

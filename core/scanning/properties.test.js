@@ -1,0 +1,169 @@
+import fc from 'fast-check';
+import { applyEvent, isSscc, partsOf, verdictOn } from '../index.js';
+import { TEA, TEA_PROMOTION } from '../testing/goods.js';
+import { draftOf, scan, scanOf, TODAY } from '../testing/scanning.js';
+import { shifts } from '../testing/shifts.js';
+
+const CONFIRMED = { confirmed: 'parent' };
+
+const forAnyShift = check =>
+  fc.assert(
+    fc.property(shifts, shift => {
+      check(shift, draftOf(shift.op, shift));
+    }),
+    { seed: 12, numRuns: 400 },
+  );
+
+/** `check` gets the draft once all its labels have been scanned. */
+const afterAnyShift = check =>
+  forAnyShift((shift, draft) => {
+    shift.labels.forEach(label => scan(draft, label, CONFIRMED));
+    check(shift, draft, Array.from(draft.codes.values()));
+  });
+
+/** All that the Scan screen shows. */
+const shown = draft => ({
+  count: draft.count,
+  parentKey: draft.event.parentKey,
+  rows: Array.from(draft.codes.values(), code => draft.row(code)),
+  levels: { ...draft.tally.levels },
+  products: Object.fromEntries(
+    Array.from(draft.tally.products).filter(([, count]) => count !== 0),
+  ),
+  picking: draft.picking(),
+  finishObstacle: draft.finishObstacle(),
+});
+
+/** Each unit that the rows cover, as the keys from its outermost row down to it. */
+function naivePaths({ stock }, codes) {
+  const rows = codes.map(code => code.key);
+  const pathTo = key => {
+    const parentKey = stock.find(entry => entry.key === key)?.parentKey;
+    return parentKey ? [...pathTo(parentKey), key] : [key];
+  };
+  return [...new Set([...rows, ...stock.map(entry => entry.key)])]
+    .map(pathTo)
+    .filter(path => path.some(key => rows.includes(key)))
+    .map(path => path.slice(path.findIndex(key => rows.includes(key))));
+}
+
+const holdsNothing = ({ stock }, key) =>
+  !stock.some(entry => entry.parentKey === key);
+
+test('a verdict changes nothing, so neither does a refusal', () => {
+  afterAnyShift(({ labels }, draft) => {
+    const before = shown(draft);
+    labels.forEach(label => verdictOn(scanOf(label), draft));
+    expect(shown(draft)).toEqual(before);
+  });
+});
+
+test('a label that was taken is refused from then on', () => {
+  afterAnyShift((_, draft, codes) => {
+    for (const { key } of codes.concat(draft.event.parent ?? [])) {
+      expect(scan(draft, key).reason).toMatch(/^(duplicate|cycle)$/);
+    }
+  });
+});
+
+test('rows never exceed the limit, and it refuses only a full draft', () => {
+  forAnyShift(({ labels, config }, draft) => {
+    let taken = 0;
+    for (const label of labels) {
+      const { outcome, reason } = scan(draft, label, CONFIRMED);
+      taken += outcome === 'refuse' ? 0 : 1;
+      expect(reason === 'limit' && taken < config.maxUnitsPerEvent).toBe(false);
+    }
+    expect(draft.count).toBe(taken);
+    expect(taken).toBeLessThanOrEqual(config.maxUnitsPerEvent);
+  });
+});
+
+test('each unit counts once, whatever the nesting and the order of scans', () => {
+  afterAnyShift((shift, draft, codes) => {
+    const units = naivePaths(shift, codes).map(path => path.pop());
+    const items = units.filter(key => !isSscc(key) && holdsNothing(shift, key));
+    const { levels } = draft.tally;
+    expect(levels.item).toBe(items.length);
+    expect(levels.case + levels.pallet).toBe(units.length - items.length);
+  });
+});
+
+test('the picking tally equals a naive count', () => {
+  afterAnyShift((shift, draft, codes) => {
+    const lineOf = key => {
+      const { gtin } = partsOf(key);
+      const main = gtin === TEA_PROMOTION ? TEA : gtin;
+      return shift.list[main] && main;
+    };
+    const unmatchedAbove = naivePaths(shift, codes)
+      .filter(path => !path.slice(0, -1).some(lineOf))
+      .map(path => path.pop());
+    const offList = unmatchedAbove.filter(
+      key => !lineOf(key) && holdsNothing(shift, key),
+    );
+    const lines = Object.entries(shift.list).map(([gtin, expectedQty]) => ({
+      gtin,
+      expectedQty,
+      scannedQty: unmatchedAbove.filter(key => lineOf(key) === gtin).length,
+    }));
+    expect(draft.picking()).toEqual(
+      lines.length === 0
+        ? null
+        : expect.objectContaining({
+            lines,
+            unknown: offList.filter(isSscc).length,
+            unlisted: offList.filter(key => !isSscc(key)).length,
+          }),
+    );
+  });
+});
+
+test('strict picking never overshoots', () => {
+  forAnyShift(({ labels, config }, draft) => {
+    for (const label of labels) {
+      scan(draft, label, CONFIRMED);
+      expect(Boolean(config.strictPicking && draft.picking()?.over)).toBe(
+        false,
+      );
+    }
+  });
+});
+
+// The app removes a row, and reopens a draft, by making one from the rows.
+test('a draft made from the earlier rows is the draft before the scan', () => {
+  forAnyShift((shift, draft) => {
+    for (const label of shift.labels) {
+      const before = shown(draft);
+      const codes = Array.from(draft.codes.values());
+      scan(draft, label, CONFIRMED);
+      const { parentKey } = before;
+      const remade = draftOf(shift.op, { ...shift, parentKey, codes });
+      expect(shown(remade)).toEqual(before);
+    }
+  });
+});
+
+test('the record flags exactly what the operator was warned of, and skips nothing', () => {
+  afterAnyShift((_, draft, codes) => {
+    fc.pre(codes.length > 0);
+    const warned = codes
+      .concat(draft.event.parent ?? [])
+      .map(code => draft.row(code))
+      .flatMap(row => row.warnings.map(warning => `${warning} ${row.key}`));
+    const { flags, effect } = applyEvent(
+      {
+        ...draft.event,
+        codes,
+        eventTime: Date.parse(TODAY),
+        tzOffset: '+00:00',
+      },
+      draft.view,
+    );
+    const flagged = flags.flatMap(({ flag, keys }) =>
+      keys.map(key => `${flag} ${key}`),
+    );
+    expect(flagged.sort()).toEqual(warned.sort());
+    expect(effect.skipped).toEqual([]);
+  });
+});
