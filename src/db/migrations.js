@@ -84,6 +84,8 @@ const MIGRATIONS = [
       PRIMARY KEY (state, gtin)
     ) WITHOUT ROWID`,
   ],
+  // The server's word for a rejection, which the app can put in any language.
+  ['ALTER TABLE events ADD COLUMN errorCode TEXT'],
 ];
 
 export async function migrate(db) {

@@ -71,6 +71,7 @@ export function createEventsStore(app) {
         await ledger.revise(id, {
           status: 'pending',
           error: null,
+          errorCode: null,
           errorKeys: [],
           codeCount: (await events.codes(id)).length,
         });

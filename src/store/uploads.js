@@ -29,6 +29,7 @@ export async function sendEvent(workspace, event, prefixes) {
     fields = {
       status: 'failed',
       error: error.message,
+      errorCode: error.code,
       errorKeys: error.details.keys ?? [],
       ...timeFrom(error.details),
     };
