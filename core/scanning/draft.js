@@ -107,9 +107,18 @@ export class Draft {
       day,
     });
     const entry = view.get(key);
+    const { gtin, serial, sscc } = partsOf(key);
+    // Field by field: spreading would take most of the time of opening a draft.
     return {
-      ...code,
-      ...partsOf(key),
+      key,
+      gtin,
+      serial,
+      sscc,
+      id: code.id,
+      seq: code.seq,
+      raw: code.raw,
+      scannedAt: code.scannedAt,
+      manual: code.manual,
       level: levelOf(key, view, code.level),
       lot: code.lot ?? entry?.lot ?? null,
       expiry: code.expiry ?? entry?.expiry ?? null,

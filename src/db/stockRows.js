@@ -1,4 +1,4 @@
-import { partsOf } from '../../core/index.js';
+import { partsOf, sameEntry } from '../../core/index.js';
 import { replaceRows, selectIn, statementsIn } from './sql.js';
 
 const COLUMNS = [
@@ -73,15 +73,22 @@ function updateTotals(changes) {
 export function writeStock(changes) {
   const rows = [];
   const dropped = [];
-  for (const { key, to, pulled } of changes) {
-    if (to) {
+  // Rows that the server now agrees with, which leave most indexes alone.
+  const agreed = [];
+  for (const { key, from, to, pulled } of changes) {
+    if (!to) {
+      dropped.push(key);
+    } else if (pulled === null && sameEntry(from, to)) {
+      agreed.push(key);
+    } else {
       const { state, parentKey, level, lot, expiry, updatedAt } = to;
       rows.push([key, state, parentKey, level, lot, expiry, updatedAt, pulled]);
-    } else {
-      dropped.push(key);
     }
   }
+  // In key order, each statement touches few pages.
+  rows.sort((a, b) => (a[0] < b[0] ? -1 : 1));
   return replaceRows('stock', COLUMNS, rows).concat(
+    statementsIn('UPDATE stock SET pulled = NULL WHERE key', agreed.sort()),
     statementsIn('DELETE FROM stock WHERE key', dropped),
     updateTotals(changes),
   );
