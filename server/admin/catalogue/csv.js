@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
@@ -20,8 +21,10 @@ const rowsRefusal = problems =>
   );
 
 function textOf(bytes) {
+  // chardet ranks Latin-1 above UTF-8 for English text with few accents.
+  const encoding = isUtf8(bytes) ? 'utf8' : chardet.detect(bytes);
   try {
-    return iconv.decode(bytes, chardet.detect(bytes)).replace(/\r\n?/g, '\n');
+    return iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
   } catch {
     throw fileRefusal('The file is not readable text: save it as CSV UTF-8.');
   }

@@ -73,6 +73,19 @@ describe('products', () => {
     });
   }
 
+  test('reads UTF-8 that is English but for one accent', async () => {
+    const names = [
+      ...Array(30).fill('Dressing for the testing and the nursing of wounds'),
+      'Café',
+    ];
+    const lines = names.map((name, at) => {
+      const digits = String(952114100100 + at);
+      return `${digits}${checkDigit(digits)},${name}`;
+    });
+    await importing(csv('GTIN,Name', ...lines));
+    assert.equal((await admin.ok('GET', '/products')).at(-1).name, 'Café');
+  });
+
   const WRONG_ROWS = [
     ['9.52114E+12,Tape,', /rounded by a spreadsheet/],
     [`${PLASTERS},Tape,"9,52114E+12"`, /rounded by a spreadsheet/],
