@@ -24,9 +24,20 @@ export const dayOf = now => formatDate(now, 'YYYY-MM-DD');
 export const formatDocNumber = (pattern, facts) =>
   pattern.replace(TOKEN, (_, name, format) => TOKENS.get(name)(facts, format));
 
+// Two common years, so that a pattern needs the year as well as the day.
+const DAYS_TRIED = 730;
+
+function repeatsAcrossDays(numberOn) {
+  const numbers = Array.from({ length: DAYS_TRIED }, (_, day) =>
+    numberOn(new Date(2001, 0, 1 + day, 12)),
+  );
+  return new Set(numbers).size < DAYS_TRIED;
+}
+
 /** Why a pattern cannot be used, or undefined if it can. */
 export function docNumberPatternProblem(pattern) {
-  const names = Array.from(pattern.matchAll(TOKEN), match => match[1]);
+  const tokens = Array.from(pattern.matchAll(TOKEN));
+  const names = tokens.map(([, name]) => name);
   const unknown = names.find(name => !TOKENS.has(name));
   if (unknown) {
     return `{${unknown}} is not a token: use {op}, {date}, {seq} or {device}`;
@@ -34,13 +45,23 @@ export function docNumberPatternProblem(pattern) {
   if (!names.includes('date') || !names.includes('seq')) {
     return 'it needs {date} and {seq}, since the sequence restarts each day';
   }
-  const longest = formatDocNumber(pattern, {
-    op: 'shipment',
-    now: new Date(2000, 8, 27, 12),
-    sequence: 999999,
-    deviceId: '0000',
-  });
-  return longest.length > MAX_DOC_NUMBER_LENGTH
-    ? `its numbers would be longer than ${MAX_DOC_NUMBER_LENGTH} characters`
+  const formatted = tokens.find(
+    ([, name, format]) => format !== undefined && (name !== 'date' || !format),
+  );
+  if (formatted) {
+    return `${formatted[0]} is not a token: only {date} takes a format, as in {date:YYMMDD}`;
+  }
+  const numberOn = now =>
+    formatDocNumber(pattern, {
+      op: 'shipment',
+      now,
+      sequence: 999999,
+      deviceId: '0000',
+    });
+  if (numberOn(new Date(2000, 8, 27, 12)).length > MAX_DOC_NUMBER_LENGTH) {
+    return `its numbers would be longer than ${MAX_DOC_NUMBER_LENGTH} characters`;
+  }
+  return repeatsAcrossDays(numberOn)
+    ? 'its date must tell every day apart, as {date:YYMMDD} does, since the sequence restarts each day'
     : undefined;
 }

@@ -1,5 +1,4 @@
 export { applyEvent, keysOf } from './applyEvent.js';
-export { cyclePath } from './checks.js';
 export { contentsOf, levelFrom, levelOf } from './contents.js';
 export { addFlag } from './flags.js';
 export { compareInventory } from './inventory.js';
