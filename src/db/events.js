@@ -76,11 +76,14 @@ export function eventsTable(db) {
     notIncluded: () =>
       select('WHERE included = 0 AND eventTime > 0 ORDER BY eventTime'),
 
-    list: ({ op, offset, limit }) =>
-      select(
-        `${op ? 'WHERE op = ?' : ''} ORDER BY listedAt DESC LIMIT ? OFFSET ?`,
-        [...(op ? [op] : []), limit, offset],
-      ),
+    list({ op, status, offset, limit }) {
+      const filters = Object.entries({ op, status }).filter(([, is]) => is);
+      const tests = filters.map(([column]) => `${column} = ?`).join(' AND ');
+      return select(
+        `${tests && `WHERE ${tests}`} ORDER BY listedAt DESC LIMIT ? OFFSET ?`,
+        [...filters.map(([, is]) => is), limit, offset],
+      );
+    },
 
     takenPickLists: async () =>
       (

@@ -39,9 +39,9 @@ export function createEventsStore(app) {
       }
     },
 
-    /** Newest first. `op` is optional. */
-    list: async ({ op, offset = 0, limit = PAGE } = {}) =>
-      app.workspace().events.list({ op, offset, limit }),
+    /** Newest first. `op` and `status` are optional. */
+    list: async ({ op, status, offset = 0, limit = PAGE } = {}) =>
+      app.workspace().events.list({ op, status, offset, limit }),
 
     /** An event with its `codes`, newest first, and an inventory's whole `report`. */
     async detail(id) {
