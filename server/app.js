@@ -15,8 +15,10 @@ import {
 } from './http/errorReplies.js';
 import safeHeaders from './http/headers.js';
 import healthRoutes from './http/health.js';
+import largeUploads from './http/largeUploads.js';
 import { loggerOptions } from './http/logging.js';
 import openApi from './http/openApi.js';
+import pacing from './http/pacing.js';
 import pages from './http/pages.js';
 import shutdown from './http/shutdown.js';
 import storableText from './http/text.js';
@@ -76,7 +78,9 @@ export function buildServer({
 
   return app
     .register(shutdown)
+    .register(pacing)
     .register(safeHeaders)
+    .register(largeUploads)
     .register(storableText)
     .register(openApi)
     .register(guards)

@@ -15,5 +15,15 @@ export class SetupError extends Error {}
 export const invalid = (sentence, field) =>
   new ApiError(422, 'invalid', sentence, { field });
 
+export const badRequest = (sentence, field) =>
+  new ApiError(400, 'bad_request', sentence, { field });
+
+export const tooLarge = limit =>
+  new ApiError(
+    413,
+    'too_large',
+    `The request is larger than the limit of ${limit} bytes.`,
+  );
+
 export const notFound = thing =>
   new ApiError(404, 'not_found', `There is no such ${thing}.`);

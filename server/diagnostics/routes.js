@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import multipart from '@fastify/multipart';
 import { MAX_DIAGNOSTICS_BYTES } from '../../core/limits.js';
-import { ApiError } from '../errors.js';
+import { ApiError, badRequest } from '../errors.js';
 import { objectOf, TEXT } from '../http/schemas.js';
 
 export const KEPT_PER_DEVICE = 5;
@@ -18,16 +18,9 @@ const tooLarge = () =>
   );
 
 const malformed = () =>
-  new ApiError(
-    400,
-    'bad_request',
-    'Send one zip file as the multipart part named "file".',
-  );
+  badRequest('Send one zip file as the multipart part named "file".');
 
 async function readZip(request) {
-  if (Number(request.headers['content-length']) > MAX_BODY_BYTES) {
-    throw tooLarge();
-  }
   let part;
   let zip;
   try {
@@ -71,6 +64,7 @@ export default async function diagnosticsRoutes(app) {
     '/diagnostics',
     {
       onRequest: app.requireOperator,
+      bodyLimit: MAX_BODY_BYTES,
       // The body is a stream, so its schema describes it and readZip checks it.
       validatorCompiler: () => () => true,
       schema: {
@@ -83,6 +77,7 @@ export default async function diagnosticsRoutes(app) {
     async request => {
       const { tenantId, deviceId, userId } = request.auth;
       const zip = await readZip(request);
+      await app.takeTurn(request);
       const id = randomUUID();
       const upload = { id, tenantId, deviceId, userId, zip, size: zip.length };
       await app.db

@@ -1,10 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import { isOutage } from '../db/outage.js';
-import { ApiError } from '../errors.js';
+import { ApiError, badRequest, tooLarge } from '../errors.js';
 import { fieldAtFault } from './validation.js';
-
-const badRequest = (sentence, field) =>
-  new ApiError(400, 'bad_request', sentence, { field });
 
 const unavailable = () =>
   new ApiError(
@@ -31,11 +28,7 @@ function refusalFor(error, request) {
     case 'FST_ERR_MAX_PARAM_LENGTH':
       return unknownAddress();
     case 'FST_ERR_CTP_BODY_TOO_LARGE':
-      return new ApiError(
-        413,
-        'too_large',
-        `The request is larger than the limit of ${request.routeOptions.bodyLimit} bytes.`,
-      );
+      return tooLarge(request.routeOptions.bodyLimit);
     case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
       return new ApiError(
         415,
@@ -62,11 +55,16 @@ function refusalFor(error, request) {
 
 export function replyWithError(error, request, reply) {
   const { status, code, message, extra } = refusalFor(error, request);
-  if (status >= 500) {
+  if (status >= 500 && !(error instanceof ApiError)) {
     request.log.error({ err: error }, 'request failed');
   }
   if (status === 401) {
     reply.header('www-authenticate', 'Bearer');
+  }
+  // Closing on a client that is still sending would reset the connection before
+  // it read the reply. The rest of its body is discarded as it comes.
+  if (status === 413) {
+    reply.removeHeader('connection');
   }
   reply
     .code(status)

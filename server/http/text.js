@@ -1,5 +1,5 @@
 import fp from 'fastify-plugin';
-import { ApiError } from '../errors.js';
+import { badRequest } from '../errors.js';
 import { checkJsonSize } from './jsonSize.js';
 
 // JSON can carry a NUL or half of a surrogate pair only as one of these escapes,
@@ -17,11 +17,7 @@ function cleanText(root) {
     for (const [name, value] of Object.entries(holder)) {
       if (typeof value === 'string') {
         if (value.includes('\0')) {
-          throw new ApiError(
-            400,
-            'bad_request',
-            'Text cannot contain a NUL character.',
-          );
+          throw badRequest('Text cannot contain a NUL character.');
         }
         holder[name] = value.toWellFormed();
       } else if (value !== null && typeof value === 'object') {
@@ -43,6 +39,7 @@ export default fp(async function storableText(app) {
       if (bytes.length === 0) {
         return undefined;
       }
+      await app.takeTurn(request);
       checkJsonSize(bytes);
       const text = bytes.toString();
       const body = await new Promise((resolve, reject) =>

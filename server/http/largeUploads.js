@@ -1,0 +1,112 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import fp from 'fastify-plugin';
+import { createInOrder } from '../../core/index.js';
+import { ApiError, tooLarge } from '../errors.js';
+import { createUploadRoom } from './uploadRoom.js';
+
+export const LARGE_BYTES = 2 ** 20;
+
+const RETRY_AFTER_S = 5;
+
+// Storing a large upload can hold the event loop, so whatever arrived meanwhile
+// is served before the next one starts.
+const BREATHER_MS = 250;
+
+const busy = () =>
+  new ApiError(
+    503,
+    'busy',
+    'The server is taking in other large uploads. Try again shortly.',
+  );
+
+/**
+ * Bounds the memory that large bodies take; small ones never come here. They
+ * arrive side by side while there is room, so a slow one holds nobody up. A body
+ * grows many times over when it is read, so whoever has one whole first awaits
+ * `app.takeTurn(request)`. The turn and the room last until the reply.
+ */
+export default fp(async function largeUploads(app) {
+  const room = createUploadRoom(app.now);
+  const claims = new WeakMap();
+  const inOrder = createInOrder();
+
+  function enter(request, bytes) {
+    const { raw, auth } = request;
+    const claim = {
+      owner: `${auth.tenantId} ${auth.deviceId}`,
+      bytes,
+      silentSince: app.now(),
+      drop: () => raw.destroy(),
+    };
+    claim.ended = new Promise(resolve => (claim.end = resolve));
+    return room.enter(claim) && claims.set(request, claim);
+  }
+
+  function leave(request) {
+    const claim = claims.get(request);
+    if (claim) {
+      room.leave(claim);
+      claim.end();
+    }
+  }
+
+  function watch(request, reply) {
+    const { raw, routeOptions } = request;
+    let received = 0;
+    // Paused, so that listening does not start the flow before its reader does.
+    raw.pause();
+    raw.on('data', ({ length }) => {
+      received += length;
+      if (claims.has(request)) {
+        claims.get(request).silentSince = app.now();
+      } else if (
+        received > LARGE_BYTES &&
+        !reply.sent &&
+        !enter(request, routeOptions.bodyLimit)
+      ) {
+        // With no declared length it may grow to the limit, and is being read.
+        raw.destroy();
+      }
+    });
+    raw.on('end', () => delete claims.get(request)?.silentSince);
+    raw.on('close', () => raw.readableEnded || leave(request));
+  }
+
+  app.addHook('preParsing', async (request, reply) => {
+    const { bodyLimit } = request.routeOptions;
+    const declared = Number(request.headers['content-length']);
+    if (declared > bodyLimit) {
+      throw tooLarge(bodyLimit);
+    }
+    if (
+      bodyLimit <= LARGE_BYTES ||
+      declared <= LARGE_BYTES ||
+      request.raw.destroyed
+    ) {
+      return;
+    }
+    if (declared && !enter(request, declared)) {
+      reply.header('retry-after', RETRY_AFTER_S);
+      throw busy();
+    }
+    watch(request, reply);
+  });
+
+  app.addHook('onSend', (request, reply, payload, done) => {
+    leave(request);
+    done();
+  });
+
+  app.decorate('takeTurn', async request => {
+    const claim = claims.get(request);
+    if (claim) {
+      await new Promise(begin =>
+        inOrder(async () => {
+          begin();
+          await claim.ended;
+          await sleep(BREATHER_MS);
+        }),
+      );
+    }
+  });
+});

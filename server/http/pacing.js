@@ -1,0 +1,29 @@
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+import fp from 'fastify-plugin';
+import { createInOrder } from '../../core/index.js';
+
+// A stream of new connections must not stop requests either.
+const MAX_ACCEPTS_PER_REQUEST = 100;
+
+/**
+ * Starts handlers in order of arrival, one for each turn of the event loop, after
+ * taking in the connections that wait. Node accepts only one connection in a
+ * turn, and SQLite works on this thread. Unpaced, a turn would serve every phone
+ * that is connected, while the others timed out in the listen queue.
+ */
+export default fp(async function pacing(app) {
+  const inOrder = createInOrder();
+  let accepted = 0;
+  app.server.on('connection', () => (accepted += 1));
+
+  async function acceptWaiting() {
+    const most = accepted + MAX_ACCEPTS_PER_REQUEST;
+    let before;
+    do {
+      before = accepted;
+      await nextLoopTurn();
+    } while (accepted > before && accepted < most);
+  }
+
+  app.addHook('preHandler', () => inOrder(acceptWaiting));
+});
