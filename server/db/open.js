@@ -12,18 +12,21 @@ import { connectSqlite } from './sqlite.js';
  */
 export async function openDatabase({ dataDir, databaseUrl }) {
   const dialect = databaseUrl ? 'postgres' : 'sqlite';
-  const { kyselyDialect, channel } = databaseUrl
+  const { kyselyDialect, migrationDialect, channel } = databaseUrl
     ? connectPostgres(databaseUrl)
     : connectSqlite(dataDir);
   const db = new Kysely({
     dialect: kyselyDialect,
     plugins: [new CamelCasePlugin()],
   });
+  const ownDb = migrationDialect && new Kysely({ dialect: migrationDialect });
   try {
-    await migrate(db.withoutPlugins(), dialect);
+    await migrate(ownDb ?? db.withoutPlugins(), dialect);
   } catch (error) {
     await db.destroy();
     throw error;
+  } finally {
+    await ownDb?.destroy();
   }
   return { db, dialect, channel, close: () => db.destroy() };
 }
