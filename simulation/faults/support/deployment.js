@@ -24,7 +24,8 @@ async function serve(store, { heapMiB } = {}) {
       if (status !== 0) {
         throw new Error(`The server ended badly:\n${output.slice(-3000)}`);
       }
-      return { peakMiB: /peak memory: (\d+)/.exec(output)[1] / 1024 };
+      const [, kib] = /peak memory: (\d+)/.exec(output);
+      return { peakMiB: Math.round(kib / 1024) };
     },
   };
 }
