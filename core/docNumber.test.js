@@ -44,6 +44,11 @@ test.each([
   ['{date}-{seq}-{constructor}', '{constructor} is not a token'],
   ['{op}-{seq}', 'needs {date} and {seq}'],
   ['{op}-{date}', 'needs {date} and {seq}'],
+  ['{date:YYYYMM}-{seq}', 'must tell every day apart'],
+  ['{date:MMDD}-{seq}', 'must tell every day apart'],
+  ['{date:YYYYMD}-{seq}', 'must tell every day apart'],
+  ['{date:}-{seq}', 'only {date} takes a format'],
+  ['{date}-{seq:6}', 'only {date} takes a format'],
   [`{date}{seq}${'x'.repeat(60)}`, 'longer than 64'],
 ])('%s is refused', (pattern, problem) => {
   expect(docNumberPatternProblem(pattern)).toContain(problem);
