@@ -1,12 +1,11 @@
 const SEEN_PRECISION_MS = 60 * 1000;
 const MAX_VERSION_LENGTH = 40;
 
-export const appVersionOf = request =>
-  request.headers['x-app-version']?.slice(0, MAX_VERSION_LENGTH);
-
 /** Records when a device last called, without a write for every request. */
 export async function noteSeen(app, request, device) {
-  const appVersion = appVersionOf(request) ?? device.appVersion;
+  const appVersion =
+    request.headers['x-app-version']?.slice(0, MAX_VERSION_LENGTH) ??
+    device.appVersion;
   const isFresh = app.now() - device.lastSeenAt < SEEN_PRECISION_MS;
   if (isFresh && appVersion === device.appVersion) {
     return;

@@ -1,6 +1,7 @@
 import { objectOf } from '../http/schemas.js';
 import { MAX_CSV_BYTES } from './limits.js';
 import devices from './routes/devices.js';
+import diagnostics from './routes/diagnostics.js';
 import epcisTokens from './routes/epcisTokens.js';
 import invitations from './routes/invitations.js';
 import locations from './routes/locations.js';
@@ -14,6 +15,7 @@ const GROUPS = [
   users,
   invitations,
   devices,
+  diagnostics,
   locations,
   settings,
   products,

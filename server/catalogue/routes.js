@@ -1,11 +1,9 @@
 import { CONFIG_SCHEMA, readConfig } from '../company/config.js';
 import { listLocations, LOCATION_SCHEMA } from '../company/locations.js';
-import { listProducts } from '../company/products.js';
+import { listProducts, PRODUCT_SCHEMA } from '../company/products.js';
 import { listOf, objectOf, TEXT } from '../http/schemas.js';
 
 const CONFIG = objectOf({ tenantId: TEXT, ...CONFIG_SCHEMA.properties });
-
-const PRODUCT = objectOf({ gtin: TEXT, altGtins: listOf(TEXT), name: TEXT });
 
 const PICK_LIST = objectOf(
   {
@@ -44,7 +42,7 @@ export default async function catalogueRoutes(app) {
   offer(
     '/products',
     "The company's products",
-    listOf(PRODUCT),
+    listOf(PRODUCT_SCHEMA),
     ({ tenantId }) => listProducts(app, tenantId),
   );
 

@@ -2,7 +2,6 @@ import { DEFAULT_CONFIG } from '../../core/config.js';
 import { docNumberPatternProblem } from '../../core/docNumber.js';
 import { MAX_CODES_PER_EVENT } from '../../core/limits.js';
 import { OPERATION_NAMES } from '../../core/operations.js';
-import { inTransaction } from '../db/transaction.js';
 import { invalid } from '../errors.js';
 import { listOf, textUpTo } from '../http/schemas.js';
 import {
@@ -11,6 +10,7 @@ import {
   fieldAtFault,
 } from '../http/validation.js';
 import { CONFIG_CHANGED } from './context.js';
+import { exclusively } from './exclusively.js';
 
 const COMPANY_PREFIX = /^\d{6,12}$/;
 
@@ -66,33 +66,26 @@ function check(changes) {
   }
 }
 
-// A field that a later version adds takes its default.
-const withDefaults = ({ config }) => ({
-  ...DEFAULT_CONFIG,
-  ...JSON.parse(config),
-});
-
-export const readConfig = async (app, tenantId) =>
-  withDefaults(
-    await app.db
-      .selectFrom('tenants')
-      .select('config')
-      .where('id', '=', tenantId)
-      .executeTakeFirstOrThrow(),
-  );
+export async function readConfig({ db }, tenantId) {
+  const { config } = await db
+    .selectFrom('tenants')
+    .select('config')
+    .where('id', '=', tenantId)
+    .executeTakeFirstOrThrow();
+  // A field that a later version adds takes its default.
+  return { ...DEFAULT_CONFIG, ...JSON.parse(config) };
+}
 
 /** Changes the given fields, tells the phones, and returns the whole Config. */
 export async function updateConfig(app, tenantId, changes) {
   check(changes);
-  const config = await inTransaction(app.db, async db => {
-    const tenant = db.updateTable('tenants').where('id', '=', tenantId);
-    // Reading by an update locks the row on both databases.
-    const stored = await tenant
-      .set(eb => ({ config: eb.ref('config') }))
-      .returning('config')
-      .executeTakeFirstOrThrow();
-    const changed = { ...withDefaults(stored), ...changes };
-    await tenant.set({ config: JSON.stringify(changed) }).execute();
+  const config = await exclusively(app.db, tenantId, async db => {
+    const changed = { ...(await readConfig({ db }, tenantId)), ...changes };
+    await db
+      .updateTable('tenants')
+      .set({ config: JSON.stringify(changed) })
+      .where('id', '=', tenantId)
+      .execute();
     return changed;
   });
   await app.notify(tenantId, CONFIG_CHANGED);

@@ -5,7 +5,7 @@ import { objectOf, TEXT } from '../http/schemas.js';
 import { CONFIG_CHANGED } from './context.js';
 import { checkedName, insertNew } from './rows.js';
 
-export const LOCATION_TYPES = ['factory', 'warehouse', 'distribution'];
+const LOCATION_TYPES = ['factory', 'warehouse', 'distribution'];
 
 export const LOCATION_SCHEMA = objectOf({
   id: TEXT,

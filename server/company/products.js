@@ -1,3 +1,11 @@
+import { listOf, objectOf, TEXT } from '../http/schemas.js';
+
+export const PRODUCT_SCHEMA = objectOf({
+  gtin: TEXT,
+  altGtins: listOf(TEXT),
+  name: TEXT,
+});
+
 export async function listProducts({ db }, tenantId) {
   const rows = await db
     .selectFrom('products')

@@ -4,10 +4,8 @@ import { inTransaction } from '../db/transaction.js';
 import { checkedName, insertNew } from './rows.js';
 import { addUser } from './users.js';
 
-export const FIRST_ADMIN = 'admin';
-
 /** A company with its first administrator, whose password is random. */
-export async function addTenant(app, { name, username = FIRST_ADMIN }) {
+export async function addTenant(app, { name, username = 'admin' }) {
   const tenant = {
     id: randomBytes(8).toString('hex'),
     name: checkedName(name, 'company name'),

@@ -1,10 +1,8 @@
 import { epcisQueryDocument } from '../../core/epcis/index.js';
-import { ApiError } from '../errors.js';
+import { badRequest } from '../errors.js';
 import { objectOf, TEXT, TIME } from '../http/schemas.js';
 import { documentStream } from './export.js';
 import { MAX_PER_PAGE, PAGE_TOKEN, readPage } from './page.js';
-
-const badRequest = sentence => new ApiError(400, 'bad_request', sentence);
 
 const queryOf = parameters => ({
   ...objectOf({}, parameters),

@@ -1,6 +1,6 @@
 import { CONFIG_CHANGED } from '../../company/context.js';
+import { exclusively } from '../../company/exclusively.js';
 import { notFound } from '../../errors.js';
-import { exclusively } from '../exclusively.js';
 
 /** Runs `work({ db, tenantId, now })` whole or not at all, then tells the phones. */
 export async function changeCatalogue(app, tenantId, work) {

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { OPERATION_NAMES, OPERATIONS } from '../../../core/operations.js';
+import { chunksOf } from '../../../core/chunks.js';
 import { listProducts } from '../../company/products.js';
 import { invalid, notFound } from '../../errors.js';
-import { MAX_PICK_LINES } from '../limits.js';
+import { ROWS_PER_STATEMENT } from '../limits.js';
 import { quoted } from '../quoted.js';
-import { readGln, readGtin, readName, readQuantity } from '../values.js';
-import { batchesOf } from './batches.js';
 import { mapRows, readTable } from './csv.js';
+import { addLine, readHeading, readLine } from './pickListValues.js';
 import { ownersOf } from './products.js';
 
 const COLUMNS = {
@@ -17,10 +16,6 @@ const COLUMNS = {
   gtin: { titles: ['GTIN', 'EAN', 'UPC', 'Barcode'] },
   quantity: { titles: ['Quantity', 'Qty', 'Expected qty'] },
 };
-
-const PICKING_OPS = OPERATION_NAMES.filter(
-  op => OPERATIONS[op].fields.pickList,
-);
 
 async function contextOf(db, tenantId) {
   const rowsOf = (table, columns) =>
@@ -37,72 +32,6 @@ async function contextOf(db, tenantId) {
   };
 }
 
-/** A place is given by its GLN or, for one of the company's own, its name. */
-function readPlace(field, text, locations) {
-  const name = text.normalize().replace(/\s+/g, ' ').trim().toLowerCase();
-  const named = locations.filter(place => place.name.toLowerCase() === name);
-  if (named.length > 1) {
-    throw invalid(
-      `Several locations are named ${quoted(text)}: give the GLN.`,
-      field,
-    );
-  }
-  if (named.length === 0 && /\p{L}{2}/u.test(name)) {
-    throw invalid(`No location is named ${quoted(text)}.`, field);
-  }
-  return named[0]?.gln ?? readGln(field, text);
-}
-
-function readHeading({ counterpart = '', ...texts }, { locations }) {
-  const name = readName('name', texts.name);
-  const op = texts.op.toLowerCase();
-  if (!PICKING_OPS.includes(op)) {
-    throw invalid(
-      `Operation ${quoted(texts.op)} must be one of ${PICKING_OPS.join(', ')}.`,
-      'op',
-    );
-  }
-  const gln = readPlace('location', texts.location, locations);
-  const location = locations.find(place => place.gln === gln);
-  if (!location) {
-    throw invalid(`None of your locations has GLN ${gln}.`, 'location');
-  }
-  const counterpartGln = counterpart.trim()
-    ? readPlace('counterpart', counterpart, locations)
-    : null;
-  if (counterpartGln && !OPERATIONS[op].counterpart) {
-    throw invalid(`An ${op} has no counterpart.`, 'counterpart');
-  }
-  if (counterpartGln === gln) {
-    throw invalid('The counterpart must be another location.', 'counterpart');
-  }
-  return { name, op, locationId: location.id, counterpartGln };
-}
-
-function readLine(field, texts, { owners }) {
-  const gtin = readGtin(`${field}.gtin`, texts.gtin);
-  return {
-    gtin: owners.get(gtin)?.gtin ?? gtin,
-    expectedQty: readQuantity(`${field}.quantity`, texts.quantity),
-  };
-}
-
-function addLine(field, lines, line) {
-  if (lines.some(({ gtin }) => gtin === line.gtin)) {
-    throw invalid(
-      `Product ${line.gtin} is on this list twice: give one total.`,
-      `${field}.gtin`,
-    );
-  }
-  if (lines.length === MAX_PICK_LINES) {
-    throw invalid(
-      `A list has ${MAX_PICK_LINES} lines at most.`,
-      `${field}.gtin`,
-    );
-  }
-  lines.push(line);
-}
-
 function requireOpen(list) {
   if (list?.closedAt) {
     throw invalid(
@@ -114,7 +43,7 @@ function requireOpen(list) {
 
 async function write({ db, tenantId, now }, lists) {
   const replaced = ['name', 'op', 'locationId', 'counterpartGln', 'lines'];
-  for (const batch of batchesOf(lists)) {
+  for (const batch of chunksOf(lists, ROWS_PER_STATEMENT)) {
     await db
       .insertInto('pickLists')
       .values(

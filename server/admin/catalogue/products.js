@@ -1,9 +1,9 @@
+import { chunksOf } from '../../../core/chunks.js';
 import { listProducts } from '../../company/products.js';
 import { invalid, notFound } from '../../errors.js';
-import { MAX_ALTERNATE_GTINS } from '../limits.js';
+import { MAX_ALTERNATE_GTINS, ROWS_PER_STATEMENT } from '../limits.js';
 import { quoted } from '../quoted.js';
 import { readGtin, readGtins, readName } from '../values.js';
-import { batchesOf } from './batches.js';
 import { mapRows, readTable } from './csv.js';
 
 const COLUMNS = {
@@ -61,7 +61,7 @@ function claim(owners, product) {
 }
 
 async function write(db, tenantId, products) {
-  for (const batch of batchesOf(products)) {
+  for (const batch of chunksOf(products, ROWS_PER_STATEMENT)) {
     await db
       .insertInto('products')
       .values(

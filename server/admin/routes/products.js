@@ -1,11 +1,10 @@
-import { listProducts } from '../../company/products.js';
+import { listProducts, PRODUCT_SCHEMA } from '../../company/products.js';
 import { listOf, objectOf, TEXT } from '../../http/schemas.js';
 import { changeCatalogue, deleteFromCatalogue } from '../catalogue/change.js';
 import { importProducts, saveProduct } from '../catalogue/products.js';
 import { TYPED } from '../schemas.js';
 import { offerImport } from './importing.js';
 
-const PRODUCT = objectOf({ gtin: TEXT, name: TEXT, altGtins: listOf(TEXT) });
 const BY_GTIN = objectOf({ gtin: TEXT });
 const ALTERNATES = {
   altGtins: { ...TYPED, description: 'GTINs separated by commas' },
@@ -15,7 +14,7 @@ export default function products(app, route) {
   route(
     'GET',
     '/products',
-    { summary: 'List products', reply: listOf(PRODUCT) },
+    { summary: 'List products', reply: listOf(PRODUCT_SCHEMA) },
     tenantId => listProducts(app, tenantId),
   );
 
@@ -25,7 +24,7 @@ export default function products(app, route) {
     {
       summary: 'Add a product',
       body: objectOf({ gtin: TYPED, name: TYPED }, ALTERNATES),
-      reply: PRODUCT,
+      reply: PRODUCT_SCHEMA,
     },
     (tenantId, { body }) =>
       changeCatalogue(app, tenantId, scope => saveProduct(scope, body)),
@@ -38,7 +37,7 @@ export default function products(app, route) {
       summary: 'Change a product',
       params: BY_GTIN,
       body: objectOf({ name: TYPED, ...ALTERNATES }),
-      reply: PRODUCT,
+      reply: PRODUCT_SCHEMA,
     },
     (tenantId, { params: { gtin }, body }) =>
       changeCatalogue(app, tenantId, scope =>

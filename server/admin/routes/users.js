@@ -1,3 +1,4 @@
+import { exclusively } from '../../company/exclusively.js';
 import {
   addUser,
   ROLES,
@@ -6,7 +7,6 @@ import {
 } from '../../company/users.js';
 import { ApiError } from '../../errors.js';
 import { listOf, objectOf, TEXT } from '../../http/schemas.js';
-import { exclusively } from '../exclusively.js';
 import { BOOLEAN, BY_ID, TYPED } from '../schemas.js';
 
 const USER = { id: TEXT, name: TEXT, username: TEXT, role: TEXT };

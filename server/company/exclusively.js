@@ -1,9 +1,11 @@
+import { inTransaction } from '../db/transaction.js';
+
 /**
  * Runs `work(trx)` in a transaction that holds the tenant's row, so that a check
  * and the write that depends on it cannot interleave with another request's.
  */
 export const exclusively = (db, tenantId, work) =>
-  db.transaction().execute(async trx => {
+  inTransaction(db, async trx => {
     await trx
       .updateTable('tenants')
       .set(eb => ({ version: eb.ref('version') }))
