@@ -1,4 +1,5 @@
 import { mutate } from 'swr';
+import { failure } from '../core/failure.js';
 
 const TOKEN = 'administrator-token';
 
@@ -28,11 +29,8 @@ window.addEventListener(
 
 export const isSignedIn = () => localStorage.getItem(TOKEN) !== null;
 
-const failure = (sentence, details) =>
-  Object.assign(new Error(sentence), details);
-
 const unreachable = () => {
-  throw failure(UNREACHABLE, { isTemporary: true });
+  throw failure('unreachable', UNREACHABLE, { isTemporary: true });
 };
 
 async function call(method, path, body, type) {
@@ -47,11 +45,14 @@ async function call(method, path, body, type) {
   if (response.ok) {
     return response;
   }
-  const { error, ...details } = await response.json().catch(unreachable);
-  if (details.code === 'token_invalid') {
+  const { code, error, ...details } = await response.json().catch(unreachable);
+  if (code === 'token_invalid') {
     setToken(undefined);
   }
-  throw failure(error, { ...details, isTemporary: response.status >= 500 });
+  throw failure(code, error, {
+    ...details,
+    isTemporary: response.status >= 500,
+  });
 }
 
 const json = async (...request) =>
@@ -74,7 +75,9 @@ export const send = (...request) => changed(withJson(...request));
 export async function upload(path, file) {
   // A browser will not read a file that was saved again after it was chosen.
   const bytes = await file.arrayBuffer().catch(() => {
-    throw failure('The file has changed. Choose it again.', { field: 'file' });
+    throw failure('invalid', 'The file has changed. Choose it again.', {
+      field: 'file',
+    });
   });
   return changed(json('POST', path, bytes, 'text/csv'));
 }

@@ -1,12 +1,10 @@
 import { download, send } from '../api.js';
+import Access from '../components/Access.js';
 import Action from '../components/Action.js';
-import Chip from '../components/Chip.js';
 import Form from '../components/Form.js';
-import Loaded from '../components/Loaded.js';
+import Listing from '../components/Listing.js';
 import Section from '../components/Section.js';
-import Table from '../components/Table.js';
 import Time from '../components/Time.js';
-import { useQuery } from '../queries.js';
 
 const DEVICE_COLUMNS = {
   'Device ID': device => <strong>{device.id}</strong>,
@@ -14,12 +12,7 @@ const DEVICE_COLUMNS = {
   Enrolled: device => <Time value={device.enrolledAt} />,
   'Last seen': device => <Time value={device.lastSeenAt} otherwise="Never" />,
   'App version': device => device.appVersion,
-  Status: device =>
-    device.revokedAt ? (
-      <Chip tone="danger">Revoked</Chip>
-    ) : (
-      <Chip tone="success">Active</Chip>
-    ),
+  Status: device => <Access ended={device.revokedAt && 'Revoked'} />,
 };
 
 const UPLOAD_COLUMNS = {
@@ -56,31 +49,23 @@ export default function Devices() {
   return (
     <>
       <Section main title="Devices">
-        <Loaded query={useQuery('/devices')}>
-          {devices => (
-            <Table
-              rows={devices}
-              columns={DEVICE_COLUMNS}
-              actions={revoke}
-              empty="No phones yet. One appears here when it enrols with an invitation."
-            />
-          )}
-        </Loaded>
+        <Listing
+          path="/devices"
+          columns={DEVICE_COLUMNS}
+          actions={revoke}
+          empty="No phones yet. One appears here when it enrols with an invitation."
+        />
       </Section>
       <Section
         title="Diagnostics"
         about="Each is a zip of one phone's database and log."
       >
-        <Loaded query={useQuery('/diagnostics')}>
-          {uploads => (
-            <Table
-              rows={uploads}
-              columns={UPLOAD_COLUMNS}
-              actions={fetchUpload}
-              empty="None yet. Ask the operator to tap Send diagnostics in Settings."
-            />
-          )}
-        </Loaded>
+        <Listing
+          path="/diagnostics"
+          columns={UPLOAD_COLUMNS}
+          actions={fetchUpload}
+          empty="None yet. Ask the operator to tap Send diagnostics in Settings."
+        />
       </Section>
     </>
   );

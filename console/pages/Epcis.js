@@ -1,30 +1,24 @@
 import moment from 'moment';
 import { dayOf } from '../../core/docNumber.js';
+import { failure } from '../../core/failure.js';
 import { download, send, withQuery } from '../api.js';
+import Access from '../components/Access.js';
 import Action from '../components/Action.js';
-import Chip from '../components/Chip.js';
 import Field from '../components/Field.js';
 import Form from '../components/Form.js';
-import Loaded from '../components/Loaded.js';
+import Listing from '../components/Listing.js';
 import Section from '../components/Section.js';
-import Table from '../components/Table.js';
 import Time from '../components/Time.js';
-import { useQuery } from '../queries.js';
 
 const COLUMNS = {
   Name: token => <strong>{token.name}</strong>,
   Issued: token => <Time value={token.createdAt} />,
-  Status: token =>
-    token.revokedAt ? (
-      <Chip tone="danger">Revoked</Chip>
-    ) : (
-      <Chip tone="success">Active</Chip>
-    ),
+  Status: token => <Access ended={token.revokedAt && 'Revoked'} />,
 };
 
 async function downloadDays({ from, to }) {
   if (to < from) {
-    throw Object.assign(new Error('The last day is before the first.'), {
+    throw failure('invalid', 'The last day is before the first.', {
       field: 'to',
     });
   }
@@ -96,16 +90,12 @@ export default function Epcis() {
           </Action>
         }
       >
-        <Loaded query={useQuery('/epcis/tokens')}>
-          {tokens => (
-            <Table
-              rows={tokens}
-              columns={COLUMNS}
-              actions={revoke}
-              empty="No tokens yet. Issue one for each partner or system."
-            />
-          )}
-        </Loaded>
+        <Listing
+          path="/epcis/tokens"
+          columns={COLUMNS}
+          actions={revoke}
+          empty="No tokens yet. Issue one for each partner or system."
+        />
       </Section>
     </>
   );

@@ -4,11 +4,9 @@ import Action from '../components/Action.js';
 import Chip from '../components/Chip.js';
 import Choice from '../components/Choice.js';
 import Field from '../components/Field.js';
-import Loaded from '../components/Loaded.js';
+import Listing from '../components/Listing.js';
 import Section from '../components/Section.js';
-import Table from '../components/Table.js';
 import Time from '../components/Time.js';
-import { useQuery } from '../queries.js';
 import { capitalised, placeOptions } from '../words.js';
 
 const TONES = {
@@ -97,16 +95,12 @@ export default function Invitations() {
         </Action>
       }
     >
-      <Loaded query={useQuery('/invitations')}>
-        {invitations => (
-          <Table
-            rows={invitations}
-            columns={COLUMNS}
-            actions={actions}
-            empty="No invitations yet. Invite an operator to put a phone to work."
-          />
-        )}
-      </Loaded>
+      <Listing
+        path="/invitations"
+        columns={COLUMNS}
+        actions={actions}
+        empty="No invitations yet. Invite an operator to put a phone to work."
+      />
     </Section>
   );
 }

@@ -1,10 +1,8 @@
 import { send } from '../api.js';
 import Action from '../components/Action.js';
 import Field from '../components/Field.js';
-import Loaded from '../components/Loaded.js';
+import Listing from '../components/Listing.js';
 import Section from '../components/Section.js';
-import Table from '../components/Table.js';
-import { useQuery } from '../queries.js';
 import { capitalised, optionsOf } from '../words.js';
 
 const TYPES = optionsOf(['warehouse', 'factory', 'distribution']);
@@ -64,16 +62,12 @@ export default function Locations() {
         </Action>
       }
     >
-      <Loaded query={useQuery('/locations')}>
-        {locations => (
-          <Table
-            rows={locations}
-            columns={COLUMNS}
-            actions={edit}
-            empty="No locations yet. Add each factory, warehouse and distribution point."
-          />
-        )}
-      </Loaded>
+      <Listing
+        path="/locations"
+        columns={COLUMNS}
+        actions={edit}
+        empty="No locations yet. Add each factory, warehouse and distribution point."
+      />
     </Section>
   );
 }

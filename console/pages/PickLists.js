@@ -2,12 +2,11 @@ import { send } from '../api.js';
 import Action from '../components/Action.js';
 import Chip from '../components/Chip.js';
 import CsvImport from '../components/CsvImport.js';
-import Loaded from '../components/Loaded.js';
+import Listing from '../components/Listing.js';
 import PickListFields, { pickListOf } from '../components/PickListFields.js';
 import Section from '../components/Section.js';
-import Table from '../components/Table.js';
 import Time from '../components/Time.js';
-import { usePlaceNames, useQuery } from '../queries.js';
+import { usePlaceNames } from '../queries.js';
 import { capitalised } from '../words.js';
 
 const columnsOf = placeName => ({
@@ -80,16 +79,12 @@ export default function PickLists() {
         </>
       }
     >
-      <Loaded query={useQuery('/picklists')}>
-        {lists => (
-          <Table
-            rows={lists}
-            columns={columns}
-            actions={actions}
-            empty="No picking lists yet. Add one, or import a CSV file."
-          />
-        )}
-      </Loaded>
+      <Listing
+        path="/picklists"
+        columns={columns}
+        actions={actions}
+        empty="No picking lists yet. Add one, or import a CSV file."
+      />
     </Section>
   );
 }

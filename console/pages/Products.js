@@ -3,10 +3,8 @@ import { send } from '../api.js';
 import Action from '../components/Action.js';
 import CsvImport from '../components/CsvImport.js';
 import Field from '../components/Field.js';
-import Loaded from '../components/Loaded.js';
+import Listing from '../components/Listing.js';
 import Section from '../components/Section.js';
-import Table from '../components/Table.js';
-import { useQuery } from '../queries.js';
 
 const COLUMNS = {
   Name: product => <strong>{product.name}</strong>,
@@ -95,21 +93,18 @@ export default function Products() {
           onChange={event => setSearch(event.target.value)}
         />
       </div>
-      <Loaded query={useQuery('/products')}>
-        {products => (
-          <Table
-            rows={products.filter(matches)}
-            rowKey={product => product.gtin}
-            columns={COLUMNS}
-            actions={actions}
-            empty={
-              wanted
-                ? 'No product matches. Try fewer letters or digits.'
-                : 'No products yet. Add one, or import a CSV file.'
-            }
-          />
-        )}
-      </Loaded>
+      <Listing
+        path="/products"
+        filter={matches}
+        rowKey={product => product.gtin}
+        columns={COLUMNS}
+        actions={actions}
+        empty={
+          wanted
+            ? 'No product matches. Try fewer letters or digits.'
+            : 'No products yet. Add one, or import a CSV file.'
+        }
+      />
     </Section>
   );
 }

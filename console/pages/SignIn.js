@@ -37,7 +37,15 @@ export default function SignIn() {
             type="password"
             autoComplete="current-password"
           />
-          {needsCompany && <Field label="Company" name="company" autoFocus />}
+          {needsCompany && (
+            <Field
+              label="Company"
+              name="company"
+              autoComplete="organization"
+              autoFocus
+              hint="Its exact name, capitals included."
+            />
+          )}
         </Form>
       </main>
     </div>

@@ -1,11 +1,9 @@
 import { send } from '../api.js';
+import Access from '../components/Access.js';
 import Action from '../components/Action.js';
-import Chip from '../components/Chip.js';
 import Field from '../components/Field.js';
-import Loaded from '../components/Loaded.js';
+import Listing from '../components/Listing.js';
 import Section from '../components/Section.js';
-import Table from '../components/Table.js';
-import { useQuery } from '../queries.js';
 
 const ROLES = { operator: 'Operator', admin: 'Administrator' };
 
@@ -24,12 +22,7 @@ const COLUMNS = {
   Name: user => <strong>{user.name}</strong>,
   Username: user => user.username,
   Role: user => ROLES[user.role],
-  Status: user =>
-    user.disabled ? (
-      <Chip tone="danger">Disabled</Chip>
-    ) : (
-      <Chip tone="success">Active</Chip>
-    ),
+  Status: user => <Access ended={user.disabled && 'Disabled'} />,
 };
 
 function actions({ id, name, disabled }) {
@@ -78,9 +71,7 @@ export default function Users() {
         </Action>
       }
     >
-      <Loaded query={useQuery('/users')}>
-        {users => <Table rows={users} columns={COLUMNS} actions={actions} />}
-      </Loaded>
+      <Listing path="/users" columns={COLUMNS} actions={actions} />
     </Section>
   );
 }

@@ -8,6 +8,8 @@ import {
   sendEvent,
   STRAY,
 } from '../../server/admin/testing/events.js';
+import { addTenant } from '../../server/company/tenants.js';
+import { setPassword } from '../../server/company/users.js';
 import {
   call,
   enrolOperator,
@@ -169,4 +171,18 @@ test('the last administrator stays, and signs in again after a new password', as
   await admin.signIn({ username: 'admin', password: 'a new password' });
   await admin.button('Sign out').click();
   await admin.button('Sign in').waitFor();
+});
+
+test('a sign-in that fits two companies asks which is meant', async () => {
+  const other = await addTenant(server.app, { name: 'Other company' });
+  await setPassword(server.app, other.id, other.admin.id, 'a new password');
+  await admin.submit(
+    { Username: 'admin', Password: 'a new password' },
+    admin.page,
+  );
+  await admin.sees('Several companies have this username.');
+  await admin.submit({ Company: 'Other company' }, admin.page);
+  await admin.page.getByRole('banner').getByText('Other company').waitFor();
+  await admin.open('Events');
+  await admin.sees('No events yet.');
 });
