@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import files from 'react-native-fs';
 import SQLite from 'react-native-sqlite-storage';
 import uuid from 'react-native-uuid';
+import { createInOrder } from '../../core/index.js';
 
 // Where the library keeps its 'default' location. It marks the iOS folder as
 // excluded from backups; on Android the manifest does that.
@@ -10,9 +11,15 @@ const FOLDER = Platform.select({
   android: () => files.DocumentDirectoryPath.replace(/files$/, 'databases'),
 })();
 
-// In WAL mode a phone's default skips the sync at commit, and on iOS a plain
-// fsync stops at the drive's cache.
-const DURABILITY = ['PRAGMA synchronous = FULL', 'PRAGMA fullfsync = ON'];
+const PRAGMAS = [
+  // In WAL mode a phone's default skips the sync at commit, and on iOS a plain
+  // fsync stops at the drive's cache.
+  'PRAGMA synchronous = FULL',
+  'PRAGMA fullfsync = ON',
+  // A large insert keeps a journal of its own, which would spill to a file.
+  'PRAGMA temp_store = MEMORY',
+  'PRAGMA cache_size = -16000',
+];
 
 // Callbacks, because the library's own promises hide a failure to open. It
 // fails with an Error, a plain object, a string or nothing.
@@ -34,7 +41,7 @@ async function connect(name) {
   const connection = await settle((done, fail) =>
     SQLite.openDatabase({ name, location: 'default' }, done, fail),
   );
-  for (const pragma of DURABILITY) {
+  for (const pragma of PRAGMAS) {
     await select(connection, pragma);
   }
   return connection;
@@ -43,21 +50,18 @@ async function connect(name) {
 export async function openDatabase(name) {
   let connection = await connect(name);
   let isClosed = false;
-  let queue = Promise.resolve();
+  const inOrder = createInOrder();
 
   // The library never answers a call on a closed connection and refuses to
   // close a busy one, so calls take turns here, each on an open connection.
-  function inTurn(work) {
-    const result = queue.then(async () => {
+  const inTurn = work =>
+    inOrder(async () => {
       if (isClosed) {
         throw new Error(`The database ${name} is closed`);
       }
       connection ??= await connect(name);
       return work();
     });
-    queue = result.catch(() => {});
-    return result;
-  }
 
   async function disconnect() {
     const closing = connection;
