@@ -13,7 +13,7 @@ const patchedText = diff =>
 
 for (const name of readdirSync(path.join(ROOT, 'patches'))) {
   test(`${name} is applied to the version that it was written for`, () => {
-    const [, library, version] = name.match(/^(.+)\+(.+)\.patch$/);
+    const [, library, version] = name.match(/^(.+?)\+([\d.]+)[+.]/);
     const installed = JSON.parse(read(`node_modules/${library}/package.json`));
     assert.equal(installed.version, version);
 

@@ -41,6 +41,17 @@ test("Xcode has the package's version and the Podfile's iOS", () => {
   );
 });
 
+test('iOS gives each reason for a permission in both languages', () => {
+  const reasons = captured(plist, /<key>(\w+UsageDescription)</g);
+  assert.ok(reasons.has('NSCameraUsageDescription'));
+  for (const language of ['en', 'es']) {
+    const text = read(
+      `ios/SupplyChainTracking/${language}.lproj/InfoPlist.strings`,
+    );
+    assert.deepEqual(captured(text, /^"(\w+)" = ".+";$/gm), reasons);
+  }
+});
+
 test("each of the theme's fonts is bundled", () => {
   const shipped = readdirSync(path.join(ROOT, 'src/assets/fonts'));
   for (const family of Object.values(fonts)) {
