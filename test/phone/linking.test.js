@@ -67,10 +67,24 @@ test('the manifest keeps four permissions, and removes any other that a library 
 for (const platform of ['android', 'ios']) {
   test(`codegen writes each library's ${platform} bindings`, async t => {
     const output = scratchFolder(t);
-    await run(process.execPath, [
-      'node_modules/react-native/scripts/generate-codegen-artifacts.js',
-      ...['--path', ROOT, '--targetPlatform', platform, '--outputPath', output],
-    ]);
+    // The script never removes its own temporary folders.
+    const temporary = scratchFolder(t);
+    const env = { ...process.env, TMPDIR: temporary, TEMP: temporary };
+    await run(
+      process.execPath,
+      [
+        'node_modules/react-native/scripts/generate-codegen-artifacts.js',
+        ...[
+          '--path',
+          ROOT,
+          '--targetPlatform',
+          platform,
+          '--outputPath',
+          output,
+        ],
+      ],
+      { env },
+    );
     const written = readdirSync(output, { recursive: true }).join('\n');
     const specs = NATIVE_LIBRARIES.map(
       name =>

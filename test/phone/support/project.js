@@ -9,8 +9,8 @@ export const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
 
 export const read = file => readFileSync(path.join(ROOT, file), 'utf8');
 
-export const run = (command, args) =>
-  promisify(execFile)(command, args, { cwd: ROOT, maxBuffer: 1e8 });
+export const run = (command, args, options) =>
+  promisify(execFile)(command, args, { cwd: ROOT, maxBuffer: 1e8, ...options });
 
 export const reactNative = (...args) =>
   run(process.execPath, ['node_modules/react-native/cli.js', ...args]);
