@@ -72,7 +72,7 @@ function storedOutcome(event, { flags, effect, before }) {
 }
 
 async function insertEvent({ db, tenantId }, event, outcome) {
-  const { codes, parent, report, pickListId, ...row } = event;
+  const { codes, parent, report, pickListId, resent, ...row } = event;
   const { flags, details } = storedOutcome(event, outcome);
   await db
     .insertInto('events')
@@ -149,7 +149,9 @@ export async function acceptEvent(scope, upload, auth, clock) {
 
   const later = await timeline.rewindTo(event);
   const outcome = timeline.apply(event);
-  if (outcome.effect.skipped.length > 0) {
+  // A synced event never fails. The step that it skips is taken when the lost
+  // event that it depends on comes back, as a late one.
+  if (outcome.effect.skipped.length > 0 && !event.resent) {
     const { companyPrefixes } = JSON.parse(tenant.config);
     return { rejection: rejectionOf(event, outcome, companyPrefixes) };
   }

@@ -114,6 +114,7 @@ export function readEvent(body, auth) {
     codes: readCodes(body, claimedTime),
     userId: body.userId,
     pickListId: body.pickListId,
+    resent: body.resent,
     report: effect === 'count' ? body.report : null,
   };
 }

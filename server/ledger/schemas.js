@@ -62,6 +62,10 @@ export const EVENT = objectOf(
     pickListId: orNull(textUpTo(64)),
     createdAt: TIME,
     report: orNull(REPORT),
+    resent: {
+      ...BOOLEAN,
+      description: 'It was acknowledged before the server was restored',
+    },
   },
 );
 

@@ -23,6 +23,7 @@ export function eventBody({ event, codes, report, device, prefixes }) {
     createdAt: iso(event.createdAt),
     eventTime: iso(event.eventTime),
     tzOffset: event.tzOffset,
+    resent: event.version === 0 || undefined,
     ...(parent && {
       parentCode: epcUri(parent.key, prefixes),
       parentLot: parent.lot,

@@ -171,11 +171,14 @@ export function eventsTable(db) {
         [`DELETE FROM events WHERE id = ? AND status = 'draft'`, [id]],
       ]),
 
-    /** For a server restored from a backup, which may have lost what it accepted. */
+    /**
+     * For a server restored from a backup, which may have lost what it accepted.
+     * Version 0 marks an event that was acknowledged once.
+     */
     queueRecentAgain: now =>
       db.batch([
         [
-          `UPDATE events SET status = 'pending', version = NULL, included = 0
+          `UPDATE events SET status = 'pending', version = 0, included = 0
             WHERE status = 'synced' AND listedAt > ?`,
           [now - RESEND_MS],
         ],
