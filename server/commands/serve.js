@@ -10,6 +10,9 @@ const SIGNALS = ['SIGINT', 'SIGTERM'];
 const stopRequested = () =>
   new Promise(resolve => SIGNALS.forEach(name => process.on(name, resolve)));
 
+// A log on a full disk loses lines. Left unheard, the error would end the server.
+const lossyStdout = () => process.stdout.on('error', () => {});
+
 async function listen(app, { host, port }) {
   try {
     return await app.listen({ host, port });
@@ -33,7 +36,7 @@ export async function serve(options, { prepare, onListening } = {}) {
     https: certificateFor(options),
     publicUrl: publicUrlFor(options),
     behindProxy: options.behindProxy,
-    log: { level: options.logLevel },
+    log: { level: options.logLevel, stream: lossyStdout() },
     pagesDir: process.env.SCT_PAGES_DIR || undefined,
   };
   const database = await openDatabase(storeOf(options));
