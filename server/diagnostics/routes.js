@@ -1,42 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import multipart from '@fastify/multipart';
 import { MAX_DIAGNOSTICS_BYTES } from '../../core/limits.js';
-import { ApiError, badRequest } from '../errors.js';
 import { objectOf, TEXT } from '../http/schemas.js';
+import { MAX_BODY_BYTES, readZip } from './readZip.js';
 
 export const KEPT_PER_DEVICE = 5;
-
-// Room for the boundaries and headers around the file.
-const MAX_BODY_BYTES = MAX_DIAGNOSTICS_BYTES + 16 * 1024;
-const ZIP_SIGNATURE = 'PK\x03\x04';
-
-const tooLarge = () =>
-  new ApiError(
-    413,
-    'too_large',
-    `Diagnostics can be at most ${MAX_DIAGNOSTICS_BYTES / 2 ** 20} MB.`,
-  );
-
-const malformed = () =>
-  badRequest('Send one zip file as the multipart part named "file".');
-
-async function readZip(request) {
-  let part;
-  let zip;
-  try {
-    part = await request.file();
-    part.file.on('limit', () => part.file.destroy(tooLarge()));
-    zip = await part.toBuffer();
-  } catch {
-    // The parser's faults all come from the upload, and most carry no status.
-    throw part?.file.truncated ? tooLarge() : malformed();
-  }
-  const signature = zip.toString('latin1', 0, ZIP_SIGNATURE.length);
-  if (part.fieldname !== 'file' || signature !== ZIP_SIGNATURE) {
-    throw malformed();
-  }
-  return zip;
-}
 
 async function keep(trx, upload) {
   const { tenantId, deviceId } = upload;
