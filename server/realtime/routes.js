@@ -4,7 +4,7 @@ import { ApiError } from '../errors.js';
 import { objectOf, TEXT } from '../http/schemas.js';
 
 const SWEEP_INTERVAL_MS = 60 * 1000;
-const MAX_MESSAGE_BYTES = 1024;
+export const MAX_MESSAGE_BYTES = 1024;
 const CLOSE_TIMEOUT_MS = 2000;
 const PONG = JSON.stringify({ type: 'pong' });
 

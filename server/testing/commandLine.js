@@ -4,14 +4,18 @@ import { fileURLToPath } from 'node:url';
 
 const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 
-/** Starts `sct` on a test store. `ended` gives `{ status, output }`. */
-export function startSct({ dataDir, databaseUrl, env }, ...args) {
+/**
+ * Starts `sct` on a test store. `ended` gives `{ status, output }`, without what
+ * went to `stdout` if that is a file's descriptor.
+ */
+export function startSct({ dataDir, databaseUrl, env, stdout }, ...args) {
   const child = spawn(process.execPath, [CLI, ...args, '--data', dataDir], {
     env: { ...process.env, ...env, DATABASE_URL: databaseUrl },
+    stdio: ['ignore', stdout],
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
-    stream.on('data', chunk => {
+    stream?.on('data', chunk => {
       output += chunk;
       child.emit('printed');
     });
@@ -34,7 +38,7 @@ export function startSct({ dataDir, databaseUrl, env }, ...args) {
     return ended;
   }
 
-  return { ended, printed, stop };
+  return { pid: child.pid, ended, printed, stop };
 }
 
 export const runSct = (store, ...args) => startSct(store, ...args).ended;

@@ -128,18 +128,22 @@ export function tokenKindOf({ app }, { method, url }) {
   return Object.keys(operation?.security[0] ?? {})[0]?.replace('Socket', '');
 }
 
+export const isRead = method => ['GET', 'HEAD'].includes(method);
+
 /** Calls a route. `input` is the query of a GET, and otherwise the body. */
-export function callRoute(server, route, { token, id = 'x', input }) {
-  const isRead = ['GET', 'HEAD'].includes(route.method);
-  const query = new URLSearchParams(isRead ? input : {});
+export function callRoute(server, route, { token, id = 'x', input, headers }) {
+  const query = new URLSearchParams(isRead(route.method) ? input : {});
   if (route.url === '/ws' && token) {
     query.set('token', token);
   }
   const path = route.url.replace(/:\w+|\*/g, encodeURIComponent(id));
-  const body = isRead ? undefined : JSON.stringify(input);
+  const body = isRead(route.method) ? undefined : JSON.stringify(input);
   return call(server, route.method, `${path}?${query}`, {
     token,
     body,
-    headers: body && { 'content-type': 'application/json' },
+    headers: {
+      ...headers,
+      ...(body && { 'content-type': 'application/json' }),
+    },
   });
 }
