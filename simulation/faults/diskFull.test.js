@@ -10,6 +10,7 @@ import {
 import { begin, scan } from '../support/operator.js';
 import { createCrew } from './support/crew.js';
 import { BOUNDED } from './support/dock.js';
+import { seesFailure, watchRequests } from './support/requests.js';
 
 // SQLite raises a limit that is too low to the file's present size.
 const FULL = 'pragma max_page_count = 1';
@@ -37,15 +38,9 @@ test(
   async t => {
     const { server, crew, phone } = await onePhone(t);
     await sql.raw(FULL).execute(server.app.db);
-    const refusal = new Promise(resolve => {
-      phone.intercept = (config, send) =>
-        send(config).catch(error => {
-          resolve(error.response.status);
-          throw error;
-        });
-    });
+    const requests = watchRequests([phone]);
     await crew.receive(phone, 500);
-    assert.equal(await refusal, 503);
+    await seesFailure(requests, '/events', '503');
     assert.equal(phone.events.pendingCount, 1);
     await sql.raw(ROOMY).execute(server.app.db);
     await crew.assertSettles();

@@ -3,15 +3,16 @@ import { copyFile, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { sqliteFile } from '../../server/db/sqlite.js';
+import { sscc } from '../../server/ledger/testing/events.js';
 import { runSct } from '../../server/testing/commandLine.js';
 import { isPostgres } from '../../server/testing/index.js';
-import { perform } from '../support/operator.js';
+import { perform, shownStock } from '../support/operator.js';
 import { drained } from './support/crew.js';
 import { BOUNDED, openDock } from './support/dock.js';
 import { passOn } from './support/proxy.js';
 
 /** Two phones that have synced some work, and a backup taken then. */
-async function backedUpDock(t) {
+async function backedUpDock(t, beforeBackup) {
   const dock = await openDock(t);
   const { deployment, server, proxy, crew } = dock;
   const { dataDir } = deployment.store;
@@ -19,6 +20,7 @@ async function backedUpDock(t) {
   while (crew.phones.length < 2) {
     await crew.receive(await crew.enrol(proxy.url), 5);
   }
+  await beforeBackup?.(crew);
   await crew.assertSettles();
   assert.equal((await runSct(deployment.store, 'backup', backup)).status, 0);
 
@@ -87,5 +89,40 @@ describe(
       await restore();
       await crew.assertSettles();
     });
+
+    test(
+      "also one that is impossible until another phone's is back",
+      BOUNDED,
+      async t => {
+        const [outer, inner] = [sscc(9001), sscc(9002)];
+        const record = async ({ events }, phone, op, parent, child) =>
+          events.set((await perform(phone, op, [parent, child])).id, [child]);
+        const { crew, restore } = await backedUpDock(t, async each => {
+          const [phone] = each.phones;
+          const { id } = await perform(phone, 'receipt', [outer, inner]);
+          each.noteReceipt(id, [outer, inner]);
+          await record(each, phone, 'aggregation', outer, inner);
+        });
+        const [unpacker, packer] = crew.phones;
+        await record(crew, unpacker, 'disaggregation', outer, inner);
+        await crew.assertSettles();
+        await record(crew, packer, 'aggregation', inner, outer);
+        await crew.assertSettles();
+
+        unpacker.setOnline(false);
+        await restore();
+        await packer.sync.sync();
+        await packer.sync.sync();
+        const { pendingCount, failedCount } = packer.events;
+        assert.deepEqual([pendingCount, failedCount], [0, 0]);
+
+        unpacker.setOnline(true);
+        await crew.assertSettles();
+        for (const phone of crew.phones) {
+          await phone.sync.sync();
+          assert.equal((await shownStock(phone)).get(outer).parentKey, inner);
+        }
+      },
+    );
   },
 );

@@ -2,16 +2,17 @@ import assert from 'node:assert/strict';
 import { LOCATIONS } from '../../../server/demo/sample.js';
 import { decodeCodes } from '../../../server/ledger/eventRecords.js';
 
-/** `[id, keys]` for every event that the server holds, in order of id. */
+/** `[id, keys]` for every event that the server holds. */
 export async function storedEvents({ db }) {
   const rows = await db
     .selectFrom('events')
     .innerJoin('eventDetails', 'eventDetails.version', 'events.version')
     .select(['id', 'codes'])
     .execute();
-  return rows
-    .map(({ id, codes }) => [id, decodeCodes(codes).codes.map(c => c.key)])
-    .sort();
+  return rows.map(({ id, codes }) => [
+    id,
+    decodeCodes(codes).codes.map(c => c.key),
+  ]);
 }
 
 export async function keysInStock({ db }, siteGln = LOCATIONS.warehouse.gln) {
@@ -24,7 +25,14 @@ export async function keysInStock({ db }, siteGln = LOCATIONS.warehouse.gln) {
   return rows.map(row => row.key).sort();
 }
 
+/** Shows the first difference alone, since these lists can be very long. */
+export function assertSameItems(actual, expected) {
+  const wanted = expected.toSorted();
+  actual.toSorted().forEach((one, at) => assert.deepEqual(one, wanted[at]));
+  assert.equal(actual.length, wanted.length);
+}
+
 /** The server holds each of `events`, id to keys, exactly once, and no other. */
 export async function assertStoredOnce(app, events) {
-  assert.deepEqual(await storedEvents(app), Array.from(events).sort());
+  assertSameItems(await storedEvents(app), Array.from(events));
 }

@@ -1,4 +1,6 @@
+import { open, readFile } from 'node:fs/promises';
 import { createInOrder } from '../../../core/index.js';
+import { eventually } from '../../../e2e/support/eventually.js';
 import { withStore } from '../../../server/commands/store.js';
 import { seedDemo } from '../../../server/demo/seed.js';
 import { startSct } from '../../../server/testing/commandLine.js';
@@ -9,13 +11,27 @@ import {
 
 const REPORT_PEAK = new URL('reportPeak.js', import.meta.url).href;
 
-/** `sct serve` in a process of its own. `heapMiB` caps its JavaScript heap. */
-async function serve(store, { heapMiB } = {}) {
+const LISTENING = /(http:\/\/127\.0\.0\.1:\d+)\D/;
+
+/**
+ * `sct serve` in a process of its own. `heapMiB` caps its JavaScript heap, and
+ * `logFile` takes its log.
+ */
+async function serve(store, { heapMiB, logFile } = {}) {
   const cap = heapMiB ? `--max-old-space-size=${heapMiB}` : '';
   const env = { NODE_OPTIONS: `--import=${REPORT_PEAK} ${cap}` };
-  const sct = startSct({ ...store, env }, 'serve', '--port', '0');
+  const log = logFile && (await open(logFile, 'a'));
+  const sct = startSct(
+    { ...store, env, stdout: log?.fd },
+    'serve',
+    '--port',
+    '0',
+  );
+  await log?.close();
+  const logged = async () => LISTENING.exec(await readFile(logFile))[1];
   return {
-    url: await sct.printed(/(http:\/\/127\.0\.0\.1:\d+)\D/),
+    url: await (log ? eventually(logged) : sct.printed(LISTENING)),
+    pid: sct.pid,
     kill: () => sct.stop('SIGKILL'),
 
     /** Rejects if the process had crashed. */
@@ -59,10 +75,12 @@ export async function createDeployment(t, store) {
     /** Runs `work(app)` on the database, as a command would. */
     inspect,
 
-    /** What a new phone enters to enrol at the warehouse. */
-    enrolment: async () => ({
-      ...demo.operators[0],
-      invitationCode: await inspect(app => inviteOperator({ app, demo }, 0)),
+    /** What a new phone enters to enrol, by default at the warehouse. */
+    enrolment: async (operator = 0) => ({
+      ...demo.operators[operator],
+      invitationCode: await inspect(app =>
+        inviteOperator({ app, demo }, operator),
+      ),
     }),
   };
 }

@@ -1,4 +1,4 @@
 // Loaded into a server's process with --import.
 process.on('exit', () =>
-  console.log(`peak memory: ${process.resourceUsage().maxRSS} KiB`),
+  console.error(`peak memory: ${process.resourceUsage().maxRSS} KiB`),
 );

@@ -1,3 +1,6 @@
+import assert from 'node:assert/strict';
+import { eventually } from '../../../e2e/support/eventually.js';
+
 /** A list that gains `{ url, ms, failure }` as each request of these phones ends. */
 export function watchRequests(phones) {
   const requests = [];
@@ -19,6 +22,14 @@ export function watchRequests(phones) {
   }
   phones.forEach(phone => (phone.intercept = intercept));
   return requests;
+}
+
+/** Waits for a request to `url` to fail, and checks how the first did. */
+export async function seesFailure(requests, url, expected) {
+  const failure = await eventually(
+    () => requests.find(one => one.url === url && one.failure).failure,
+  );
+  assert.equal(failure, expected);
 }
 
 /** How many requests failed and why, and how long the slowest took. */
