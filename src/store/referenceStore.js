@@ -20,7 +20,26 @@ const EMPTY = {
 
 /** What the administrator sets, from the cache and then from the server. */
 export function createReferenceStore(app) {
-  const store = create(() => EMPTY);
+  // What the cache holds, so that an unchanged list is not written again.
+  let cached;
+
+  const store = create(() => ({
+    ...EMPTY,
+
+    /** Fetches 'config', 'locations', 'products' or 'pickLists'. */
+    async pull(workspace, kind) {
+      const lists = cached;
+      const items = [].concat(await workspace.api[kind]());
+      if (
+        workspace.isOpen &&
+        JSON.stringify(items) !== JSON.stringify(lists[kind])
+      ) {
+        show(workspace, kind, items);
+        await workspace.reference.write(kind, items);
+        lists[kind] = items;
+      }
+    },
+  }));
 
   function show(workspace, kind, items) {
     store.setState({
@@ -35,21 +54,9 @@ export function createReferenceStore(app) {
   }
 
   app.onEnter(async workspace => {
-    const lists = await workspace.reference.read();
+    cached = await workspace.reference.read();
     store.setState({ ...EMPTY, location: workspace.location });
-    Object.entries(lists).forEach(list => show(workspace, ...list));
-
-    workspace.pullReference = async kind => {
-      const items = [].concat(await workspace.api[kind]());
-      if (
-        workspace.isOpen &&
-        JSON.stringify(items) !== JSON.stringify(lists[kind])
-      ) {
-        show(workspace, kind, items);
-        await workspace.reference.write(kind, items);
-        lists[kind] = items;
-      }
-    };
+    Object.entries(cached).forEach(list => show(workspace, ...list));
   });
 
   return store;

@@ -38,7 +38,7 @@ export async function startSyncer(app, workspace, show) {
   const pullers = Object.fromEntries(
     [...BEFORE_EVENT, 'products'].map(kind => [
       kind,
-      coalesce(() => workspace.pullReference(kind)),
+      coalesce(() => app.useReference.getState().pull(workspace, kind)),
     ]),
   );
   const pullReference = kinds =>
