@@ -8,23 +8,38 @@ import { quoted } from '../quoted.js';
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROWS = 20;
 const PROBLEMS_SHOWN = 20;
+const PROBLEMS_COUNTED = 1000;
+const SAMPLE_BYTES = 32 * 1024;
 
 const fileRefusal = (sentence, extra) =>
   new ApiError(422, 'csv_invalid', `Nothing was imported. ${sentence}`, extra);
 
-const rowsRefusal = problems =>
-  fileRefusal(
-    problems.length === 1
-      ? 'One row is wrong.'
-      : `${problems.length} rows are wrong.`,
+function rowsRefusal(problems) {
+  const count =
+    problems.length === PROBLEMS_COUNTED
+      ? `At least ${PROBLEMS_COUNTED}`
+      : problems.length;
+  return fileRefusal(
+    count === 1 ? 'One row is wrong.' : `${count} rows are wrong.`,
     { problems: problems.slice(0, PROBLEMS_SHOWN) },
   );
+}
+
+function encodingOf(bytes) {
+  // chardet ranks Latin-1 above UTF-8 for English text with few accents.
+  if (isUtf8(bytes)) {
+    return 'utf8';
+  }
+  // It takes seconds over a whole file, so it gets the first part that is not ASCII.
+  const at = bytes.findIndex(byte => byte > 127);
+  return chardet.detect(
+    bytes.subarray(Math.max(0, at - SAMPLE_BYTES), at + SAMPLE_BYTES),
+  );
+}
 
 function textOf(bytes) {
-  // chardet ranks Latin-1 above UTF-8 for English text with few accents.
-  const encoding = isUtf8(bytes) ? 'utf8' : chardet.detect(bytes);
   try {
-    return iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+    return iconv.decode(bytes, encodingOf(bytes)).replace(/\r\n?/g, '\n');
   } catch {
     throw fileRefusal('The file is not readable text: save it as CSV UTF-8.');
   }
@@ -32,10 +47,10 @@ function textOf(bytes) {
 
 const lettersOf = title => title.toLowerCase().replace(/[^a-z]/g, '');
 
-const fieldsOf = (titles, columns) =>
-  titles.map(title =>
-    Object.keys(columns).find(field =>
-      columns[field].titles.some(t => lettersOf(t) === lettersOf(title)),
+const fieldsByTitle = columns =>
+  new Map(
+    Object.entries(columns).flatMap(([field, { titles }]) =>
+      titles.map(title => [lettersOf(title), field]),
     ),
   );
 
@@ -43,10 +58,11 @@ const fieldsOf = (titles, columns) =>
 // settles the delimiter, which title rows above it would otherwise obscure.
 function findHeader(text, columns) {
   const required = Object.keys(columns).filter(f => !columns[f].optional);
+  const known = fieldsByTitle(columns);
   const [best] = DELIMITERS.flatMap(delimiter =>
     Papa.parse(text, { delimiter, preview: HEADER_SEARCH_ROWS }).data.map(
       (titles, index) => {
-        const fields = fieldsOf(titles, columns);
+        const fields = titles.map(title => known.get(lettersOf(title)));
         const missing = required.filter(field => !fields.includes(field));
         return { delimiter, index, titles, fields, missing };
       },
@@ -72,23 +88,28 @@ function findHeader(text, columns) {
   return best;
 }
 
-function recordOf(cells, { titles, fields }) {
+/** A function from a row's cells to its texts, at a cost that follows the row's length. */
+function recordReader({ titles, fields }) {
   const width = titles.findLastIndex(title => title.trim()) + 1;
-  const stray = cells.slice(width).find(cell => cell.trim());
-  if (stray) {
-    throw new ApiError(
-      422,
-      'csv_invalid',
-      `${quoted(stray)} is under no column title. A value that holds the separator needs quotes.`,
-    );
-  }
-  const record = {};
-  fields.forEach((field, at) => {
-    if (field) {
-      record[field] = `${record[field] ?? ''} ${cells[at] ?? ''}`.trim();
+  const blank = Object.fromEntries(fields.filter(Boolean).map(f => [f, '']));
+  return cells => {
+    const stray = cells.slice(width).find(cell => cell.trim());
+    if (stray) {
+      throw new ApiError(
+        422,
+        'csv_invalid',
+        `${quoted(stray)} is under no column title. A value that holds the separator needs quotes.`,
+      );
     }
-  });
-  return record;
+    const record = { ...blank };
+    cells.forEach((cell, at) => {
+      const field = fields[at];
+      if (field && cell.trim()) {
+        record[field] += (record[field] && ' ') + cell.trim();
+      }
+    });
+    return record;
+  };
 }
 
 /**
@@ -105,7 +126,9 @@ export function mapRows(rows, change) {
       if (!(error instanceof ApiError)) {
         throw error;
       }
-      problems.push({ row, cause: error.message });
+      if (problems.push({ row, cause: error.message }) === PROBLEMS_COUNTED) {
+        break;
+      }
     }
   }
   if (problems.length > 0) {
@@ -127,19 +150,21 @@ export function readTable(bytes, columns, read) {
       { row: errors[0].row + 1, cause: 'A quotation mark is not paired.' },
     ]);
   }
+  const headerText = header.titles.join();
   const rows = data
     .map((cells, index) => ({ row: index + 1, value: cells }))
     .slice(header.index + 1)
     .filter(({ value }) => value.some(cell => cell.trim()))
-    .filter(({ value }) => value.join() !== header.titles.join());
+    .filter(({ value }) => value.join() !== headerText);
   if (rows.length === 0) {
     throw fileRefusal('The file has no rows below its header.');
   }
 
+  const recordOf = recordReader(header);
   return {
     ignoredColumns: header.titles.filter(
       (title, at) => title.trim() && !header.fields[at],
     ),
-    rows: mapRows(rows, cells => read(recordOf(cells, header))),
+    rows: mapRows(rows, cells => read(recordOf(cells))),
   };
 }

@@ -73,6 +73,23 @@ describe('products', () => {
     });
   }
 
+  test('reads a code page whose first accent comes late in the file', async () => {
+    const file = windows.replace('\r\n', '\r\n'.repeat(50000));
+    await importing(iconv.encode(file, 'windows-1252'));
+    assert.equal((await admin.ok('GET', '/products'))[1].name, 'Algodón');
+  });
+
+  test('stops counting at 1,000 wrong rows', async () => {
+    const file = csv(header, ...Array(5000).fill('x'));
+    const { error } = await admin.refused(
+      422,
+      'POST',
+      '/products/import',
+      file,
+    );
+    assert.match(error, /At least 1000 rows are wrong/);
+  });
+
   test('reads UTF-8 that is English but for one accent', async () => {
     const names = [
       ...Array(30).fill('Dressing for the testing and the nursing of wounds'),
