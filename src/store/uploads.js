@@ -1,5 +1,7 @@
 import { eventBody } from '../api/wire.js';
 
+const LARGE_EVENT = 1000;
+
 // Only these, from our own server, say that trying again cannot help.
 export const isRejection = error => [400, 413, 422].includes(error.status);
 
@@ -12,6 +14,10 @@ function timeFrom({ eventTime }) {
 /** Sends one pending event and stores the outcome. It throws if there is none yet. */
 export async function sendEvent(workspace, event, prefixes) {
   const { api, events, device, log } = workspace;
+  // Building a large upload holds up the scanner, so it waits for a server that answers.
+  if (event.codeCount > LARGE_EVENT) {
+    await api.config();
+  }
   const codes = await events.codes(event.id);
   const report = await events.report(event);
   let fields;
