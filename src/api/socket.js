@@ -2,6 +2,9 @@ import { backoffMs } from './backoff.js';
 
 const PING_MS = 25000;
 
+// The server's close code for a revoked device or an ended session.
+const ACCESS_ENDED = 4401;
+
 function typeOf(text) {
   try {
     return JSON.parse(text).type;
@@ -14,7 +17,14 @@ function typeOf(text) {
  * Keeps a socket to the server open. A phone's socket can die without a word,
  * so one that stays silent from one ping to the next is replaced.
  */
-export function keepSocket({ server, accessToken, device, onOpen, onMessage }) {
+export function keepSocket({
+  server,
+  accessToken,
+  device,
+  onOpen,
+  onMessage,
+  onAccessEnded,
+}) {
   let failures = 0;
   let cancelTimer;
   let socket;
@@ -59,7 +69,12 @@ export function keepSocket({ server, accessToken, device, onOpen, onMessage }) {
       onMessage(typeOf(data));
     };
     socket.onerror = () => {};
-    socket.onclose = retry;
+    socket.onclose = ({ code }) => {
+      retry();
+      if (code === ACCESS_ENDED) {
+        onAccessEnded();
+      }
+    };
     cancelTimer = device.after(PING_MS, check);
   }
 

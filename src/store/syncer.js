@@ -127,6 +127,8 @@ export async function startSyncer(app, workspace, show) {
     device,
     // Whatever was announced while the socket was down went unheard.
     onOpen: catchUp,
+    // The refused refresh that follows signs the operator out, and says why.
+    onAccessEnded: sync,
     onMessage: type =>
       ({ 'config.changed': catchUp, 'stock.changed': sync })[type]?.(),
   });
