@@ -8,13 +8,11 @@ import catalogueRoutes from './catalogue/routes.js';
 import { contextOf } from './company/context.js';
 import diagnosticsRoutes from './diagnostics/routes.js';
 import epcisRoutes from './epcis/routes.js';
-import {
-  replyNotFound,
-  replyToClientError,
-  replyWithError,
-} from './http/errorReplies.js';
+import { replyToClientError } from './http/clientErrors.js';
+import { replyNotFound, replyWithError } from './http/errorReplies.js';
 import safeHeaders from './http/headers.js';
 import healthRoutes from './http/health.js';
+import jsonBody from './http/jsonBody.js';
 import largeUploads from './http/largeUploads.js';
 import { loggerOptions } from './http/logging.js';
 import openApi from './http/openApi.js';
@@ -81,6 +79,7 @@ export function buildServer({
     .register(pacing)
     .register(safeHeaders)
     .register(largeUploads)
+    .register(jsonBody)
     .register(storableText)
     .register(openApi)
     .register(guards)

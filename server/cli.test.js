@@ -7,25 +7,18 @@ import { listTenants } from './company/tenants.js';
 import { setDisabled } from './company/users.js';
 import { openDatabase } from './db/open.js';
 import { sqliteFile } from './db/sqlite.js';
-import { runSct, startSct } from './testing/commandLine.js';
+import { LISTENING, runSct, startSct } from './testing/commandLine.js';
 import {
   addCompany,
   call,
-  createTestStore,
+  emptyStore,
   enrolOperator,
   openSocket,
   signInAdmin,
   startTestServer,
 } from './testing/index.js';
 
-const LISTENING = /(http:\/\/127\.0\.0\.1:\d+)/;
 const passwordIn = ({ output }) => /Password: (\S+)/.exec(output)[1];
-
-async function emptyStore(context) {
-  const store = await createTestStore();
-  context.after(store.remove);
-  return store;
-}
 
 async function running(context) {
   const server = await startTestServer();

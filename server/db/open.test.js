@@ -8,19 +8,13 @@ import { administer } from '../testing/database.js';
 import {
   assertRefused,
   call,
-  createTestStore,
+  emptyStore,
   enrolOperator,
   isPostgres,
   startTestServer,
 } from '../testing/index.js';
 import { uploadDiagnostics, zipOfSize } from '../testing/upload.js';
 import { openDatabase } from './open.js';
-
-async function emptyStore(context) {
-  const store = await createTestStore();
-  context.after(store.remove);
-  return store;
-}
 
 // A store without its URL is on SQLite, whichever database is under test.
 const embedded = ({ dataDir }) => ({ dataDir: join(dataDir, 'new') });

@@ -4,6 +4,8 @@ import { fileURLToPath } from 'node:url';
 
 const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 
+export const LISTENING = /(http:\/\/127\.0\.0\.1:\d+)\D/;
+
 /**
  * Starts `sct` on a test store. `ended` gives `{ status, output }`, without what
  * went to `stdout` if that is a file's descriptor.

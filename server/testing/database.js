@@ -43,3 +43,10 @@ export async function createTestStore() {
     },
   };
 }
+
+/** A test store that is removed when the test ends. */
+export async function emptyStore(context) {
+  const store = await createTestStore();
+  context.after(store.remove);
+  return store;
+}

@@ -6,7 +6,7 @@ import { openDatabase } from '../db/open.js';
 import { seedDemo } from '../demo/seed.js';
 import { createTestStore } from './database.js';
 
-export { createTestStore, isPostgres } from './database.js';
+export { createTestStore, emptyStore, isPostgres } from './database.js';
 export { openSocket } from './socket.js';
 
 async function listen(store, { prepare, ...options }) {

@@ -3,15 +3,13 @@ import { createInOrder } from '../../../core/index.js';
 import { eventually } from '../../../e2e/support/eventually.js';
 import { withStore } from '../../../server/commands/store.js';
 import { seedDemo } from '../../../server/demo/seed.js';
-import { startSct } from '../../../server/testing/commandLine.js';
+import { LISTENING, startSct } from '../../../server/testing/commandLine.js';
 import {
   createTestStore,
   inviteOperator,
 } from '../../../server/testing/index.js';
 
 const REPORT_PEAK = new URL('reportPeak.js', import.meta.url).href;
-
-const LISTENING = /(http:\/\/127\.0\.0\.1:\d+)\D/;
 
 /**
  * `sct serve` in a process of its own. `heapMiB` caps its JavaScript heap, and
