@@ -9,6 +9,7 @@ import {
 } from 'react-native-safe-area-context';
 import Toasts from './src/components/Toasts';
 import { useLanguage } from './src/i18n';
+import CodeDetail from './src/screens/CodeDetail';
 import Enrolment from './src/screens/Enrolment';
 import EventDetail from './src/screens/EventDetail';
 import EventList from './src/screens/EventList';
@@ -46,6 +47,7 @@ const SCREENS = {
     EventDetail,
     Stock,
     Lookup,
+    CodeDetail,
     Settings,
   },
 };

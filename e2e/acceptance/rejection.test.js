@@ -21,13 +21,16 @@ test('check 11: a rejected event fails, and editing and Retry make it pending', 
   await receiver.phone.goOnline();
   const { error } = await (await rejection).json();
   assert.match(error, /RUINED1.*destroyed/);
-  await receiver.openEvent('receipt', 'failed');
+  await receiver.tap(`${say('home.failed')}: 1`);
+  await receiver.eventCards('receipt', 'failed').click();
+  await receiver.sees(say('rejection.code_destroyed'));
   await receiver.sees(error);
 
   // Offline, it stays pending for long enough to be seen.
   await receiver.phone.goOffline();
   await receiver.tap(say('event.edit'));
   await receiver.tap(say('scan.removeRejected', { count: 1 }));
+  await receiver.sees(say('scan.rejectedGone'));
   await receiver.seesCount(1);
   await receiver.finish();
   await receiver.retry();

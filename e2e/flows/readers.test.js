@@ -4,6 +4,7 @@ import {
   container,
   FACTORY,
   item,
+  misprinted,
   openCompany,
   say,
 } from '../support/index.js';
@@ -56,13 +57,9 @@ test('the camera refuses a label with a wrong check digit, and goes on scanning'
   const company = await openCompany(t);
   const operator = await company.enrol('warehouse1');
   const pallet = container(1);
-  const printed = pallet.printed.replace(
-    /\d$/,
-    digit => (Number(digit) + 1) % 10,
-  );
 
   await operator.start('receipt', { from: FACTORY });
-  await operator.scanRefused({ ...pallet, printed }, say('reason.check_digit'));
+  await operator.scanRefused(misprinted(pallet), say('reason.check_digit'));
   assert.equal(await operator.count(), 0);
   await operator.scan(pallet);
   await operator.seesListed([pallet]);

@@ -23,7 +23,9 @@ test('an inventory reports missing and extra codes, and changes no stock', async
   await operator.record('receipt', [packed, missing], { from: FACTORY });
   await operator.record('aggregation', [box, packed]);
 
-  await operator.start('inventory');
+  await operator.open('stock');
+  await operator.tap(say('op.inventory'));
+  await operator.tap(say('preparation.start'));
   await operator.scan(box, extra);
   await operator.finish();
   await operator.sees(totals);

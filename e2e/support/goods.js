@@ -27,3 +27,15 @@ export function container(reference) {
     symbology: 'gs1128',
   };
 }
+
+/** A container's label with a wrong check digit. */
+export const misprinted = label => ({
+  ...label,
+  printed: label.printed.replace(/\d$/, digit => (Number(digit) + 1) % 10),
+});
+
+/** The retail barcode of the first product, which has no serial. */
+export const productBarcode = () => ({
+  printed: PRODUCTS[0].gtin.slice(1),
+  symbology: 'ean13',
+});

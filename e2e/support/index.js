@@ -1,7 +1,8 @@
 export { openBrowser } from './browser.js';
 export { eventually } from './eventually.js';
-export { openPhone } from './phone.js';
+export { openPhone, SCREENS } from './phone.js';
 export { sct, startDemo } from './server.js';
 export { openCompany } from './company.js';
 export * from './goods.js';
-export { operatorOf, PIN, say } from './operator/index.js';
+export { operatorOf, PIN } from './operator/index.js';
+export { say } from './words.js';

@@ -1,31 +1,30 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Mark from '../assets/mark.svg';
 import { radii, sizes, space, themedStyles } from '../theme';
+import useRoom from '../theme/useRoom';
+import Bar from './Bar';
 import Column from './Column';
 import Frame from './Frame';
+import Scroller from './Scroller';
 import Text from './Text';
-import useRevealEnd from './useRevealEnd';
-import useShortWindow from './useShortWindow';
 
 /** A navy upper part with the mark, over a white form. `revealEnd` keeps the form's end in view. */
 export default function AuthLayout({ title, text, revealEnd, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-
-  const short = useShortWindow();
+  const { short } = useRoom();
   const size = short ? sizes.iconLarge : sizes.iconHuge;
   return (
     <Frame>
-      <ScrollView
-        {...useRevealEnd(revealEnd)}
-        keyboardShouldPersistTaps="handled"
+      <Scroller
+        revealEnd={revealEnd}
         style={styles.page}
         contentContainerStyle={styles.content}
       >
-        <View style={[styles.brand, short && styles.brandShort]}>
+        <Bar style={[styles.brand, short && styles.brandShort]}>
           <Mark width={size} height={size} aria-hidden />
           <Text
             variant={short ? 'strong' : 'title'}
@@ -34,7 +33,7 @@ export default function AuthLayout({ title, text, revealEnd, children }) {
           >
             {t('app.name')}
           </Text>
-        </View>
+        </Bar>
         <View style={[styles.sheet, { paddingBottom: space.lg + bottom }]}>
           <Column style={styles.form}>
             <Column gap="xxs">
@@ -50,7 +49,7 @@ export default function AuthLayout({ title, text, revealEnd, children }) {
             {children}
           </Column>
         </View>
-      </ScrollView>
+      </Scroller>
     </Frame>
   );
 }

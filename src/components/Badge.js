@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, useColors } from '../theme';
+import { TONES } from '../theme/tones';
 import Icon from './Icon';
-import { TONES } from './tones';
 
 /** An icon on a tinted square, mint unless given a tone. */
 export default function Badge({ icon, tone }) {

@@ -1,16 +1,11 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../theme';
-import useContentStyle from './useContentStyle';
+import useContentStyle from '../theme/useContentStyle';
+import Scroller from './Scroller';
 
-export default function Body({ style, ...props }) {
+export default function Body(props) {
   const content = useContentStyle();
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[content, styles.gaps, style]}
-      {...props}
-    />
-  );
+  return <Scroller contentContainerStyle={[content, styles.gaps]} {...props} />;
 }
 
 const styles = StyleSheet.create({ gaps: { gap: space.md } });

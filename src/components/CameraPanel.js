@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useCameraPermission } from '../device/cameraPermission';
 import { sizes, space } from '../theme';
+import Bar from './Bar';
 import Button from './Button';
 import Notice from './Notice';
 import Viewfinder from './Viewfinder';
@@ -27,11 +28,13 @@ export default function CameraPanel({
         ? [t('scanner.denied'), t('scanner.openSettings'), openSettings]
         : [t('scanner.failed'), t('common.tryAgain'), () => setFailed(false)];
     return (
-      <ScrollView style={styles.notice} contentContainerStyle={styles.padded}>
-        <Notice tone="warning" title={title} text={fallback}>
-          <Button kind="outline" label={label} onPress={onPress} />
-        </Notice>
-      </ScrollView>
+      <Bar>
+        <ScrollView style={styles.notice} contentContainerStyle={styles.padded}>
+          <Notice tone="warning" title={title} text={fallback}>
+            <Button kind="outline" label={label} onPress={onPress} />
+          </Notice>
+        </ScrollView>
+      </Bar>
     );
   }
   return (

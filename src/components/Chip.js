@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, space, useColors } from '../theme';
+import { TONES } from '../theme/tones';
 import Icon from './Icon';
 import Text from './Text';
-import { TONES } from './tones';
 
 export default function Chip({
   label,

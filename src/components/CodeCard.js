@@ -2,14 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isSscc } from '../../core/index.js';
 import { radii, sizes, space, themedStyles } from '../theme';
+import { LEVEL_ICONS, STATE_LOOKS } from '../theme/glyphs';
+import { TONES } from '../theme/tones';
+import useRoom from '../theme/useRoom';
 import Badge from './Badge';
 import Chip from './Chip';
 import CodeSummary from './CodeSummary';
-import { LEVEL_ICONS, STATE_LOOKS } from './glyphs';
+import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
-import { TONES } from './tones';
 import Touchable from './Touchable';
+
+const levelIconOf = ({ key, level }) =>
+  LEVEL_ICONS[level ?? (isSscc(key) ? 'case' : 'item')];
 
 function toneOf({ problem, warnings }) {
   if (problem) {
@@ -18,32 +23,37 @@ function toneOf({ problem, warnings }) {
   return warnings?.length > 0 ? 'warning' : undefined;
 }
 
-/** A unit in a list. `link` is `{ label, onPress }` for a tap on it, `children` sit at its right and `footer` below. */
-export default function CodeCard({ code, link, footer, children, ...summary }) {
+/**
+ * A unit in a list. `link` is `{ label, icon, onPress }` for a tap on it, `children`
+ * sit at its right and `footer` below. A `knownState` goes without saying.
+ */
+export default function CodeCard({
+  code,
+  link,
+  knownState,
+  footer,
+  children,
+  ...summary
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { largeText } = useRoom();
   const tone = toneOf(code);
-  const { label, ...press } = link ?? {};
+  const { label, icon, ...press } = link ?? {};
+  const state = code.state !== knownState && code.state;
   const Main = link ? Touchable : View;
   return (
     <View style={[styles.card, styles[tone]]}>
       <View style={styles.line}>
         <Main accessible style={styles.main} {...press}>
-          <Badge
-            tone={tone}
-            icon={
-              TONES[tone]?.icon ??
-              LEVEL_ICONS[code.level ?? (isSscc(code.key) ? 'case' : 'item')]
-            }
-          />
-          <CodeSummary code={code} {...summary}>
-            {code.state || label ? (
+          {!largeText && (
+            <Badge tone={tone} icon={TONES[tone]?.icon ?? levelIconOf(code)} />
+          )}
+          <CodeSummary code={code} opens={Boolean(link)} {...summary}>
+            {state || label ? (
               <Row wrap>
-                {code.state && (
-                  <Chip
-                    label={t(`state.${code.state}`)}
-                    {...STATE_LOOKS[code.state]}
-                  />
+                {state && (
+                  <Chip label={t(`state.${state}`)} {...STATE_LOOKS[state]} />
                 )}
                 {label && (
                   <Text variant="label" color="link">
@@ -53,6 +63,7 @@ export default function CodeCard({ code, link, footer, children, ...summary }) {
               </Row>
             ) : null}
           </CodeSummary>
+          {icon && <Icon glyph={icon} color="textMuted" />}
         </Main>
         {children}
       </View>

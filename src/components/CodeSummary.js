@@ -1,20 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { isSscc, labelOf, MAX_NESTING, partsOf } from '../../core/index.js';
+import { isSscc, labelOf, partsOf } from '../../core/index.js';
 import {
   formatClock,
   formatDate,
-  formatLevels,
+  formatContents,
   joinParts,
 } from '../utils/format';
-import { reasonText, warningTexts } from '../utils/scanMessages';
+import { problemText, warningTexts } from '../utils/scanMessages';
 import Column from './Column';
+import LinkText from './LinkText';
 import Text from './Text';
 
-/** The lines that name a unit. All but `code.key` is optional; `underProduct` leaves out the product's name. */
+/**
+ * The lines that name a unit. All but `code.key` is optional. `underProduct` leaves
+ * out the product's name, and `opens` draws its contents as a link.
+ */
 export default function CodeSummary({
   code,
   productName,
   underProduct,
+  opens,
   children,
 }) {
   const { t } = useTranslation();
@@ -40,6 +45,7 @@ export default function CodeSummary({
     scannedAt && formatClock(t, scannedAt),
     manual && t('code.typed'),
   );
+  const holds = contents && formatContents(t, contents);
   const note = (text, color = 'textMuted') =>
     text ? (
       <Text key={text} variant="label" color={color}>
@@ -50,26 +56,19 @@ export default function CodeSummary({
   return (
     <Column gap="xxs" grow>
       {!(gtin && underProduct) && (
-        <Text variant="value" numberOfLines={2}>
+        <Text variant="value">
           {gtin
             ? (productName ?? t('code.gtinIs', { gtin }))
             : (levelName ?? t('code.container'))}
         </Text>
       )}
       <Text variant="code">{sscc ?? t('code.serialIs', { serial })}</Text>
-      {contents
-        ? note(
-            t('code.holds', { contents: formatLevels(t, contents) }),
-            'infoText',
-          )
-        : note(contents === null && isSscc(key) && t('code.contentsUnknown'))}
+      {holds && opens ? <LinkText>{holds}</LinkText> : note(holds, 'infoText')}
+      {note(contents === null && isSscc(key) && t('code.contentsUnknown'))}
       {note(insideKey && t('code.inside', { container: labelOf(insideKey) }))}
       {note(details)}
       {warningTexts(t, code).map(text => note(text, 'warningText'))}
-      {note(
-        problem && reasonText(t, { reason: problem, limit: MAX_NESTING }),
-        'dangerText',
-      )}
+      {note(problem && problemText(t, problem), 'dangerText')}
       {children}
     </Column>
   );

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../theme';
+import { TONES } from '../theme/tones';
 import Card from './Card';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
-import { TONES } from './tones';
 
 export default function CountCard({
   icon,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { FIXED_BAR_TEXT_SCALE, sizes, space, themedStyles } from '../theme';
+import { sizes, space, themedStyles } from '../theme';
 import { formatLevels } from '../utils/format';
+import Bar from './Bar';
 import Chip from './Chip';
 import Text from './Text';
 
@@ -13,12 +13,11 @@ export default function Counter({ count, limit, levels }) {
   const styles = useStyles();
   const left = limit - count;
   return (
-    <View style={styles.counter}>
+    <Bar style={styles.counter}>
       <Text
         role="status"
         aria-label={t('scan.counterLabel', { count, limit })}
         variant="title"
-        maxFontSizeMultiplier={FIXED_BAR_TEXT_SCALE}
         style={styles.figures}
       >
         {t('scan.counter', { count, limit })}
@@ -31,15 +30,10 @@ export default function Counter({ count, limit, levels }) {
           }
         />
       )}
-      <Text
-        variant="label"
-        color="textMuted"
-        maxFontSizeMultiplier={FIXED_BAR_TEXT_SCALE}
-        style={styles.levels}
-      >
+      <Text variant="label" color="textMuted" style={styles.levels}>
         {formatLevels(t, levels)}
       </Text>
-    </View>
+    </Bar>
   );
 }
 

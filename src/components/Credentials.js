@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { User } from '../theme/icons';
 import Field from './Field';
-import { User } from './icons';
 import PasswordField from './PasswordField';
 
 /** The username and password of a form. `field(name)` gives each one's value, error and change handler. */

@@ -1,9 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
-import { radii, sizes, space, themedStyles, useColors } from '../theme';
+import {
+  radii,
+  sizes,
+  space,
+  TextScaleLimit,
+  themedStyles,
+  useColors,
+} from '../theme';
+import { TONES } from '../theme/tones';
+import Bar from './Bar';
 import Button from './Button';
 import Text from './Text';
-import { TONES } from './tones';
+import Toasts from './Toasts';
 
 /** Open for as long as it is rendered. `confirm` is Button props. */
 export default function Dialog({
@@ -11,7 +20,6 @@ export default function Dialog({
   text,
   tone = 'info',
   confirm,
-  cancelLabel,
   onCancel,
   children,
 }) {
@@ -28,7 +36,7 @@ export default function Dialog({
     >
       <View style={styles.scrim}>
         <View style={styles.dialog}>
-          <View
+          <Bar
             style={[styles.head, { backgroundColor: colors[TONES[tone].tint] }]}
           >
             <Text
@@ -39,21 +47,26 @@ export default function Dialog({
             >
               {title}
             </Text>
-          </View>
+          </Bar>
           <ScrollView contentContainerStyle={styles.body}>
-            {text ? <Text style={styles.centred}>{text}</Text> : null}
-            {children}
+            {/* A dialog may be opened from a Bar, but this part scrolls. */}
+            <TextScaleLimit value={undefined}>
+              {text ? <Text style={styles.centred}>{text}</Text> : null}
+              {children}
+            </TextScaleLimit>{' '}
           </ScrollView>
           <View style={styles.buttons}>
-            {confirm && <Button {...confirm} />}
+            <Button {...confirm} />
             <Button
               kind="outline"
-              label={cancelLabel ?? t('common.cancel')}
+              label={t('common.cancel')}
               onPress={onCancel}
             />
           </View>
         </View>
       </View>
+      {/* A modal covers the app's own toasts. */}
+      <Toasts />
     </Modal>
   );
 }

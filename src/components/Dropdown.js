@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -12,35 +12,20 @@ import {
   themedStyles,
   useColors,
 } from '../theme';
+import { ChevronDown, X } from '../theme/icons';
+import DropdownOption from './DropdownOption';
 import Icon from './Icon';
-import { Check, ChevronDown, X } from './icons';
+import IconButton from './IconButton';
 import Labelled from './Labelled';
 
 const SEARCH_FROM = 9;
 
 const Arrow = () => <Icon glyph={ChevronDown} color="textMuted" />;
-const Tick = () => <Icon glyph={Check} color="primary" />;
-
-function Close() {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <View
-      accessible
-      role="button"
-      aria-label={t('common.close')}
-      style={styles.close}
-    >
-      <Icon glyph={X} />
-    </View>
-  );
-}
 
 /** One of `items`, each `{ value, label }`, chosen from a full-screen list that a glove can work. */
 export default function Dropdown({
   label,
   error,
-  hint,
   placeholder,
   items,
   value,
@@ -52,8 +37,20 @@ export default function Dropdown({
   const { top, bottom } = useSafeAreaInsets();
   const [open, setOpen] = useState(false);
   const chosen = items.find(item => item.value === value);
+  // The picker wraps this in a touchable that has no role or label.
+  const Close = useCallback(
+    () => (
+      <IconButton
+        icon={X}
+        color="onBand"
+        label={t('common.close')}
+        onPress={() => setOpen(false)}
+      />
+    ),
+    [t],
+  );
   return (
-    <Labelled label={label} error={error} hint={hint}>
+    <Labelled label={label} error={error}>
       <DropDownPicker
         listMode="MODAL"
         // A full-screen list needs no measuring of the room around the control.
@@ -67,25 +64,38 @@ export default function Dropdown({
         onSelectItem={item => onChange(item.value)}
         placeholder={placeholder}
         searchable={items.length >= SEARCH_FROM}
+        searchWithRegionalAccents
         searchPlaceholder={t('common.search')}
         searchPlaceholderTextColor={colors.textMuted}
-        searchTextInputProps={{ 'aria-label': t('common.search') }}
+        searchTextInputProps={{
+          'aria-label': t('common.search'),
+          autoCorrect: false,
+        }}
         translation={{ NOTHING_TO_SHOW: t('common.noMatches') }}
         props={{
+          // A phone's TouchableOpacity drops `role`.
+          accessibilityRole: 'button',
           role: 'button',
           'aria-label': `${label}: ${chosen?.label ?? placeholder}`,
         }}
-        itemProps={{ role: 'button' }}
+        renderListItem={DropdownOption}
+        flatListProps={{
+          role: 'radiogroup',
+          'aria-label': label,
+          keyboardShouldPersistTaps: 'handled',
+          keyboardDismissMode: 'on-drag',
+          style: styles.list,
+        }}
         modalProps={{
           statusBarTranslucent: true,
           navigationBarTranslucent: true,
         }}
         ArrowDownIconComponent={Arrow}
         ArrowUpIconComponent={Arrow}
-        TickIconComponent={Tick}
         CloseIconComponent={Close}
         style={[styles.box, error && styles.invalid]}
-        textStyle={styles.text}
+        textStyle={styles.font}
+        labelStyle={styles.ink}
         placeholderStyle={styles.placeholder}
         modalContentContainerStyle={[
           styles.sheet,
@@ -96,9 +106,7 @@ export default function Dropdown({
         ]}
         modalTitleStyle={styles.title}
         searchContainerStyle={styles.head}
-        searchTextInputStyle={[styles.box, styles.text]}
-        listItemContainerStyle={styles.item}
-        selectedItemContainerStyle={styles.chosen}
+        searchTextInputStyle={[styles.box, styles.font, styles.ink]}
         listMessageTextStyle={styles.placeholder}
       />
     </Labelled>
@@ -114,30 +122,17 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.field,
   },
   invalid: { borderColor: colors.dangerText },
-  text: {
-    fontFamily: fonts.semiBold,
-    fontSize: fontSizes.body,
-    color: colors.text,
-  },
+  // The picker lays `textStyle` over the title's own style, so it has no colour.
+  font: { fontFamily: fonts.semiBold, fontSize: fontSizes.body },
+  ink: { color: colors.text },
   placeholder: { color: colors.textMuted },
-  sheet: { flex: 1, backgroundColor: colors.card },
+  // The status bar's text is light, so the sheet under it is dark.
+  sheet: { flex: 1, backgroundColor: colors.slate },
   head: {
-    borderBottomColor: colors.line,
+    paddingVertical: space.xs,
+    paddingRight: space.xs,
+    borderBottomWidth: 0,
   },
-  title: { paddingLeft: space.sm },
-  close: {
-    width: sizes.target,
-    height: sizes.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  item: {
-    height: 'auto',
-    minHeight: sizes.field,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderBottomWidth: sizes.line,
-    borderBottomColor: colors.line,
-  },
-  chosen: { backgroundColor: colors.mint },
+  title: { paddingLeft: space.sm, color: colors.onBand },
+  list: { flex: 1, backgroundColor: colors.card },
 }));

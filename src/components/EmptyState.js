@@ -30,6 +30,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.md,
   },
-  text: { textAlign: 'center' },
+  text: { maxWidth: '100%', textAlign: 'center' },
   action: { marginTop: space.sm, paddingHorizontal: space.xl },
 });

@@ -1,11 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDateTime, formatNumber } from '../utils/format';
+import { Flag } from '../theme/icons';
+import { rejectionMessage } from '../utils/errorMessage';
+import { eventFacts } from '../utils/eventFacts';
 import Card from './Card';
 import Chip from './Chip';
+import Column from './Column';
 import EventHeading from './EventHeading';
 import Facts from './Facts';
-import { Flag } from './icons';
 import Row from './Row';
 import Text from './Text';
 
@@ -14,18 +16,7 @@ function EventCard({ event, onOpen }) {
   return (
     <Card onPress={() => onOpen(event.id)}>
       <EventHeading op={event.op} status={event.status} />
-      <Facts
-        facts={[
-          { label: t('event.docNumber'), value: event.docNumber, wide: true },
-          { label: t('event.time'), value: formatDateTime(t, event.listedAt) },
-          {
-            label: t('event.codes'),
-            value: event.allChildren
-              ? t('event.allContents')
-              : formatNumber(t, event.codeCount),
-          },
-        ]}
-      />
+      <Facts facts={eventFacts(t, event)} />
       {event.flags.length > 0 && (
         <Row wrap>
           {event.flags.map(({ flag }) => (
@@ -39,9 +30,14 @@ function EventCard({ event, onOpen }) {
         </Row>
       )}
       {event.error ? (
-        <Text variant="small" color="dangerText" numberOfLines={3}>
-          {event.error}
-        </Text>
+        <Column gap="xxs">
+          <Text variant="value" color="dangerText">
+            {rejectionMessage(t, event).title}
+          </Text>
+          <Text variant="label" color="textMuted" numberOfLines={2}>
+            {event.error}
+          </Text>
+        </Column>
       ) : null}
     </Card>
   );

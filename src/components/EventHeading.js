@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { OPERATION_ICONS, STATUS_LOOKS } from '../theme/glyphs';
+import useRoom from '../theme/useRoom';
 import Badge from './Badge';
 import Chip from './Chip';
-import { OPERATION_ICONS, STATUS_LOOKS } from './glyphs';
 import Row from './Row';
 import Text from './Text';
 
 export default function EventHeading({ op, status }) {
   const { t } = useTranslation();
+  const { largeText } = useRoom();
   return (
     <Row spread wrap>
       <Row>
-        <Badge icon={OPERATION_ICONS[op]} />
+        {!largeText && <Badge icon={OPERATION_ICONS[op]} />}
         <Text variant="strong">{t(`op.${op}`)}</Text>
       </Row>
       <Chip label={t(`status.${status}`)} {...STATUS_LOOKS[status]} />

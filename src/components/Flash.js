@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Animated, Platform, StyleSheet } from 'react-native';
 import { useColors } from '../theme';
+import { TONES } from '../theme/tones';
 import Icon from './Icon';
-import { TONES } from './tones';
 
 const HOLD_MS = { success: 150, warning: 450, danger: 450 };
 const FADE_MS = 250;

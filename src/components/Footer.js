@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, space, themedStyles } from '../theme';
+import Bar from './Bar';
 import Button from './Button';
 
 /** `left` and `right` are Button props; `children` sit above the pills. */
@@ -8,7 +9,7 @@ export default function Footer({ left, right, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.footer, { paddingBottom: space.sm + bottom }]}>
+    <Bar style={[styles.footer, { paddingBottom: space.sm + bottom }]}>
       <View style={styles.column}>
         {children}
         <View style={styles.pills}>
@@ -16,7 +17,7 @@ export default function Footer({ left, right, children }) {
           {right && <Button style={styles.pill} {...right} />}
         </View>
       </View>
-    </View>
+    </Bar>
   );
 }
 

@@ -1,11 +1,11 @@
 import { Children } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FIXED_BAR_TEXT_SCALE, space } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme';
+import useRoom from '../theme/useRoom';
 
 /** Three across, or two when the text is large. */
 export default function Grid({ children }) {
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale > FIXED_BAR_TEXT_SCALE ? styles.half : styles.third;
+  const width = useRoom().largeText ? styles.half : styles.third;
   return (
     <View style={styles.grid}>
       {Children.map(children, child => (

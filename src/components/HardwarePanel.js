@@ -1,15 +1,15 @@
-import { View } from 'react-native';
 import { space, themedStyles } from '../theme';
+import { ScanBarcode } from '../theme/icons';
+import Bar from './Bar';
 import Column from './Column';
 import Icon from './Icon';
-import { ScanBarcode } from './icons';
 import Text from './Text';
 
 /** Takes the viewfinder's place while a hardware scanner is in use. */
 export default function HardwarePanel({ title, caption, children }) {
   const styles = useStyles();
   return (
-    <View style={styles.panel}>
+    <Bar style={styles.panel}>
       <Icon glyph={ScanBarcode} size="iconLarge" color="onBand" />
       <Column gap="xxs" grow>
         <Text variant="strong" color="onBand">
@@ -20,7 +20,7 @@ export default function HardwarePanel({ title, caption, children }) {
         </Text>
       </Column>
       {children}
-    </View>
+    </Bar>
   );
 }
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Mark from '../assets/mark.svg';
 import { radii, sizes, space, themedStyles } from '../theme';
+import { RefreshCw, Settings } from '../theme/icons';
+import Bar from './Bar';
 import Column from './Column';
 import Icon from './Icon';
 import IconButton from './IconButton';
-import { RefreshCw, Settings } from './icons';
 import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -24,7 +24,7 @@ export default function HomeBand({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.band}>
+    <Bar style={styles.band}>
       <Column style={styles.column}>
         <Row gap="md">
           <Mark width={sizes.badge} height={sizes.badge} aria-hidden />
@@ -65,7 +65,7 @@ export default function HomeBand({
           <Icon glyph={RefreshCw} size="iconSmall" color="onBandMuted" />
         </Touchable>
       </Column>
-    </View>
+    </Bar>
   );
 }
 

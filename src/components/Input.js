@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import {
   fonts,
@@ -6,6 +6,7 @@ import {
   radii,
   sizes,
   space,
+  TextScaleLimit,
   themedStyles,
   useColors,
 } from '../theme';
@@ -35,6 +36,7 @@ export default function Input({
         aria-invalid={invalid}
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={useContext(TextScaleLimit)}
         placeholderTextColor={colors.textMuted}
         style={styles.text}
         onFocus={() => {

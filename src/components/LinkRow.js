@@ -1,8 +1,8 @@
+import { ChevronRight } from '../theme/icons';
 import Badge from './Badge';
 import Card from './Card';
 import Column from './Column';
 import Icon from './Icon';
-import { ChevronRight } from './icons';
 import Row from './Row';
 import Text from './Text';
 

@@ -1,7 +1,7 @@
 import { FlatList, SectionList, StyleSheet } from 'react-native';
 import { space } from '../theme';
+import useContentStyle from '../theme/useContentStyle';
 import Text from './Text';
-import useContentStyle from './useContentStyle';
 
 const renderTitle = ({ section: { title } }) =>
   title ? (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CornerDownLeft, Keyboard } from './icons';
+import { Keyboard } from 'react-native';
+import { CornerDownLeft, KeyboardIcon } from '../theme/icons';
 import Input from './Input';
 
 /** `onSubmit(text)` resolves to whether the text was taken. If not, it stays to be corrected. */
@@ -10,6 +11,8 @@ export default function ManualEntry({ submitLabel, onSubmit }) {
 
   async function submit() {
     if (!text.trim()) {
+      // The keyboard stays up between codes, and an iPhone's has no key to close it.
+      Keyboard.dismiss();
       return;
     }
     setText('');
@@ -22,7 +25,7 @@ export default function ManualEntry({ submitLabel, onSubmit }) {
     <Input
       label={t('scanner.typeCode')}
       placeholder={t('scanner.typeCode')}
-      icon={Keyboard}
+      icon={KeyboardIcon}
       value={text}
       returnKeyType="done"
       submitBehavior="submit"

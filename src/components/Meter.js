@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { radii, sizes, themedStyles, useColors } from '../theme';
-import { TONES } from './tones';
+import { TONES } from '../theme/tones';
 
 export default function Meter({ label, value, max, tone = 'info' }) {
   const styles = useStyles();
@@ -8,6 +8,7 @@ export default function Meter({ label, value, max, tone = 'info' }) {
   const share = max > 0 ? Math.min(value / max, 1) : 1;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, space, useColors } from '../theme';
+import { TONES } from '../theme/tones';
 import Column from './Column';
 import Icon from './Icon';
 import Text from './Text';
-import { TONES } from './tones';
 
 export default function Notice({ tone = 'info', title, text, children }) {
   const colors = useColors();

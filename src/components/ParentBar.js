@@ -1,39 +1,39 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { labelOf, MAX_NESTING } from '../../core/index.js';
-import { FIXED_BAR_TEXT_SCALE, sizes, space, themedStyles } from '../theme';
-import { formatLevels, joinParts } from '../utils/format';
-import { reasonText, warningTexts } from '../utils/scanMessages';
+import { labelOf } from '../../core/index.js';
+import { sizes, space, themedStyles } from '../theme';
+import { Box, TriangleAlert } from '../theme/icons';
+import { formatContents } from '../utils/format';
+import { problemText, warningTexts } from '../utils/scanMessages';
+import Bar from './Bar';
 import Button from './Button';
 import Icon from './Icon';
-import { Box, TriangleAlert } from './icons';
+import LinkText from './LinkText';
 import Text from './Text';
 import Touchable from './Touchable';
 
-const FIXED = { maxFontSizeMultiplier: FIXED_BAR_TEXT_SCALE };
-
-/** An event's parent with what it already holds, or the call to scan one. */
-export default function ParentBar({ parent, onOpen, onReplace }) {
+/** An event's parent with what it already holds, or the call to scan one. `link` opens its contents. */
+export default function ParentBar({ parent, link, onReplace }) {
   const { t } = useTranslation();
   const styles = useStyles();
   if (!parent) {
     return (
-      <View style={styles.bar}>
+      <Bar style={styles.bar}>
         <Icon glyph={Box} color="primary" />
-        <Text variant="value" style={styles.main} {...FIXED}>
+        <Text variant="value" style={styles.main}>
           {t('scan.parentFirst')}
         </Text>
-      </View>
+      </Bar>
     );
   }
 
   const { key, contents, problem } = parent;
   const trouble = problem
-    ? reasonText(t, { reason: problem, limit: MAX_NESTING })
+    ? problemText(t, problem)
     : warningTexts(t, parent).join('. ');
-  const Main = onOpen ? Touchable : View;
+  const Main = link ? Touchable : View;
   return (
-    <View
+    <Bar
       role="group"
       aria-label={t('event.parent')}
       style={[styles.bar, trouble ? styles.troubled : null]}
@@ -42,25 +42,17 @@ export default function ParentBar({ parent, onOpen, onReplace }) {
         glyph={trouble ? TriangleAlert : Box}
         color={trouble ? 'warningText' : 'primary'}
       />
-      <Main accessible style={styles.main} {...(onOpen && { onPress: onOpen })}>
-        <Text variant="code" {...FIXED}>
-          {parent.sscc ?? labelOf(key)}
-        </Text>
-        <Text variant="label" color="textMuted" {...FIXED}>
-          {joinParts(
-            t('event.parent'),
-            contents
-              ? t('code.holds', { contents: formatLevels(t, contents) })
-              : t('scan.holdsNothing'),
-          )}
-        </Text>
+      <Main accessible style={styles.main} {...link}>
+        <Text variant="code">{parent.sscc ?? labelOf(key)}</Text>
+        {contents ? (
+          <LinkText>{formatContents(t, contents)}</LinkText>
+        ) : (
+          <Text variant="label" color="textMuted">
+            {t('event.parent')}
+          </Text>
+        )}
         {trouble ? (
-          <Text
-            variant="label"
-            color="warningText"
-            numberOfLines={2}
-            {...FIXED}
-          >
+          <Text variant="label" color="warningText" numberOfLines={2}>
             {trouble}
           </Text>
         ) : null}
@@ -71,7 +63,7 @@ export default function ParentBar({ parent, onOpen, onReplace }) {
         aria-label={t('scan.replaceParent')}
         onPress={onReplace}
       />
-    </View>
+    </Bar>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Eye, EyeOff, Lock } from '../theme/icons';
 import Field from './Field';
-import { Eye, EyeOff, Lock } from './icons';
 
 export default function PasswordField(props) {
   const { t } = useTranslation();

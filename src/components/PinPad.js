@@ -7,8 +7,8 @@ import {
   space,
   themedStyles,
 } from '../theme';
+import { Delete } from '../theme/icons';
 import IconButton from './IconButton';
-import { Delete } from './icons';
 import Text from './Text';
 import Touchable from './Touchable';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { ChevronDown, ChevronUp } from '../theme/icons';
 import { formatNumber } from '../utils/format';
 import Card from './Card';
 import Column from './Column';
 import Icon from './Icon';
-import { ChevronDown, ChevronUp } from './icons';
 import Row from './Row';
 import Text from './Text';
 

@@ -1,11 +1,5 @@
 import { View } from 'react-native';
-import {
-  FIXED_BAR_TEXT_SCALE,
-  radii,
-  sizes,
-  space,
-  themedStyles,
-} from '../theme';
+import { radii, sizes, space, themedStyles } from '../theme';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -25,11 +19,7 @@ export default function RadioGroup({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.ring, checked && styles.checked]} />
-            <Text
-              variant={checked ? 'value' : 'small'}
-              maxFontSizeMultiplier={FIXED_BAR_TEXT_SCALE}
-              style={styles.label}
-            >
+            <Text variant={checked ? 'value' : 'small'} style={styles.label}>
               {option.label}
             </Text>
           </Touchable>
@@ -40,9 +30,10 @@ export default function RadioGroup({ label, options, value, onChange }) {
 }
 
 const useStyles = themedStyles(colors => ({
-  group: { flexDirection: 'row', gap: space.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -26,6 +26,8 @@ const useStyles = themedStyles(colors => ({
     width: sizes.roundButton,
     height: sizes.roundButton,
     borderRadius: radii.pill,
+    borderWidth: sizes.stroke,
+    borderColor: colors.page,
     backgroundColor: colors.primary,
     ...raised(colors),
   },

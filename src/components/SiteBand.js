@@ -1,27 +1,28 @@
-import { View } from 'react-native';
 import Mark from '../assets/mark.svg';
-import { FIXED_BAR_TEXT_SCALE, sizes, space, themedStyles } from '../theme';
+import { sizes, space, themedStyles } from '../theme';
+import Bar from './Bar';
 import Icon from './Icon';
 import Text from './Text';
 
 /** The header's navy band: where the phone is, and whether its work has reached the server. */
 export default function SiteBand({ location, sync }) {
   const styles = useStyles();
-  const text = {
-    numberOfLines: 1,
-    maxFontSizeMultiplier: FIXED_BAR_TEXT_SCALE,
-  };
   return (
-    <View style={styles.band}>
+    <Bar style={styles.band}>
       <Mark width={sizes.icon} height={sizes.icon} aria-hidden />
-      <Text variant="value" color="onBand" style={styles.location} {...text}>
+      <Text
+        variant="value"
+        color="onBand"
+        style={styles.location}
+        numberOfLines={1}
+      >
         {location}
       </Text>
       <Icon glyph={sync.icon} size="iconSmall" color="onBandMuted" />
-      <Text variant="label" color="onBandMuted" {...text}>
+      <Text variant="label" color="onBandMuted" numberOfLines={1}>
         {sync.label}
       </Text>
-    </View>
+    </Bar>
   );
 }
 

@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 import { sizes, space, themedStyles } from '../theme';
+import Bar from './Bar';
 
 /** A white band that stays put above a list. */
 export default function Strip({ flush, children }) {
   const styles = useStyles();
   return (
-    <View style={styles.strip}>
+    <Bar style={styles.strip}>
       <View style={[styles.column, !flush && styles.padded]}>{children}</View>
-    </View>
+    </Bar>
   );
 }
 

@@ -1,5 +1,6 @@
+import { useContext } from 'react';
 import { Text as NativeText } from 'react-native';
-import { typography, useColors } from '../theme';
+import { TextScaleLimit, typography, useColors } from '../theme';
 
 /** `variant` names a typography style and `color` a palette entry. */
 export default function Text({
@@ -11,6 +12,7 @@ export default function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={useContext(TextScaleLimit)}
       style={[typography[variant], { color: colors[color] }, style]}
       {...props}
     />

@@ -1,13 +1,12 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { sizes, space } from '../theme';
+import { StyleSheet } from 'react-native';
+import { space } from '../theme';
+import useRoom from '../theme/useRoom';
 import Badge from './Badge';
 import Card from './Card';
 import Text from './Text';
-import useShortWindow from './useShortWindow';
 
 export default function Tile({ icon, tone, label, onPress }) {
-  const short = useShortWindow();
-  const narrow = useWindowDimensions().width < sizes.narrowWindow;
+  const { short, narrow } = useRoom();
   return (
     <Card
       aria-label={label}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FIXED_BAR_TEXT_SCALE, space, themedStyles } from '../theme';
+import { space, themedStyles } from '../theme';
+import { ArrowLeft } from '../theme/icons';
+import Bar from './Bar';
 import IconButton from './IconButton';
-import { ArrowLeft } from './icons';
 import Text from './Text';
 
 /** The header's slate band. `action` is IconButton props. */
@@ -12,10 +13,10 @@ export default function TitleBand({ title, subtitle, onBack, action }) {
   const text = {
     color: 'onBand',
     numberOfLines: 1,
-    maxFontSizeMultiplier: FIXED_BAR_TEXT_SCALE,
+    adjustsFontSizeToFit: true,
   };
   return (
-    <View style={styles.band}>
+    <Bar style={styles.band}>
       <IconButton
         icon={ArrowLeft}
         label={t('common.goBack')}
@@ -33,7 +34,7 @@ export default function TitleBand({ title, subtitle, onBack, action }) {
         ) : null}
       </View>
       {action && <IconButton color="onBand" {...action} />}
-    </View>
+    </Bar>
   );
 }
 

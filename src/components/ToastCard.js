@@ -1,20 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, raised, sizes, space, themedStyles, useColors } from '../theme';
+import { X } from '../theme/icons';
+import { TONES } from '../theme/tones';
+import Bar from './Bar';
 import Button from './Button';
 import Icon from './Icon';
-import IconButton from './IconButton';
-import { X } from './icons';
 import Text from './Text';
-import { TONES } from './tones';
+import Touchable from './Touchable';
 
+/** With no `action`, a tap anywhere on it closes it. */
 export default function ToastCard({ tone, title, text, action, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const { icon, solid, text: ink } = TONES[tone];
   return (
-    <View style={[styles.toast, { borderLeftColor: colors[solid] }]}>
+    <Bar style={[styles.toast, { borderLeftColor: colors[solid] }]}>
       <Icon glyph={icon} color={ink} />
       <View role="alert" style={styles.message}>
         <Text variant="value">{title}</Text>
@@ -34,14 +36,16 @@ export default function ToastCard({ tone, title, text, action, onClose }) {
           }}
         />
       ) : (
-        <IconButton
-          icon={X}
-          color="textMuted"
-          label={t('common.dismiss')}
-          onPress={onClose}
-        />
+        <>
+          <Icon glyph={X} size="iconSmall" color="textMuted" />
+          <Touchable
+            aria-label={t('common.dismiss')}
+            style={StyleSheet.absoluteFill}
+            onPress={onClose}
+          />
+        </>
       )}
-    </View>
+    </Bar>
   );
 }
 
@@ -51,7 +55,8 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     width: '96%',
     maxWidth: sizes.content,
-    paddingLeft: space.sm,
+    minHeight: sizes.target,
+    paddingHorizontal: space.sm,
     borderWidth: sizes.line,
     borderColor: colors.outline,
     borderLeftWidth: sizes.edge,
@@ -59,5 +64,5 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
     ...raised(colors),
   },
-  message: { flex: 1, paddingLeft: space.sm, paddingVertical: space.sm },
+  message: { flex: 1, padding: space.sm },
 }));

@@ -1,8 +1,8 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { space } from '../theme';
+import { TONES } from '../theme/tones';
 import ToastCard from './ToastCard';
-import { TONES } from './tones';
 
 // A hidden toast only slides off screen, where a screen reader would still find it.
 const renderToast = ({ isVisible, type, text1, text2, props, hide }) =>

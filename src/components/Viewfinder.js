@@ -2,15 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Camera from '../device/Camera';
-import {
-  FIXED_BAR_TEXT_SCALE,
-  radii,
-  sizes,
-  space,
-  themedStyles,
-} from '../theme';
+import { radii, sizes, space, themedStyles } from '../theme';
+import { Flashlight, FlashlightOff } from '../theme/icons';
+import Bar from './Bar';
 import IconButton from './IconButton';
-import { Flashlight, FlashlightOff } from './icons';
 import Text from './Text';
 
 const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'];
@@ -30,7 +25,7 @@ export default function Viewfinder({
   // Android drops a barcode that crosses the frame, and a GS1-128 is wide.
   const frame = { width: width - 2 * space.md, height: height - 2 * space.md };
   return (
-    <View
+    <Bar
       style={[styles.viewfinder, { height }]}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
@@ -48,12 +43,7 @@ export default function Viewfinder({
         {CORNERS.map(corner => (
           <View key={corner} style={[styles.corner, styles[corner]]} />
         ))}
-        <Text
-          variant="label"
-          color="onBand"
-          maxFontSizeMultiplier={FIXED_BAR_TEXT_SCALE}
-          style={styles.caption}
-        >
+        <Text variant="label" color="onBand" style={styles.caption}>
           {caption}
         </Text>
       </View>
@@ -66,7 +56,7 @@ export default function Viewfinder({
         style={[styles.torch, torch && styles.torchOn]}
         onPress={() => setTorch(!torch)}
       />
-    </View>
+    </Bar>
   );
 }
 

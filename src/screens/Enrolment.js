@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { createSight, readInvitation } from '../../core/index.js';
 import AuthLayout from '../components/AuthLayout';
 import Button from '../components/Button';
 import CameraPanel from '../components/CameraPanel';
 import Credentials from '../components/Credentials';
 import Field from '../components/Field';
-import { QrCode, Server, Ticket, X } from '../components/icons';
 import Notice from '../components/Notice';
 import Text from '../components/Text';
 import { useSession } from '../store';
+import { QrCode, Server, Ticket, X } from '../theme/icons';
 import { showToast } from '../utils/toast';
 import useAction from './hooks/useAction';
 import useAndroidBack from './hooks/useAndroidBack';
@@ -55,6 +56,10 @@ export default function Enrolment() {
     { inline: true },
   );
 
+  function startScanning() {
+    Keyboard.dismiss();
+    setScanning(true);
+  }
   const stopScanning = () => setScanning(false);
   useAndroidBack(scanning ? stopScanning : isEnrolled && showSignIn);
 
@@ -81,7 +86,7 @@ export default function Enrolment() {
             : {
                 icon: QrCode,
                 label: t('enrolment.scan'),
-                onPress: () => setScanning(true),
+                onPress: startScanning,
               }
         }
         onBlur={() => takeInvitation(form.values.invitationCode)}

@@ -3,20 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { labelOf } from '../../core/index.js';
 import Awaiting from '../components/Awaiting';
 import Column from '../components/Column';
-import EmptyState from '../components/EmptyState';
-import { Inbox } from '../components/icons';
+import EmptyBody from '../components/EmptyBody';
 import InventoryTotals from '../components/InventoryTotals';
 import List from '../components/List';
 import Notice from '../components/Notice';
+import RejectionNotice from '../components/RejectionNotice';
 import { useEvents } from '../store';
+import { Inbox } from '../theme/icons';
 import EventActions from './events/EventActions';
+import RecordedContainer from './events/RecordedContainer';
+import useCodeLinks from './hooks/useCodeLinks';
 import useQuery from './hooks/useQuery';
 import EventSummary from './parts/EventSummary';
 import Page from './parts/Page';
 import { reportSections, unitSection } from './parts/sections';
 
-export default function EventDetail({ navigation, route: { params } }) {
+export default function EventDetail({ route: { params } }) {
   const { t } = useTranslation();
+  const { toDetail } = useCodeLinks();
   const query = useQuery(
     useCallback(() => useEvents.getState().detail(params.id), [params.id]),
     useEvents(events => events.revision),
@@ -27,9 +31,9 @@ export default function EventDetail({ navigation, route: { params } }) {
     return (
       <Page title={t('event.title')}>
         {event === null ? (
-          <EmptyState icon={Inbox} title={t('event.gone')} />
+          <EmptyBody icon={Inbox} title={t('event.gone')} />
         ) : (
-          <Awaiting query={query} />
+          <Awaiting queries={[query]} />
         )}
       </Page>
     );
@@ -44,30 +48,24 @@ export default function EventDetail({ navigation, route: { params } }) {
         .map(({ flag }) => flag),
       problem: errorKeys.includes(code.key) ? 'rejected' : undefined,
     },
-    link: { onPress: () => navigation.push('Lookup', { code: code.key }) },
+    link: toDetail(code),
+    Card: code.level === 'item' ? undefined : RecordedContainer,
   });
 
   return (
     <Page title={t('event.title')}>
       <List
         sections={[
-          ...reportSections(t, report),
+          ...reportSections(t, report, toDetail),
           unitSection('codes', t('scan.scannedCodes'), event.codes, marked),
         ]}
         ListHeaderComponent={
           <Column gap="sm">
-            {status === 'failed' && (
-              <Notice
-                tone="danger"
-                title={t('event.rejected')}
-                text={event.error}
-              />
-            )}
+            {status === 'failed' && <RejectionNotice event={event} />}
             {status === 'pending' && <Notice text={t('event.waiting')} />}
             <EventSummary
               event={event}
-              time={event.listedAt}
-              count={event.codeCount}
+              parentLink={toDetail({ key: event.parentKey })}
             />
             {report && <InventoryTotals report={report} />}
             {flags.map(({ flag, count, keys }) => (

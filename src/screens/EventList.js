@@ -5,7 +5,8 @@ import Tabs from '../components/Tabs';
 import Events from './events/Events';
 import Page from './parts/Page';
 
-export default function EventList() {
+/** Every event, or those with the route's `status`. */
+export default function EventList({ route: { params: { status } = {} } }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState('all');
   const tabs = [
@@ -13,9 +14,9 @@ export default function EventList() {
     ...OPERATION_NAMES.map(op => ({ key: op, title: t(`op.${op}`) })),
   ];
   return (
-    <Page title={t('events.title')}>
+    <Page title={status ? t(`events.only.${status}`) : t('events.title')}>
       <Tabs scrolls tabs={tabs} value={tab} onChange={setTab}>
-        <Events op={tab === 'all' ? undefined : tab} />
+        <Events status={status} op={tab === 'all' ? undefined : tab} />
       </Tabs>
     </Page>
   );

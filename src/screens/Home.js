@@ -2,36 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { OPERATION_NAMES } from '../../core/index.js';
 import Column from '../components/Column';
-import CountCard from '../components/CountCard';
 import Frame from '../components/Frame';
-import { OPERATION_ICONS } from '../components/glyphs';
 import Grid from '../components/Grid';
 import HomeBand from '../components/HomeBand';
-import {
-  Boxes,
-  CircleX,
-  Clock,
-  ListChecks,
-  ScanBarcode,
-  Warehouse,
-} from '../components/icons';
-import LinkRow from '../components/LinkRow';
 import Notice from '../components/Notice';
 import RoundButton, { ROUND_BUTTON_ROOM } from '../components/RoundButton';
 import Tile from '../components/Tile';
-import useContentStyle from '../components/useContentStyle';
-import {
-  useDraft,
-  useEvents,
-  useReference,
-  useSession,
-  useStock,
-  useSync,
-} from '../store';
-import { formatDateTime, formatNumber, joinParts } from '../utils/format';
+import { useEvents, useReference, useSession, useSync } from '../store';
+import { OPERATION_ICONS } from '../theme/glyphs';
+import { Boxes, ListChecks, ScanBarcode } from '../theme/icons';
+import useContentStyle from '../theme/useContentStyle';
+import { formatDateTime } from '../utils/format';
 import { showToast } from '../utils/toast';
+import Counts from './home/Counts';
+import DraftLink from './home/DraftLink';
 import useAction from './hooks/useAction';
-import useOpenEvent from './hooks/useOpenEvent';
+import useBeginEvent from './hooks/useBeginEvent';
 import useSyncStatus from './hooks/useSyncStatus';
 
 // Older drafts are in the Event list.
@@ -44,13 +30,11 @@ export default function Home({ navigation }) {
   const location = useReference(reference => reference.location.name);
   const enabledOps = useReference(reference => reference.config.enabledOps);
   const lastSyncAt = useSync(sync => sync.lastSyncAt);
-  const inStockCount = useStock(stock => stock.inStockCount);
-  const { pendingCount, failedCount, drafts } = useEvents();
-  const [resume] = useOpenEvent();
-  const [begin] = useAction(async op => {
-    await useDraft.getState().begin(op);
-    navigation.navigate('Preparation');
-  });
+  // Only one goes above the tiles, which must stay in view on a small phone.
+  const [newestDraft, ...olderDrafts] = useEvents(events => events.drafts)
+    .slice(0, DRAFTS_SHOWN)
+    .map(draft => <DraftLink key={draft.id} draft={draft} />);
+  const [begin] = useBeginEvent();
   const [syncNow] = useAction(async () => {
     if (await useSync.getState().sync()) {
       showToast('success', t('sync.done'));
@@ -76,21 +60,7 @@ export default function Home({ navigation }) {
           onSettings={open('Settings')}
         />
         <Column gap="sm" style={content}>
-          {drafts
-            .slice(0, DRAFTS_SHOWN)
-            .map(({ id, op, docNumber, codeCount }) => (
-              <LinkRow
-                key={id}
-                icon={OPERATION_ICONS[op]}
-                tone="warning"
-                title={t('home.resume', { op: t(`op.${op}`) })}
-                text={joinParts(
-                  docNumber,
-                  t('code.count', { count: codeCount }),
-                )}
-                onPress={() => resume(id)}
-              />
-            ))}
+          {newestDraft}
           {enabledOps.length === 0 && (
             <Notice
               title={t('home.noOperations')}
@@ -119,28 +89,8 @@ export default function Home({ navigation }) {
               onPress={open('Stock')}
             />
           </Grid>
-          <Grid>
-            <CountCard
-              icon={Clock}
-              label={t('home.pending')}
-              count={formatNumber(t, pendingCount)}
-              tone={pendingCount > 0 ? 'warning' : 'info'}
-              onPress={open('EventList')}
-            />
-            <CountCard
-              icon={CircleX}
-              label={t('home.failed')}
-              count={formatNumber(t, failedCount)}
-              tone={failedCount > 0 ? 'danger' : 'info'}
-              onPress={open('EventList')}
-            />
-            <CountCard
-              icon={Warehouse}
-              label={t('state.inStock')}
-              count={formatNumber(t, inStockCount)}
-              onPress={open('Stock')}
-            />
-          </Grid>
+          <Counts />
+          {olderDrafts}
         </Column>
       </ScrollView>
       <RoundButton

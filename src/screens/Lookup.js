@@ -1,32 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../components/EmptyState';
-import { ScanBarcode } from '../components/icons';
+import EmptyBody from '../components/EmptyBody';
 import ManualEntry from '../components/ManualEntry';
 import Strip from '../components/Strip';
 import { useSettings } from '../store';
+import { ScanBarcode } from '../theme/icons';
 import useReader from './hooks/useReader';
 import useScanModeAction from './hooks/useScanModeAction';
-import CodeTree from './lookup/CodeTree';
+import CodeTree from './parts/CodeTree';
 import Page from './parts/Page';
 import Scanner from './parts/Scanner';
 
-/** Shows the `code` that another screen names, or else whatever is scanned here. */
 export default function Lookup({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
-  const { code, scanned } = params;
+  // In the route, so that it outlasts a lock.
+  const { scanned } = params;
   const usesCamera = useSettings(settings => settings.scanMode === 'camera');
   const modeAction = useScanModeAction();
   const onRead = useReader(({ key, kind }) =>
     key ? navigation.setParams({ scanned: key }) : kind,
   );
 
-  if (code) {
-    return (
-      <Page title={t('lookup.details')}>
-        <CodeTree key={code} code={code} />
-      </Page>
-    );
-  }
   return (
     <Page compact title={t('lookup.title')} action={modeAction}>
       <Scanner
@@ -45,7 +38,7 @@ export default function Lookup({ navigation, route: { params = {} } }) {
       {scanned ? (
         <CodeTree key={scanned} code={scanned} />
       ) : (
-        <EmptyState
+        <EmptyBody
           icon={ScanBarcode}
           title={t('lookup.empty')}
           text={t('lookup.emptyHelp')}

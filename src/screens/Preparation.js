@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import {
   MAX_DOC_NUMBER_LENGTH,
   MAX_PICK_QUANTITY,
@@ -9,12 +10,11 @@ import Body from '../components/Body';
 import Card from '../components/Card';
 import Field from '../components/Field';
 import Footer from '../components/Footer';
-import { FileText } from '../components/icons';
 import Loading from '../components/Loading';
 import SwitchRow from '../components/SwitchRow';
 import Text from '../components/Text';
-import useRevealEnd from '../components/useRevealEnd';
 import { useDraft, useSettings } from '../store';
+import { FileText } from '../theme/icons';
 import { showError } from '../utils/toast';
 import Page from './parts/Page';
 import Counterpart from './preparation/Counterpart';
@@ -39,7 +39,6 @@ export default function Preparation({ navigation }) {
   const [checked, setChecked] = useState(false);
   // The scanner for picking lines is the form's last control.
   const [scanning, setScanning] = useState(false);
-  const revealEnd = useRevealEnd(scanning);
 
   if (!event) {
     return (
@@ -75,6 +74,7 @@ export default function Preparation({ navigation }) {
   }
 
   function start() {
+    Keyboard.dismiss();
     setChecked(true);
     if (isComplete) {
       navigation.navigate('Scan');
@@ -85,7 +85,7 @@ export default function Preparation({ navigation }) {
 
   return (
     <Page title={t(`op.${event.op}`)}>
-      <Body {...revealEnd}>
+      <Body revealEnd={scanning}>
         <Text variant="small" color="textMuted">
           {t(`opHelp.${event.op}`)}
         </Text>

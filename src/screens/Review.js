@@ -23,7 +23,7 @@ export default function Review() {
           <ReviewFooter event={event} review={review} />
         </>
       ) : (
-        <Awaiting query={query} />
+        <Awaiting queries={[query]} />
       )}
       <ScanCatcher />
     </Page>

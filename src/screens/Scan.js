@@ -4,6 +4,7 @@ import Loading from '../components/Loading';
 import { useDraft } from '../store';
 import useScanModeAction from './hooks/useScanModeAction';
 import Page from './parts/Page';
+import ScanCatcher from './parts/ScanCatcher';
 import ChildTable from './scan/ChildTable';
 import Parent from './scan/Parent';
 import Prompt from './scan/Prompt';
@@ -36,7 +37,10 @@ export default function Scan() {
           <Prompt />
         </>
       ) : (
-        <Loading label={t('scan.pulling')} />
+        <>
+          <Loading label={t('scan.pulling')} />
+          <ScanCatcher refusal={t('scanner.notYet')} />
+        </>
       )}
     </Page>
   );

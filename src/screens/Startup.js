@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../components/EmptyState';
+import EmptyBody from '../components/EmptyBody';
 import Frame from '../components/Frame';
-import { CircleX } from '../components/icons';
 import Loading from '../components/Loading';
 import { useSession } from '../store';
+import { CircleX } from '../theme/icons';
 import { errorMessage } from '../utils/errorMessage';
 import useAction from './hooks/useAction';
 
@@ -15,7 +15,7 @@ export default function Startup() {
   return (
     <Frame>
       {notice ? (
-        <EmptyState
+        <EmptyBody
           icon={CircleX}
           tone="danger"
           action={{ label: t('common.tryAgain'), busy, onPress: start }}

@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { labelOf } from '../../core/index.js';
-import { STATE_LOOKS } from '../components/glyphs';
-import { ScanBarcode, Search, X } from '../components/icons';
 import Input from '../components/Input';
 import Strip from '../components/Strip';
 import Tabs from '../components/Tabs';
+import { useReference } from '../store';
+import { STATE_LOOKS } from '../theme/glyphs';
+import { ClipboardList, ScanBarcode, Search, X } from '../theme/icons';
 import useAndroidBack from './hooks/useAndroidBack';
+import useBeginEvent from './hooks/useBeginEvent';
 import useReader from './hooks/useReader';
 import Page from './parts/Page';
 import Scanner from './parts/Scanner';
@@ -18,6 +20,10 @@ export default function Stock() {
   const [tab, setTab] = useState('inStock');
   const [text, setText] = useState('');
   const [scanning, setScanning] = useState(false);
+  const [begin] = useBeginEvent();
+  const mayCount = useReference(({ config }) =>
+    config.enabledOps.includes('inventory'),
+  );
   const tabs = [
     ...Object.keys(STATE_LOOKS).map(state => ({
       key: state,
@@ -45,7 +51,17 @@ export default function Stock() {
   useAndroidBack(scanning && clear);
 
   return (
-    <Page title={t('stock.title')}>
+    <Page
+      title={t('stock.title')}
+      action={
+        mayCount && {
+          icon: ClipboardList,
+          label: t('op.inventory'),
+          worded: true,
+          onPress: () => begin('inventory'),
+        }
+      }
+    >
       {scanning && (
         <Scanner
           caption={t('scanner.aim')}

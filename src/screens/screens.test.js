@@ -194,6 +194,15 @@ test('Lookup shows what holds a code', async () => {
   await scanWithHardware(item('A1'));
   await sees('Packed in');
   expect(await sees(new RegExp(CASE.slice(2)))).not.toHaveLength(0);
+});
+
+test('Code detail lists what a case holds, and refuses a hardware scan', async () => {
+  await press(new RegExp(CASE.slice(2)));
+  await sees('Holds 2 items');
+  expect(await sees(/Serial A[12]/)).toHaveLength(2);
+  await scanWithHardware(item('A3'));
+  await sees(/^Scan not taken/);
+  await press('Go back');
   await press('Go back');
 });
 

@@ -2,7 +2,14 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { fonts, fontSizes, palettes } from './tokens';
 
-export { fonts, fontSizes, radii, sizes, space } from './tokens';
+export {
+  FIXED_BAR_TEXT_SCALE,
+  fonts,
+  fontSizes,
+  radii,
+  sizes,
+  space,
+} from './tokens';
 
 /** 'light' or 'dark'. */
 export const SchemeContext = createContext('light');
@@ -40,8 +47,8 @@ export const typography = {
   label: face(fonts.semiBold, fontSizes.label),
 };
 
-/** Bars that never scroll stop growing here, so that large text leaves room for content. */
-export const FIXED_BAR_TEXT_SCALE = 1.3;
+/** How far text may follow the phone's text size; undefined for no limit. */
+export const TextScaleLimit = createContext(undefined);
 
 export const pressedStyle = { opacity: 0.6 };
 

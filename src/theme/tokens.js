@@ -94,6 +94,9 @@ export const fontSizes = {
   display: 26,
 };
 
+/** Text in the bars that frame a screen stops growing here. */
+export const FIXED_BAR_TEXT_SCALE = 1.3;
+
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = { sm: 8, card: 12, field: 16, panel: 24, pill: 999 };

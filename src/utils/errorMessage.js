@@ -14,3 +14,11 @@ export function errorMessage(t, { code, status, message }) {
     ? { title: t('error.refused'), text: message }
     : { title: t('error.storage'), text: t('errorHelp.storage') };
 }
+
+/** `{ title, text }` for a failed event. One stored by an older version has no `errorCode`. */
+export const rejectionMessage = (t, { errorCode }) => ({
+  title: t([`rejection.${errorCode}`, 'rejection.other'], {
+    limit: MAX_NESTING,
+  }),
+  text: t([`rejectionHelp.${errorCode}`, 'rejectionHelp.other']),
+});

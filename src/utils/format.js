@@ -18,6 +18,9 @@ export const formatLevels = (t, counts) =>
     .map(level => t(`levelCount.${level}`, { count: counts[level] }))
     .join(', ');
 
+export const formatContents = (t, counts) =>
+  t('code.holds', { contents: formatLevels(t, counts) });
+
 /** Joins the parts of a line of small print, leaving out those that are empty. */
 export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
 

@@ -1,4 +1,4 @@
-import { labelOf } from '../../core/index.js';
+import { labelOf, MAX_NESTING } from '../../core/index.js';
 
 const SHOWN_LENGTH = 80;
 const UNPRINTABLE = /[^ -~\u00a0-\uffff]/g;
@@ -18,6 +18,10 @@ export function reasonText(t, { reason, hint, ai, insideKey, limit, line }) {
     expected: line?.expectedQty,
   });
 }
+
+/** Why a row that was accepted cannot be saved. */
+export const problemText = (t, problem) =>
+  reasonText(t, { reason: problem, limit: MAX_NESTING });
 
 /** The code that a verdict is about: a cycle's whole path, a unit, or the text as read. */
 export function subjectText({ path, key, text }) {

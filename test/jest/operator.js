@@ -16,8 +16,8 @@ export async function press(name, role = 'button') {
 }
 
 export async function choose(label, option) {
-  await userEvent.press(await screen.findByLabelText(label));
-  await userEvent.press(await screen.findByText(option));
+  await press(label);
+  await press(option, 'radio');
 }
 
 export const type = (label, text) =>

@@ -1,10 +1,9 @@
 import { invitationText } from '../../../core/index.js';
-import { say } from './screen.js';
 
 export const PIN = '739154';
 
 /** Enrolment, sign-in and the PIN. */
-export function access(phone, { role, field, tap, sees }) {
+export function access(phone, { say, role, field, tap, sees }) {
   const atHome = () => role('button', say('lookup.title')).waitFor();
 
   async function fillCredentials({ username, password }) {

@@ -1,12 +1,10 @@
-import { say } from './screen.js';
-
 const PLACES = {
   events: 'events.title',
   stock: 'stock.title',
   settings: 'settings.title',
 };
 
-export function navigation({ button, tap }) {
+export function navigation({ say, button, tap }) {
   async function goHome() {
     const back = button(say('common.goBack'));
     const home = button(say('lookup.title'));

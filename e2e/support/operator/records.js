@@ -1,19 +1,21 @@
 import assert from 'node:assert/strict';
 import { eventually } from '../eventually.js';
-import { say } from './screen.js';
-
-const UNIT_LINE = new RegExp(
-  `^(?:${say('code.serialIs', { serial: '(.+)' })}|(\\d{18}))$`,
-  'gm',
-);
 
 /** Home's counts, the Event list and Stock. */
-export function records({ role, button, text, seesToast }, { goHome, open }) {
+export function records(
+  { say, role, button, text, seesToast },
+  { goHome, open },
+) {
+  const unitLine = new RegExp(
+    `^(?:${say('code.serialIs', { serial: '(.+)' })}|(\\d{18}))$`,
+    'gm',
+  );
+
   /** The serials and SSCCs of the list in front, from the top. */
   async function listed() {
     const lines = (await role('listitem').allInnerTexts()).join('\n');
     return Array.from(
-      lines.matchAll(UNIT_LINE),
+      lines.matchAll(unitLine),
       ([, serial, sscc]) => serial ?? sscc,
     );
   }

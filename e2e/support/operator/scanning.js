@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
+import { labelOf } from '../../../core/index.js';
 import { eventually } from '../eventually.js';
-import { say } from './screen.js';
 
 const HUMAN_KEY_MS = 120;
 
@@ -10,16 +10,18 @@ const OUT_OF_VIEW_MS = 2500;
 /** Preparation, Scan and Review. A label is what goods.js makes. */
 export function scanning(
   phone,
-  { role, field, tap, button, seesToast },
+  { say, role, field, tap, button, seesToast },
   { goHome },
 ) {
   const counter = () =>
-    role('status').filter({ hasText: /^[\d,]+ \/ [\d,]+$/ });
+    role('status').filter({ hasText: /^[\d,.]+ \/ [\d,.]+$/ });
   const count = async () =>
-    parseInt((await counter().innerText()).replace(/,/g, ''), 10);
+    parseInt((await counter().innerText()).replace(/[,.]/g, ''), 10);
   const seesCount = expected =>
     eventually(async () => assert.equal(await count(), expected));
   const manualField = () => field(say('scanner.typeCode'));
+  const draftLink = op =>
+    role('button', say('home.resume', { op: say(`op.${op}`) }), false);
   const readAt = new Map();
 
   async function holdUp({ printed, symbology }) {
@@ -33,7 +35,7 @@ export function scanning(
 
   async function choose(dropdown, option) {
     await role('button', `${dropdown}:`, false).click();
-    await tap(option);
+    await role('radio', option).click();
   }
 
   async function addsOne(action) {
@@ -42,7 +44,7 @@ export function scanning(
     await seesCount(before + 1);
   }
 
-  async function start(op, { from, to, pickList } = {}) {
+  async function start(op, { from, to, pickList, reason } = {}) {
     await goHome();
     await tap(say(`op.${op}`));
     if (from ?? to) {
@@ -54,6 +56,9 @@ export function scanning(
     if (pickList) {
       await role('switch', say('preparation.showOptional')).setChecked(true);
       await choose(say('event.pickList'), pickList);
+    }
+    if (reason) {
+      await choose(say('event.reason'), say(`cause.${reason}`));
     }
     await tap(say('preparation.start'));
     await counter().waitFor();
@@ -94,12 +99,9 @@ export function scanning(
     seesCount,
     manualField,
     finishButton: () => button(say('scan.finish')),
-    resume: op =>
-      role(
-        'button',
-        say('home.resume', { op: say(`op.${op}`) }),
-        false,
-      ).click(),
+    draftLink,
+    resume: op => draftLink(op).click(),
+    remove: ({ key }) => tap(say('common.removeNamed', { name: labelOf(key) })),
     useHardwareScanner: () => tap(say('scanner.useHardware')),
     pullTrigger: label => sendKeys(label.elementString, 0),
     typeOnKeyboard: label => sendKeys(label.elementString, HUMAN_KEY_MS),
@@ -119,6 +121,7 @@ export function scanning(
     async scanRefused(label, reason) {
       await holdUp(label);
       await seesToast(reason);
+      readAt.set(label.printed, Date.now());
       await phone.camera.clear();
     },
 

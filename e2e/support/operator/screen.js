@@ -1,19 +1,19 @@
-import i18next from 'i18next';
-import en from '../../../src/i18n/en.json' with { type: 'json' };
+import assert from 'node:assert/strict';
+import { eventually } from '../eventually.js';
+import { wordsIn } from '../words.js';
 
-const english = i18next.createInstance();
-await english.init({
-  lng: 'en',
-  resources: { en: { translation: en } },
-  interpolation: { escapeValue: false },
-});
-
-/** The app's English for a key, so that rewording breaks no test. */
-export function say(key, values) {
-  if (!english.exists(key, values)) {
-    throw new Error(`The app has no text "${key}"`);
+/** Runs in the page. A list may draw a row ahead of its place and drop it again, so only one in view counts. */
+function stepTowards(list, words) {
+  const found = [...list.querySelectorAll('[dir=auto]')].find(
+    node => node.textContent === words,
+  );
+  const isInView =
+    found?.getBoundingClientRect().bottom <=
+    list.getBoundingClientRect().bottom;
+  if (!isInView) {
+    list.scrollBy(0, list.clientHeight / 2);
   }
-  return english.t(key, values);
+  return isInView;
 }
 
 /** Finds things on the screen in front; those beneath it are hidden. */
@@ -26,6 +26,7 @@ export function screenOf(phone) {
       .filter({ visible: true })
       .first();
   return {
+    say: wordsIn(phone.language),
     role,
     text,
     button: name => role('button', name),
@@ -33,5 +34,13 @@ export function screenOf(phone) {
     tap: name => role('button', name).click(),
     sees: words => text(words).waitFor(),
     seesToast: words => role('alert').filter({ hasText: words }).waitFor(),
+
+    /** Scrolls the list down until this text is in view, and gives the text. */
+    scrollTo: words =>
+      eventually(async () => {
+        const isInView = await role('list').evaluate(stepTowards, words);
+        assert.ok(isInView, `"${words}" is in the list`);
+        return text(words);
+      }),
   };
 }

@@ -8,7 +8,7 @@ import { showToast } from '../../utils/toast';
 import useAction from '../hooks/useAction';
 import useOpenEvent from '../hooks/useOpenEvent';
 
-/** Delete and Edit for a draft, Edit and Retry for a failed event, and nothing for the rest. */
+/** Delete and Edit for a draft, Retry and Edit for a failed event, and nothing for the rest. */
 export default function EventActions({
   event: { id, status, editable, docNumber, codeCount },
 }) {
@@ -32,8 +32,8 @@ export default function EventActions({
   if (status === 'failed') {
     return (
       <Footer
-        left={edit}
-        right={{ label: t('event.retry'), busy: retrying, onPress: retry }}
+        left={{ label: t('event.retry'), busy: retrying, onPress: retry }}
+        right={edit}
       />
     );
   }

@@ -4,21 +4,24 @@ import { useTranslation } from 'react-i18next';
 import Awaiting from '../../components/Awaiting';
 import EmptyState from '../../components/EmptyState';
 import EventCard from '../../components/EventCard';
-import { Inbox } from '../../components/icons';
 import List from '../../components/List';
 import ListItem from '../../components/ListItem';
 import { useEvents } from '../../store';
+import { Inbox } from '../../theme/icons';
 import useQuery from '../hooks/useQuery';
 
 const PAGE = 30;
 
-/** The events of one operation or of all, newest first, fetched as the list is scrolled. */
-export default function Events({ op }) {
+/** The events that pass both optional filters, newest first, fetched as the list is scrolled. */
+export default function Events({ op, status }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [limit, setLimit] = useState(PAGE);
   const query = useQuery(
-    useCallback(() => useEvents.getState().list({ op, limit }), [op, limit]),
+    useCallback(
+      () => useEvents.getState().list({ op, status, limit }),
+      [op, status, limit],
+    ),
     useEvents(events => events.revision),
   );
   const open = useCallback(
@@ -27,8 +30,9 @@ export default function Events({ op }) {
   );
 
   if (!query.data) {
-    return <Awaiting query={query} />;
+    return <Awaiting queries={[query]} />;
   }
+  const noneAtAll = status ? t(`events.none.${status}`) : t('events.empty');
   return (
     <List
       data={query.data}
@@ -41,8 +45,8 @@ export default function Events({ op }) {
       ListEmptyComponent={
         <EmptyState
           icon={Inbox}
-          title={op ? t('events.emptyFiltered') : t('events.empty')}
-          text={t('events.emptyHelp')}
+          title={op ? t('events.emptyFiltered') : noneAtAll}
+          text={!status && t('events.emptyHelp')}
         />
       }
     />

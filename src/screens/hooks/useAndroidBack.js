@@ -1,10 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `onBack` is given, it takes Android's back button. */
+/** While `onBack` is given and its screen is in front, it takes Android's back button. */
 export default function useAndroidBack(onBack) {
+  const focused = useIsFocused();
   useEffect(() => {
-    if (!onBack || Platform.OS !== 'android') {
+    if (!onBack || !focused || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener(
@@ -15,5 +17,5 @@ export default function useAndroidBack(onBack) {
       },
     );
     return () => subscription.remove();
-  }, [onBack]);
+  }, [onBack, focused]);
 }

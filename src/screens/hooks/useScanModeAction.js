@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Camera, ScanBarcode } from '../../components/icons';
 import { useSettings } from '../../store';
+import { Camera, ScanBarcode } from '../../theme/icons';
 import { showError } from '../../utils/toast';
 
 /** The header's button between the camera and a hardware scanner. */

@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import {
-  CircleX,
-  CloudCheck,
-  CloudOff,
-  CloudUpload,
-} from '../../components/icons';
 import { useEvents, useSync } from '../../store';
+import { CircleX, CloudCheck, CloudOff, CloudUpload } from '../../theme/icons';
 
 /** `{ icon, label }`: whether this phone's work has reached the server. */
 export default function useSyncStatus() {

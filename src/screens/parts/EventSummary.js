@@ -4,10 +4,11 @@ import Card from '../../components/Card';
 import EventHeading from '../../components/EventHeading';
 import Facts from '../../components/Facts';
 import { useReference } from '../../store';
-import { formatDateTime, formatNumber, formatReason } from '../../utils/format';
+import { eventFacts } from '../../utils/eventFacts';
+import { formatReason } from '../../utils/format';
 
 /** An event's summary card, with all its fields. `more` are further facts. */
-export default function EventSummary({ event, time, count, more = [] }) {
+export default function EventSummary({ event, parentLink, more = [] }) {
   const { t } = useTranslation();
   const { op, counterpartGln, parentKey } = event;
   const { counterpart } = OPERATIONS[op];
@@ -24,14 +25,7 @@ export default function EventSummary({ event, time, count, more = [] }) {
       <EventHeading op={op} status={event.status} />
       <Facts
         facts={[
-          { label: t('event.docNumber'), value: event.docNumber, wide: true },
-          { label: t('event.time'), value: formatDateTime(t, time) },
-          {
-            label: t('event.codes'),
-            value: event.allChildren
-              ? t('event.allContents')
-              : formatNumber(t, count),
-          },
+          ...eventFacts(t, event),
           counterpart && {
             label: t(`counterpart.${counterpart}`),
             value: counterpartName ?? counterpartGln,
@@ -40,6 +34,7 @@ export default function EventSummary({ event, time, count, more = [] }) {
           {
             label: t('event.parent'),
             value: parentKey && labelOf(parentKey),
+            onPress: parentLink?.onPress,
             wide: true,
           },
           { label: t('event.pickList'), value: listName, wide: true },

@@ -1,21 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { labelOf } from '../../../core/index.js';
 import IconButton from '../../components/IconButton';
-import { Trash2 } from '../../components/icons';
-import { useDraft } from '../../store';
-import { showError, showToast } from '../../utils/toast';
-
-export function removeWithUndo(t, key) {
-  const { remove, undoRemove } = useDraft.getState();
-  const action = {
-    label: t('common.undo'),
-    onPress: () => undoRemove().catch(showError),
-  };
-  remove(key).then(
-    () => showToast('info', t('scan.removed'), { text: labelOf(key), action }),
-    showError,
-  );
-}
+import { Trash2 } from '../../theme/icons';
+import useRemoveCode from '../hooks/useRemoveCode';
 
 /** Takes the code with this key out of the open draft. */
 export default function RemoveButton({ code }) {
@@ -25,7 +12,7 @@ export default function RemoveButton({ code }) {
       icon={Trash2}
       color="textMuted"
       label={t('common.removeNamed', { name: labelOf(code) })}
-      onPress={() => removeWithUndo(t, code)}
+      onPress={useRemoveCode(code)}
     />
   );
 }

@@ -9,14 +9,14 @@ import { showToast } from '../../utils/toast';
  * Takes a hardware scan where none is expected, and by default refuses it.
  * Otherwise it would vanish, and its closing Enter would press a button.
  */
-export default function ScanCatcher({ onRead }) {
+export default function ScanCatcher({ refusal, onRead }) {
   const { t } = useTranslation();
   const focused = useIsFocused();
   const usesScanner = useSettings(settings => settings.scanMode === 'scanner');
 
   function refuse() {
     buzz('refused');
-    showToast('danger', t('review.notScanning'));
+    showToast('danger', refusal ?? t('scanner.notHere'));
   }
 
   return usesScanner && focused ? (

@@ -1,26 +1,39 @@
+// Sections for a List, shared by the screens that show codes.
 import ListItem from '../../components/ListItem';
+import PickLine from './PickLine';
 import Unit from './Unit';
 
-/** A List section of codes. `propsOf(code)` gives further props for each card. */
+/** Cards of codes. `propsOf(code)` gives further props for each, or `Card` to take Unit's place. */
 export const unitSection = (key, title, data, propsOf) => ({
   key,
   title,
   data,
-  renderItem: ({ item }) => (
-    <ListItem>
-      <Unit code={item} {...propsOf?.(item)} />
-    </ListItem>
-  ),
+  renderItem({ item }) {
+    const { Card = Unit, ...props } = propsOf(item);
+    return (
+      <ListItem depth={item.depth}>
+        <Card code={item} {...props} />
+      </ListItem>
+    );
+  },
 });
 
 /** What an inventory did not find, and what it found that was not expected. */
-export const reportSections = (t, report) =>
+export const reportSections = (t, report, linkOf) =>
   ['missing', 'extra'].map(kind => ({
     ...unitSection(
       kind,
       t(`report.${kind}Title`),
       report?.[kind] ?? [],
-      key => ({ code: { key } }),
+      key => ({ code: { key }, link: linkOf({ key }) }),
     ),
     keyExtractor: key => key,
   }));
+
+export const pickSection = (picking, title) => ({
+  key: 'picking',
+  title,
+  data: picking?.lines ?? [],
+  keyExtractor: line => line.gtin,
+  renderItem: ({ item }) => <PickLine line={item} />,
+});

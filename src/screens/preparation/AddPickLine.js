@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import Button from '../../components/Button';
 import Dropdown from '../../components/Dropdown';
-import { ScanBarcode } from '../../components/icons';
 import { useDraft, useReference } from '../../store';
+import { ScanBarcode } from '../../theme/icons';
 import { showError } from '../../utils/toast';
+import useAndroidBack from '../hooks/useAndroidBack';
 import useReader from '../hooks/useReader';
 import Scanner from '../parts/Scanner';
 
@@ -25,6 +27,7 @@ export default function AddPickLine({ onScanning }) {
     }
     add(gtin);
   });
+  useAndroidBack(scanning && (() => setScanning(false)));
   return (
     <>
       {scanning ? (
@@ -48,7 +51,10 @@ export default function AddPickLine({ onScanning }) {
         kind="outline"
         icon={ScanBarcode}
         label={scanning ? t('scanner.close') : t('picking.scanProduct')}
-        onPress={() => setScanning(!scanning)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setScanning(!scanning);
+        }}
       />
     </>
   );

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { OPERATIONS } from '../../../core/index.js';
 import ChoiceOrText from '../../components/ChoiceOrText';
-import { MapPin } from '../../components/icons';
 import { useReference } from '../../store';
+import { MapPin } from '../../theme/icons';
 
 export default function Counterpart({ event, error, onChange }) {
   const { t } = useTranslation();

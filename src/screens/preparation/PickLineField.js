@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_PICK_QUANTITY } from '../../../core/index.js';
 import IconButton from '../../components/IconButton';
-import { Trash2 } from '../../components/icons';
 import Input from '../../components/Input';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { sizes } from '../../theme';
+import { Trash2 } from '../../theme/icons';
 import { formatNumber } from '../../utils/format';
 import useProductName from '../hooks/useProductName';
 

@@ -8,6 +8,7 @@ import Text from '../../components/Text';
 import { useDraft } from '../../store';
 import { showToast } from '../../utils/toast';
 import useAction from '../hooks/useAction';
+import useSettled from '../hooks/useSettled';
 import ScanCatcher from '../parts/ScanCatcher';
 
 export default function ReviewFooter({ event, review }) {
@@ -15,6 +16,8 @@ export default function ReviewFooter({ event, review }) {
   const navigation = useNavigation();
   const picking = useDraft(draft => draft.picking);
   const obstacle = useDraft(draft => draft.finishObstacle);
+  // Confirm lies where Finish did, and cannot be undone.
+  const settled = useSettled();
   // `{ packNext }` while a short or over pick waits for the operator's word.
   const [question, setQuestion] = useState(null);
 
@@ -41,6 +44,7 @@ export default function ReviewFooter({ event, review }) {
         label: event.eventTime ? t('event.retry') : t('review.confirm'),
         disabled,
         busy,
+        held: !settled,
         onPress: () => ask({ packNext: false }),
       }}
     >

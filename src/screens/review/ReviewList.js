@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { OPERATIONS } from '../../../core/index.js';
 import Column from '../../components/Column';
 import InventoryTotals from '../../components/InventoryTotals';
 import List from '../../components/List';
@@ -8,46 +9,39 @@ import OffList from '../../components/OffList';
 import ProductTotal from '../../components/ProductTotal';
 import { useDraft, useReference } from '../../store';
 import { formatLevels } from '../../utils/format';
-import useContentsLink from '../hooks/useContentsLink';
+import useCodeLinks from '../hooks/useCodeLinks';
 import EventSummary from '../parts/EventSummary';
-import PickLine from '../parts/PickLine';
 import RemoveButton from '../parts/RemoveButton';
-import { reportSections, unitSection } from '../parts/sections';
+import { pickSection, reportSections, unitSection } from '../parts/sections';
 import DeclareEmpty from './DeclareEmpty';
-
-const gtinOf = item => item.gtin;
 
 /** What Confirm would save, with whatever needs attention first. */
 export default function ReviewList({ event, review }) {
   const { t } = useTranslation();
   const { problems, warnings, containers, products, report, offersEmpty } =
     review;
-  const count = useDraft(draft => draft.rows.length);
+  const codeCount = useDraft(draft => draft.rows.length);
   const totals = useDraft(draft => draft.totals);
+  const parent = useDraft(draft => draft.parent);
   const picking = useDraft(draft => draft.picking);
   const productsByGtin = useReference(reference => reference.productsByGtin);
-  const contentsLink = useContentsLink();
+  const { toContents, toDetail } = useCodeLinks();
 
   const removable = row => ({
+    link: toContents(row),
     children: row.key !== event.parentKey && <RemoveButton code={row.key} />,
   });
   const sections = [
     unitSection('problems', t('review.problems'), problems, removable),
     unitSection('warnings', t('review.warnings'), warnings, removable),
-    ...reportSections(t, report),
-    {
-      key: 'picking',
-      title: t('event.pickList'),
-      data: picking?.lines ?? [],
-      keyExtractor: gtinOf,
-      renderItem: ({ item }) => <PickLine line={item} />,
-    },
+    ...reportSections(t, report, toDetail),
+    pickSection(picking, t('event.pickList')),
     unitSection(
       'containers',
       offersEmpty ? t('review.goesWith') : t('code.containers'),
       containers,
       row => ({
-        link: contentsLink(row),
+        link: toContents(row),
         footer: offersEmpty && <DeclareEmpty container={row} />,
       }),
     ),
@@ -55,7 +49,7 @@ export default function ReviewList({ event, review }) {
       key: 'products',
       title: t('review.byProduct'),
       data: products,
-      keyExtractor: gtinOf,
+      keyExtractor: product => product.gtin,
       renderItem: ({ item }) => (
         <ListItem>
           <ProductTotal name={productsByGtin.get(item.gtin)?.name} {...item} />
@@ -83,19 +77,24 @@ export default function ReviewList({ event, review }) {
               text={t('review.warningHelp')}
             />
           )}
+          {OPERATIONS[event.op].effect === 'destroy' && (
+            <Notice tone="warning" title={t('review.final')} />
+          )}
           {picking?.short && (
             <Notice tone="warning" title={t('review.short')} />
           )}
           {picking && <OffList picking={picking} />}
           {report && <InventoryTotals report={report} />}
           <EventSummary
-            event={event}
-            time={review.time}
-            count={count}
+            event={{ ...event, listedAt: review.time, codeCount }}
+            parentLink={parent && toContents(parent)}
             more={[
               {
                 label: t('event.total'),
-                value: formatLevels(t, totals),
+                value: formatLevels(
+                  t,
+                  (event.allChildren && parent?.contents) || totals,
+                ),
                 wide: true,
               },
             ]}

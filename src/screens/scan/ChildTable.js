@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Awaiting from '../../components/Awaiting';
 import CheckRow from '../../components/CheckRow';
 import Column from '../../components/Column';
+import EmptyBody from '../../components/EmptyBody';
 import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
 import Text from '../../components/Text';
@@ -34,14 +35,11 @@ export default function ChildTable() {
 
   if (!parentKey) {
     return (
-      <EmptyState
-        title={t('unpack.noParent')}
-        text={t('unpack.noParentHelp')}
-      />
+      <EmptyBody title={t('unpack.noParent')} text={t('unpack.noParentHelp')} />
     );
   }
   if (query.data?.parentKey !== parentKey) {
-    return <Awaiting query={query} />;
+    return <Awaiting queries={[query]} />;
   }
 
   const { children } = query.data;

@@ -1,18 +1,26 @@
+import { useTranslation } from 'react-i18next';
 import List from '../../components/List';
 import OffList from '../../components/OffList';
 import { useDraft } from '../../store';
-import PickLine from '../parts/PickLine';
+import { pickSection } from '../parts/sections';
+import ScannedRow from './ScannedRow';
 
-const gtinOf = line => line.gtin;
-const renderLine = ({ item }) => <PickLine line={item} />;
-
+/** The picking list's lines, then the last scan, which is the one that a mistake undoes. */
 export default function ExpectedList() {
+  const { t } = useTranslation();
   const picking = useDraft(draft => draft.picking);
+  const newest = useDraft(draft => draft.rows[0]);
   return picking ? (
     <List
-      data={picking.lines}
-      keyExtractor={gtinOf}
-      renderItem={renderLine}
+      sections={[
+        pickSection(picking),
+        {
+          key: 'last',
+          title: t('scan.last'),
+          data: newest ? [newest] : [],
+          renderItem: ({ item }) => <ScannedRow row={item} />,
+        },
+      ]}
       ListHeaderComponent={
         picking.unlisted + picking.unknown > 0 ? (
           <OffList picking={picking} />

@@ -1,18 +1,18 @@
 import ParentBar from '../../components/ParentBar';
 import { useDraft } from '../../store';
 import { showError } from '../../utils/toast';
-import useContentsLink from '../hooks/useContentsLink';
+import useCodeLinks from '../hooks/useCodeLinks';
 
 const replace = () => useDraft.getState().replaceParent().catch(showError);
 
 /** The container being packed or unpacked, pinned above the list. */
 export default function Parent() {
   const parent = useDraft(draft => draft.parent);
-  const contentsLink = useContentsLink();
+  const { toContents } = useCodeLinks();
   return (
     <ParentBar
       parent={parent}
-      onOpen={parent && contentsLink(parent)?.onPress}
+      link={parent && toContents(parent)}
       onReplace={replace}
     />
   );

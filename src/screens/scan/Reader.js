@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useDraft } from '../../store';
 import { showError } from '../../utils/toast';
 import Scanner from '../parts/Scanner';
-
 import Verdicts from './Verdicts';
 
 const onRead = read => useDraft.getState().scan(read).catch(showError);

@@ -21,13 +21,15 @@ export default function ScanFooter() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const obstacle = useDraft(draft => draft.finishObstacle);
-  const isEdit = useDraft(draft => Boolean(draft.event?.eventTime));
+  const hasDraftToKeep = useDraft(
+    draft => draft.count > 0 && !draft.event?.eventTime,
+  );
   const canType = useDraft(draft => draft.event?.config.manualEntryAllowed);
   const usesCamera = useSettings(settings => settings.scanMode === 'camera');
   return (
     <Footer
       left={{
-        label: isEdit ? t('common.close') : t('scan.saveDraft'),
+        label: hasDraftToKeep ? t('scan.saveDraft') : t('common.close'),
         onPress: () => navigation.popToTop(),
       }}
       right={{

@@ -4,8 +4,9 @@ import ListItem from '../../components/ListItem';
 import SwipeToRemove from '../../components/SwipeToRemove';
 import { useDraft } from '../../store';
 import { showError } from '../../utils/toast';
-import useContentsLink from '../hooks/useContentsLink';
-import RemoveButton, { removeWithUndo } from '../parts/RemoveButton';
+import useCodeLinks from '../hooks/useCodeLinks';
+import useRemoveCode from '../hooks/useRemoveCode';
+import RemoveButton from '../parts/RemoveButton';
 import Unit from '../parts/Unit';
 
 function levelLink(t, { key, sscc, level }) {
@@ -20,17 +21,15 @@ function levelLink(t, { key, sscc, level }) {
 
 function ScannedRow({ row }) {
   const { t } = useTranslation();
-  const contentsLink = useContentsLink();
+  const { toContents } = useCodeLinks();
+  const remove = useRemoveCode(row.key);
   const rejected = useDraft(draft => draft.event?.errorKeys.includes(row.key));
   // In a browser, a drag ends in a click on the row.
   const [swiping, setSwiping] = useState(false);
-  const link = contentsLink(row) ?? levelLink(t, row);
+  const link = toContents(row) ?? levelLink(t, row);
   return (
     <ListItem>
-      <SwipeToRemove
-        onSwiping={setSwiping}
-        onRemove={() => removeWithUndo(t, row.key)}
-      >
+      <SwipeToRemove onSwiping={setSwiping} onRemove={remove}>
         <Unit
           code={rejected ? { ...row, problem: row.problem ?? 'rejected' } : row}
           link={link && { ...link, disabled: swiping }}

@@ -1,22 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Awaiting from '../../components/Awaiting';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import { Boxes, Search } from '../../components/icons';
 import List from '../../components/List';
 import ListItem from '../../components/ListItem';
 import ProductTotal from '../../components/ProductTotal';
+import { Boxes, Search } from '../../theme/icons';
+import useCodeLinks from '../hooks/useCodeLinks';
 import Unit from '../parts/Unit';
 import useStockItems from './useStockItems';
 
 export default function StockList({ state, text }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { toDetail } = useCodeLinks();
   const { query, toggle, showMore } = useStockItems(state, text);
 
   if (!query.data) {
-    return <Awaiting query={query} />;
+    return <Awaiting queries={[query]} />;
   }
 
   const renderItem = ({ item }) => (
@@ -32,9 +32,8 @@ export default function StockList({ state, text }) {
         <Unit
           code={item.row}
           underProduct={item.depth > 0}
-          link={{
-            onPress: () => navigation.push('Lookup', { code: item.row.key }),
-          }}
+          knownState={state}
+          link={toDetail(item.row)}
         />
       )}
       {item.more && (

@@ -34,8 +34,9 @@ export default function useStockItems(state, text) {
     const { groups, rows = [] } = text.trim()
       ? await stock.search(text, state)
       : { groups: await stock.groups(state) };
-    const usual =
-      groups.reduce((sum, { count }) => sum + count, 0) <= FEW ? PAGE : 0;
+    const total = groups.reduce((sum, { count }) => sum + count, 0);
+    // An open group would repeat the codes that the search found.
+    const usual = total <= FEW && rows.length === 0 ? PAGE : 0;
     const grouped = await Promise.all(
       groups.map(group => itemsOf(group, state, limits[group.gtin] ?? usual)),
     );

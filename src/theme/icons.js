@@ -26,7 +26,7 @@ export { default as Flashlight } from 'lucide-react-native/icons/flashlight';
 export { default as FlashlightOff } from 'lucide-react-native/icons/flashlight-off';
 export { default as Inbox } from 'lucide-react-native/icons/inbox';
 export { default as Info } from 'lucide-react-native/icons/info';
-export { default as Keyboard } from 'lucide-react-native/icons/keyboard';
+export { default as KeyboardIcon } from 'lucide-react-native/icons/keyboard';
 export { default as Layers } from 'lucide-react-native/icons/layers';
 export { default as ListChecks } from 'lucide-react-native/icons/list-checks';
 export { default as Lock } from 'lucide-react-native/icons/lock';

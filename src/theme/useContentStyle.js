@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, space } from '../theme';
+import { sizes, space } from './tokens';
 
 /** The centred, padded column of a scrolling area, ending clear of the home bar. */
 export default function useContentStyle() {

@@ -1,0 +1,15 @@
+import { useRef } from 'react';
+import { ScrollView } from 'react-native';
+
+/** A form's ScrollView. While `revealEnd`, it keeps its end in view as its content changes. */
+export default function Scroller({ revealEnd, ...props }) {
+  const view = useRef(null);
+  return (
+    <ScrollView
+      ref={view}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={() => revealEnd && view.current.scrollToEnd()}
+      {...props}
+    />
+  );
+}

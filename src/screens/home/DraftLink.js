@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import LinkRow from '../../components/LinkRow';
+import { OPERATION_ICONS } from '../../theme/glyphs';
+import { joinParts } from '../../utils/format';
+import useOpenEvent from '../hooks/useOpenEvent';
+
+export default function DraftLink({ draft: { id, op, docNumber, codeCount } }) {
+  const { t } = useTranslation();
+  const [resume] = useOpenEvent();
+  return (
+    <LinkRow
+      icon={OPERATION_ICONS[op]}
+      tone="warning"
+      title={t('home.resume', { op: t(`op.${op}`) })}
+      text={joinParts(docNumber, t('code.count', { count: codeCount }))}
+      onPress={() => resume(id)}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { labelOf } from '../../../core/index.js';
+import Awaiting from '../../components/Awaiting';
+import EmptyBody from '../../components/EmptyBody';
+import Facts from '../../components/Facts';
+import List from '../../components/List';
+import { ChevronDown, ChevronUp, Search } from '../../theme/icons';
+import { formatDateTime } from '../../utils/format';
+import useBranches from '../hooks/useBranches';
+import useCodeLinks from '../hooks/useCodeLinks';
+import useStockRow from '../hooks/useStockRow';
+import { unitSection } from './sections';
+import Unit from './Unit';
+
+/** A code as stock knows it, with the containers above it and the tree below it. */
+export default function CodeTree({ code }) {
+  const { t } = useTranslation();
+  const { toDetail } = useCodeLinks();
+  const query = useStockRow(code);
+  const [branches, toggle] = useBranches(code);
+  const row = query.data;
+
+  if (row === null) {
+    return (
+      <EmptyBody
+        icon={Search}
+        title={t('lookup.unknown')}
+        text={t('lookup.unknownHelp', { code: labelOf(code) })}
+      />
+    );
+  }
+  if (!row || !branches.data) {
+    return <Awaiting queries={[query, branches]} />;
+  }
+
+  const toggleLink = ({ key, childCount, isOpen }) =>
+    childCount > 0
+      ? {
+          icon: isOpen ? ChevronUp : ChevronDown,
+          'aria-expanded': isOpen,
+          onPress: () => toggle(key),
+        }
+      : undefined;
+  const relative = linkOf => other => ({
+    link: linkOf(other),
+    knownState: row.state,
+  });
+  const facts = [
+    { label: t('lookup.gtin'), value: row.gtin },
+    { label: t('lookup.lastEvent'), value: formatDateTime(t, row.updatedAt) },
+  ];
+  const nearestFirst = [...row.above].reverse();
+
+  return (
+    <List
+      ListHeaderComponent={<Unit code={row} footer={<Facts facts={facts} />} />}
+      sections={[
+        unitSection(
+          'above',
+          t('lookup.above'),
+          nearestFirst,
+          relative(toDetail),
+        ),
+        unitSection(
+          'below',
+          t('lookup.below'),
+          branches.data,
+          relative(toggleLink),
+        ),
+      ]}
+    />
+  );
+}
