@@ -1,15 +1,17 @@
-import { isUtf8 } from 'node:buffer';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { ApiError } from '../../errors.js';
+import { MAX_CSV_BYTES } from '../limits.js';
 import { quoted } from '../quoted.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROWS = 20;
 const PROBLEMS_SHOWN = 20;
 const PROBLEMS_COUNTED = 1000;
-const SAMPLE_BYTES = 32 * 1024;
+
+// A few product names are too little text to tell one code page from another.
+const ENCODINGS = ['utf-8', 'utf-16', 'cp1252'];
 
 const fileRefusal = (sentence, extra) =>
   new ApiError(422, 'csv_invalid', `Nothing was imported. ${sentence}`, extra);
@@ -25,21 +27,13 @@ function rowsRefusal(problems) {
   );
 }
 
-function encodingOf(bytes) {
-  // chardet ranks Latin-1 above UTF-8 for English text with few accents.
-  if (isUtf8(bytes)) {
-    return 'utf8';
-  }
-  // It takes seconds over a whole file, so it gets the first part that is not ASCII.
-  const at = bytes.findIndex(byte => byte > 127);
-  return chardet.detect(
-    bytes.subarray(Math.max(0, at - SAMPLE_BYTES), at + SAMPLE_BYTES),
-  );
-}
-
 function textOf(bytes) {
   try {
-    return iconv.decode(bytes, encodingOf(bytes)).replace(/\r\n?/g, '\n');
+    const { encoding } = chardet.detect(bytes, {
+      maxBytes: MAX_CSV_BYTES,
+      includeEncodings: ENCODINGS,
+    });
+    return iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
   } catch {
     throw fileRefusal('The file is not readable text: save it as CSV UTF-8.');
   }

@@ -79,6 +79,11 @@ describe('products', () => {
     assert.equal((await admin.ok('GET', '/products'))[1].name, 'Algodón');
   });
 
+  test('reads one short Spanish name in Windows-1252', async () => {
+    await importing(iconv.encode(`GTIN,Name\n${CREAM},Niño`, 'windows-1252'));
+    assert.equal((await admin.ok('GET', '/products'))[0].name, 'Niño');
+  });
+
   test('stops counting at 1,000 wrong rows', async () => {
     const file = csv(header, ...Array(5000).fill('x'));
     const { error } = await admin.refused(
