@@ -67,9 +67,9 @@ function Navigation() {
   }, [phase]);
 
   function follow(state) {
-    const isNewScreen = state.index !== (place.current?.index ?? 0);
-    if (isNewScreen) {
-      leaveToastBehind();
+    const steps = state.index - (place.current?.index ?? 0);
+    if (steps !== 0) {
+      leaveToastBehind({ keepSuccess: steps < 0 });
     }
     place.current = state;
     const { event, close } = useDraft.getState();

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
 
-const DEEPEST_INDENT = 4;
+const DEEPEST_INDENT = 3;
 
 /** One entry of a List, indented by its `depth` in a tree. */
 export default function ListItem({ depth = 0, ...props }) {
@@ -10,7 +10,7 @@ export default function ListItem({ depth = 0, ...props }) {
       role="listitem"
       style={[
         styles.item,
-        { marginLeft: Math.min(depth, DEEPEST_INDENT) * space.md },
+        { marginLeft: Math.min(depth, DEEPEST_INDENT) * space.lg },
       ]}
       {...props}
     />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Chip from './Chip';
 import Column from './Column';
 import Meter from './Meter';
@@ -23,20 +24,28 @@ export default function PickProgress({
   const name = productName ?? t('code.gtinIs', { gtin });
   const chip = standing(t, expectedQty - scannedQty);
   return (
-    <Column gap="sm">
-      <Text variant="value">{name}</Text>
-      <Meter
-        label={name}
-        value={scannedQty}
-        max={expectedQty}
-        tone={chip.tone}
-      />
+    <Column gap="xs">
       <Row spread wrap>
+        <Text variant="value" style={styles.name}>
+          {name}
+        </Text>
+        <Chip {...chip} />
+      </Row>
+      <Row>
+        <Column grow>
+          <Meter
+            label={name}
+            value={scannedQty}
+            max={expectedQty}
+            tone={chip.tone}
+          />
+        </Column>
         <Text variant="code">
           {t('picking.progress', { scannedQty, expectedQty })}
         </Text>
-        <Chip {...chip} />
       </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexBasis: '55%' } });

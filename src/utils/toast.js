@@ -21,9 +21,9 @@ export function showToast(tone, title, { text, action } = {}) {
   AccessibilityInfo.announceForAccessibility(title);
 }
 
-/** A toast is about the screen that showed it, unless it says that the screen's work was saved. */
-export function leaveToastBehind() {
-  if (lastTone !== 'success') {
+/** A toast is about the screen that showed it. `keepSuccess` spares one that says its work was saved. */
+export function leaveToastBehind({ keepSuccess } = {}) {
+  if (!keepSuccess || lastTone !== 'success') {
     Toast.hide();
   }
 }
