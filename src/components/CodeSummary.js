@@ -56,7 +56,7 @@ export default function CodeSummary({
   return (
     <Column gap="xxs" grow>
       {!(gtin && underProduct) && (
-        <Text variant="value">
+        <Text variant="value" numberOfLines={2}>
           {gtin
             ? (productName ?? t('code.gtinIs', { gtin }))
             : (levelName ?? t('code.container'))}

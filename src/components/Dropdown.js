@@ -117,6 +117,7 @@ const useStyles = themedStyles(colors => ({
   box: {
     minHeight: sizes.field,
     paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     borderColor: colors.line,
     borderRadius: radii.field,
     backgroundColor: colors.field,
