@@ -2,6 +2,13 @@ import { transfer, wrap } from 'comlink';
 
 let decode;
 
+// A video that has just started can claim a frame that it cannot yet hand over.
+function skipUnreadyFrame(error) {
+  if (error.name !== 'InvalidStateError') {
+    throw error;
+  }
+}
+
 /** Reads what the operator sees inside the frame, which is centred on the video. */
 export async function readFrame(video, frame) {
   const { videoWidth, videoHeight, clientWidth, clientHeight } = video;
@@ -20,7 +27,10 @@ export async function readFrame(video, frame) {
     (videoHeight - height) / 2,
     width,
     height,
-  );
+  ).catch(skipUnreadyFrame);
+  if (!picture) {
+    return undefined;
+  }
   decode ??= wrap(
     new Worker(new URL('./decoder.worker.js', import.meta.url), {
       type: 'module',
