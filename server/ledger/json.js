@@ -1,15 +1,18 @@
 import { sql } from 'kysely';
 
-// Turning a JSON array into rows, each with a column `value`, is the one thing
-// that SQLite and PostgreSQL spell differently.
+// Turning a JSON array into rows, each with a column `value`, and rows into the
+// text of an array are all that SQLite and PostgreSQL spell differently.
 const SPELLINGS = {
   sqlite: {
     elements: json => sql`json_each(${json})`,
     texts: json => sql`json_each(${json})`,
+    gathered: columns => sql`json_group_array(json_array(${columns}))`,
   },
   postgres: {
     elements: json => sql`jsonb_array_elements(cast(${json} as jsonb))`,
     texts: json => sql`jsonb_array_elements_text(cast(${json} as jsonb))`,
+    gathered: columns =>
+      sql`coalesce(cast(json_agg(json_build_array(${columns})) as text), '[]')`,
   },
 };
 

@@ -28,7 +28,7 @@ const NUMBERS = ['updatedAt', 'touchedAt', 'version'];
 export const ENTRY_FIELDS = FIELDS.slice(0, FIELDS.indexOf('touchedAt'));
 
 const list = spell => sql.raw(FIELDS.map(spell).join(', '));
-const SELECTED = list(field => `s.${COLUMNS[field]} as "${field}"`);
+const SELECTED = list(field => `s.${COLUMNS[field]}`);
 const NAMES = list(field => COLUMNS[field]);
 const ASSIGNED = list(
   field => `${COLUMNS[field]} = excluded.${COLUMNS[field]}`,
@@ -39,33 +39,41 @@ const UNPACKED = list((field, at) =>
     : `value ->> ${at} as ${COLUMNS[field]}`,
 );
 
+// Rows come as one JSON text, which parses faster than a driver builds objects.
+function toRow(values) {
+  const row = { key: values[0] };
+  FIELDS.forEach((field, at) => (row[field] = values[at + 1]));
+  return row;
+}
+
+// One look into an index for each key. Left to choose, SQLite would walk the
+// tenant's whole stock for each parent, and PostgreSQL would hash all of it for
+// each event; `offset 0` keeps it from turning the lookup into that join.
+const LOOKUPS = {
+  sqlite: (isWanted, index) => sql`stock s ${sql.raw(index)} where ${isWanted}`,
+  postgres: isWanted =>
+    sql`lateral (select * from stock s where ${isWanted} offset 0) as s`,
+};
+
 export const wordsOf = text => (text ? text.split(' ') : []);
 
 /** One tenant's stock rows, read and written a set at a time. */
 export function stockTable({ db, dialect, tenantId }) {
-  const { elements, texts } = jsonRows(dialect);
-  // The rows are many, and already carry the names that the code uses.
-  const plain = db.withoutPlugins();
+  const { elements, gathered, texts } = jsonRows(dialect);
 
-  // Without statistics SQLite would walk the tenant's whole stock for each parent.
-  const byParentIndex =
-    dialect === 'sqlite' ? 'indexed by stock_by_parent' : '';
-
-  const matching =
-    (column, index = '') =>
-    async keys => {
-      const { rows } = await sql`
-      select s.key, ${SELECTED}
+  const matching = (column, index) => async keys => {
+    const isWanted = sql`s.tenant_id = ${tenantId} and ${sql.ref(`s.${column}`)} = wanted.value`;
+    const { rows } = await sql`
+      select ${gathered(sql`s.key, ${SELECTED}`)} as found
       from ${texts(JSON.stringify(keys))} as wanted
-      cross join stock s ${sql.raw(index)}
-      where s.tenant_id = ${tenantId} and ${sql.ref(`s.${column}`)} = wanted.value
-    `.execute(plain);
-      return rows;
-    };
+      cross join ${LOOKUPS[dialect](isWanted, index)}
+    `.execute(db);
+    return JSON.parse(rows[0].found).map(toRow);
+  };
 
   return {
-    byKeys: matching('key'),
-    byParents: matching('parent_key', byParentIndex),
+    byKeys: matching('key', ''),
+    byParents: matching('parent_key', 'indexed by stock_by_parent'),
 
     write: rows =>
       sql`
@@ -78,6 +86,6 @@ export function stockTable({ db, dialect, tenantId }) {
         from runs cross join ${texts(sql`runs.keys`)} as member
         where true
         on conflict (tenant_id, key) do update set ${ASSIGNED}
-      `.execute(plain),
+      `.execute(db),
   };
 }
