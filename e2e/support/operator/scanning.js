@@ -38,10 +38,10 @@ export function scanning(
     await role('radio', option).click();
   }
 
-  async function addsOne(action) {
+  async function changesCount(by, action) {
     const before = await count();
     await action();
-    await seesCount(before + 1);
+    await seesCount(before + by);
   }
 
   async function start(op, { from, to, pickList, reason } = {}) {
@@ -66,7 +66,7 @@ export function scanning(
 
   async function scan(...labels) {
     for (const label of labels) {
-      await addsOne(() => holdUp(label));
+      await changesCount(1, () => holdUp(label));
       readAt.set(label.printed, Date.now());
     }
     await phone.camera.clear();
@@ -101,7 +101,10 @@ export function scanning(
     finishButton: () => button(say('scan.finish')),
     draftLink,
     resume: op => draftLink(op).click(),
-    remove: ({ key }) => tap(say('common.removeNamed', { name: labelOf(key) })),
+    remove: ({ key }) =>
+      changesCount(-1, () =>
+        tap(say('common.removeNamed', { name: labelOf(key) })),
+      ),
     useHardwareScanner: () => tap(say('scanner.useHardware')),
     pullTrigger: label => sendKeys(label.elementString, 0),
     typeOnKeyboard: label => sendKeys(label.elementString, HUMAN_KEY_MS),
@@ -128,7 +131,7 @@ export function scanning(
     async type(...labels) {
       for (const label of labels) {
         await manualField().fill(label.printed);
-        await addsOne(() => manualField().press('Enter'));
+        await changesCount(1, () => manualField().press('Enter'));
       }
     },
 
