@@ -14,23 +14,30 @@ export default async function ledgerRoutes(app) {
   app.addHook('onRequest', app.requireOperator);
   app.addHook('preHandler', requireLastEvent(app));
 
-  // A tenant's writers wait here, not on its lock with a pooled connection each.
-  const writers = new Map();
-  function write(tenantId, work) {
-    if (!writers.has(tenantId)) {
-      writers.set(tenantId, createInOrder());
-    }
-    return writers.get(tenantId)(() =>
-      app.db.transaction().execute(db => work({ db, dialect, tenantId })),
-    );
+  /** Runs each tenant's `work(scope)` one at a time, in a transaction from `begin`. */
+  function queued(begin) {
+    const queues = new Map();
+    return (tenantId, work) => {
+      if (!queues.has(tenantId)) {
+        queues.set(tenantId, createInOrder());
+      }
+      return queues.get(tenantId)(() =>
+        begin().execute(db => work({ db, dialect, tenantId })),
+      );
+    };
   }
 
-  const read = (tenantId, work) =>
+  // A tenant's writers wait here, not on its lock with a pooled connection each.
+  const write = queued(() => app.db.transaction());
+
+  // Pages are built on this thread. Side by side they would come no sooner, and
+  // each statement of the writer that holds the lock would wait for them all.
+  const read = queued(() =>
     app.db
       .transaction()
       .setAccessMode('read only')
-      .setIsolationLevel('repeatable read')
-      .execute(db => work({ db, dialect, tenantId }));
+      .setIsolationLevel('repeatable read'),
+  );
 
   app.post(
     '/events',
