@@ -28,6 +28,8 @@ test('with manual entry off, a hardware scanner gets codes in and typing does no
   await operator.seesToast(say('reason.duplicate'));
   await operator.finish();
   await operator.confirm();
+  await operator.pullTrigger(item('AT-HOME'));
+  await operator.seesToast(say('home.notScanning'));
   await operator.seesSynced();
   assert.deepEqual(await company.events(), [['receipt', labels.length]]);
 });

@@ -19,6 +19,7 @@ import DraftLink from './home/DraftLink';
 import useAction from './hooks/useAction';
 import useBeginEvent from './hooks/useBeginEvent';
 import useSyncStatus from './hooks/useSyncStatus';
+import ScanCatcher from './parts/ScanCatcher';
 
 // Older drafts are in the Event list.
 const DRAFTS_SHOWN = 3;
@@ -98,6 +99,7 @@ export default function Home({ navigation }) {
         label={t('lookup.title')}
         onPress={open('Lookup')}
       />
+      <ScanCatcher refusal={t('home.notScanning')} />
     </Frame>
   );
 }
