@@ -34,6 +34,28 @@ test('with manual entry off, a hardware scanner gets codes in and typing does no
   assert.deepEqual(await company.events(), [['receipt', labels.length]]);
 });
 
+test('a hardware scan on Preparation is refused, and the form still takes typing', async t => {
+  const company = await openCompany(t);
+  const operator = await company.enrol('warehouse1');
+  await operator.start('receipt', { from: FACTORY });
+  await operator.useHardwareScanner();
+  await operator.tap(say('common.goBack'));
+
+  const docNumber = operator.field(say('event.docNumber'));
+  const proposed = await docNumber.inputValue();
+  await operator.pullTrigger(item('EARLY'));
+  await operator.seesToast(say('preparation.notScanning'));
+  assert.equal(await docNumber.inputValue(), proposed);
+
+  await docNumber.clear();
+  await docNumber.pressSequentially('ASN-77', { delay: 150 });
+  assert.equal(await docNumber.inputValue(), 'ASN-77');
+
+  await operator.tap(say('preparation.start'));
+  await operator.pullTrigger(item('EARLY'));
+  await operator.seesListed([item('EARLY')]);
+});
+
 test('a denied camera leaves typing or an explanation, and works once it is granted', async t => {
   const company = await openCompany(t);
   const operator = await company.enrol('warehouse1');

@@ -17,6 +17,7 @@ import { useDraft, useSettings } from '../store';
 import { FileText } from '../theme/icons';
 import { showError } from '../utils/toast';
 import Page from './parts/Page';
+import ScanCatcher from './parts/ScanCatcher';
 import Counterpart from './preparation/Counterpart';
 import PickList from './preparation/PickList';
 import Reason from './preparation/Reason';
@@ -122,6 +123,7 @@ export default function Preparation({ navigation }) {
           </Text>
         )}
       </Footer>
+      {!scanning && <ScanCatcher refusal={t('preparation.notScanning')} />}
     </Page>
   );
 }
