@@ -2,6 +2,14 @@ import { entryFrom } from '../api/wire.js';
 import { coalesce } from './coalesce.js';
 
 /**
+ * The server read its clock at some point between asking and answer, which lie
+ * minutes apart if the app was suspended. The known offset moves only as far as
+ * that span requires.
+ */
+const offsetWithin = (known, serverTime, askedAt, answeredAt) =>
+  Math.max(serverTime - answeredAt, Math.min(known, serverTime - askedAt));
+
+/**
  * Pulls the site's stock, page by page. Nothing takes effect before the last
  * page, and a pull that breaks off carries on from the page that it reached.
  */
@@ -31,7 +39,9 @@ export function createStockPull(workspace, device, onServerRestored) {
   return coalesce(async () => {
     pull ??= startFrom(ledger.meta().cursor);
     let page;
+    let askedAt;
     do {
+      askedAt = device.now();
       page = await nextPage();
       for (const wire of page.entries) {
         const entry = entryFrom(wire, location.gln);
@@ -47,7 +57,12 @@ export function createStockPull(workspace, device, onServerRestored) {
       version: page.version,
       values: {
         cursor: page.cursor,
-        clockOffset: serverTime - device.now(),
+        clockOffset: offsetWithin(
+          ledger.meta().clockOffset ?? 0,
+          serverTime,
+          askedAt,
+          device.now(),
+        ),
         lastSyncAt: serverTime,
       },
     });
