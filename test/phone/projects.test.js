@@ -37,7 +37,18 @@ test("Xcode has the package's version and the Podfile's iOS", () => {
   );
   assert.deepEqual(
     captured(xcode, /IPHONEOS_DEPLOYMENT_TARGET = (.+);/g),
-    captured(read('ios/Podfile'), /^platform :ios, '(.+)'/gm),
+    captured(read('ios/Podfile'), /^ios_version = '(.+)'/gm),
+  );
+});
+
+test('iOS names a scene delegate that exists', () => {
+  const [name] = captured(
+    plist,
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)</g,
+  );
+  assertHolds(
+    read('ios/SupplyChainTracking/AppDelegate.swift'),
+    `class ${name}: UIResponder, UIWindowSceneDelegate`,
   );
 });
 
