@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS } from '../../core/index.js';
 import { updateConfig } from '../../server/company/config.js';
 import { item, sscc } from '../../server/ledger/testing/events.js';
@@ -9,7 +8,9 @@ import {
   COLLEAGUE,
   DISTRIBUTION,
   FACTORY,
+  flagsOf,
   glnOf,
+  MINUTE_MS,
   phonesAt,
   statesOf,
   syncAll,
@@ -18,13 +19,6 @@ import {
 
 const [A, B, C, D] = ['A', 'B', 'C', 'D'].map(serial => item(serial));
 const BOX = sscc(1);
-const MINUTE_MS = 60000;
-
-const flagsOf = async (phone, { id }) =>
-  (await phone.events.detail(id)).flags.map(({ flag }) => flag);
-
-// Two phones' clocks agree only to within a request's time.
-const later = () => sleep(300);
 
 test('a lost reply, then a reconnect and a retry together, give one event', async t => {
   const phones = await phonesAt(t, WAREHOUSE);
@@ -72,11 +66,12 @@ test('a unit shipped alone leaves its case, which takes only the rest', async t 
 });
 
 test('a failed receipt does not undo a later shipment', async t => {
-  const [phone, other] = await phonesAt(t, WAREHOUSE, COLLEAGUE);
+  const phones = await phonesAt(t, WAREHOUSE, COLLEAGUE);
+  const [phone, other] = phones;
   phone.setOnline(false);
   await perform(other, 'destruction', [D]);
   await syncAll(other);
-  await later();
+  phones.wait();
   await perform(phone, 'receipt', [A, B, D]);
   await perform(phone, 'shipment', [A]);
   await syncAll(phone);
@@ -106,17 +101,13 @@ test('a tote that comes back empty leaves its old contents with the customer', a
 });
 
 test('a late disaggregation takes a unit out of the receiving site', async t => {
-  const [phone, late, site] = await phonesAt(
-    t,
-    WAREHOUSE,
-    COLLEAGUE,
-    DISTRIBUTION,
-  );
+  const phones = await phonesAt(t, WAREHOUSE, COLLEAGUE, DISTRIBUTION);
+  const [phone, late, site] = phones;
   await perform(phone, 'aggregation', [BOX, A, B]);
   await syncAll(phone, late);
   late.setOnline(false);
   await perform(late, 'disaggregation', [BOX, B]);
-  await later();
+  phones.wait();
   await perform(phone, 'shipment', [BOX], { to: glnOf(site) });
   await syncAll(phone, site);
   await perform(site, 'receipt', [BOX]);
@@ -127,10 +118,11 @@ test('a late disaggregation takes a unit out of the receiving site', async t => 
 });
 
 test('a shipment confirmed after its receipt moves nothing', async t => {
-  const [factory, site] = await phonesAt(t, FACTORY, WAREHOUSE);
+  const phones = await phonesAt(t, FACTORY, WAREHOUSE);
+  const [factory, site] = phones;
   await perform(factory, 'aggregation', [BOX, A]);
   await syncAll(factory);
-  await later();
+  phones.wait();
   await perform(site, 'receipt', [BOX]);
   await syncAll(site, factory);
   const shipment = await perform(factory, 'shipment', [BOX], {

@@ -1,20 +1,38 @@
+import { DAY_MS } from '../../core/index.js';
 import { startTestServer } from '../../server/testing/index.js';
 import { enrolPhone, shownStock } from '../support/operator.js';
 
 export const [WAREHOUSE, COLLEAGUE, FACTORY, DISTRIBUTION] = [0, 1, 2, 3];
 
-/** A server for one test, and a phone for each of the sample operators named. */
+export const MINUTE_MS = 60000;
+
+/**
+ * A server for one test, and a phone for each of the sample operators named.
+ * The true time stands still between calls of `wait` and `idle`.
+ */
 export async function phonesAt(t, ...operators) {
-  const server = await startTestServer();
+  let time = Date.now();
+  const now = () => time;
+  const wait = (ms = MINUTE_MS) => (time += ms);
+  const server = await startTestServer({ now });
   const phones = [];
   t.after(() => {
     phones.forEach(phone => phone.kill());
     return server.close();
   });
   for (const operator of operators) {
-    phones.push(await enrolPhone(server, operator));
+    phones.push(await enrolPhone(server, operator, { now }));
   }
-  return Object.assign(phones, { server });
+
+  /** Lets weeks pass, with a sync in each that keeps the sessions alive. */
+  async function idle(weeks) {
+    for (let week = 0; week < weeks; week += 1) {
+      wait(7 * DAY_MS);
+      await syncAll(...phones);
+    }
+  }
+
+  return Object.assign(phones, { server, now, wait, idle });
 }
 
 export const glnOf = phone => phone.reference.location.gln;
@@ -30,3 +48,6 @@ export async function syncAll(...phones) {
     await phone.sync.sync();
   }
 }
+
+export const flagsOf = async (phone, { id }) =>
+  (await phone.events.detail(id)).flags.map(({ flag }) => flag);
