@@ -1,4 +1,5 @@
 import { partsOf } from '../gs1/index.js';
+import { MAX_CODES_PER_EVENT } from '../limits.js';
 import { OPERATIONS } from '../operations.js';
 import {
   nestingObstacle,
@@ -11,14 +12,24 @@ import { lineIndex, Tally } from './tally.js';
 /**
  * An event being scanned, held against a view of stock. Adding a code costs
  * the size of what it contains, however many rows there are. A code is
- * `{ id, seq, key, raw, level, lot, expiry, scannedAt, manual }`.
+ * `{ id, seq, key, raw, level, lot, expiry, scannedAt, manual }`. `ownKeys` are
+ * those that an event named when its edit began.
  */
 export class Draft {
-  constructor({ event, codes, view, products, day, nearMatches = new Map() }) {
+  constructor({
+    event,
+    codes,
+    view,
+    products,
+    day,
+    nearMatches = new Map(),
+    ownKeys = new Set(),
+  }) {
     this.event = event;
     this.view = view;
     this.day = day;
     this.nearMatches = nearMatches;
+    this.ownKeys = ownKeys;
     this.codes = new Map(codes.map(code => [code.key, code]));
     // The goods of an event that is being edited have moved, list or no list.
     this.pickLines = event.eventTime ? [] : event.pickLines;
@@ -34,6 +45,10 @@ export class Draft {
   /** Scanned rows, the parent included: what the limit counts. */
   get count() {
     return this.codes.size + (this.event.parentKey ? 1 : 0);
+  }
+
+  get limit() {
+    return Math.min(this.event.config.maxUnitsPerEvent, MAX_CODES_PER_EVENT);
   }
 
   get needsParent() {
@@ -87,7 +102,9 @@ export class Draft {
 
   /** Why a row that was accepted can no longer be confirmed. */
   problemWith(key) {
-    if (this.isDestroyed(key)) {
+    // An edit that has removed every code does nothing to its parent.
+    const isVoid = Boolean(this.event.eventTime) && this.codes.size === 0;
+    if (!isVoid && this.isDestroyed(key)) {
       return 'destroyed';
     }
     // The server judges an edit, since only it knows the links of that time.

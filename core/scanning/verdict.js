@@ -1,5 +1,5 @@
 import { sgtinKey } from '../gs1/index.js';
-import { MAX_CODES_PER_EVENT, MAX_NESTING } from '../limits.js';
+import { MAX_NESTING } from '../limits.js';
 import { OPERATIONS } from '../operations.js';
 import { cyclePath, nestingObstacle } from '../stock/checks.js';
 
@@ -59,7 +59,7 @@ function duplicate(key, draft) {
 const destroyed = (key, draft) => draft.isDestroyed(key) && refuse('destroyed');
 
 const movedSince = (key, draft) =>
-  !draft.needsParent && draft.movedSince(key) && refuse('moved_since');
+  draft.movedSince(key) && !draft.ownKeys.has(key) && refuse('moved_since');
 
 function picking(key, draft) {
   const { pickLines, event, tally } = draft;
@@ -80,13 +80,8 @@ function picking(key, draft) {
   return line && refuse('pick_over', { line });
 }
 
-function limit(key, draft) {
-  const most = Math.min(
-    draft.event.config.maxUnitsPerEvent,
-    MAX_CODES_PER_EVENT,
-  );
-  return draft.count >= most && refuse('limit', { limit: most });
-}
+const limit = (key, draft) =>
+  draft.count >= draft.limit && refuse('limit', { limit: draft.limit });
 
 /** In order: the first to fail names the refusal. */
 const TESTS = [cycle, duplicate, destroyed, movedSince, picking, limit];
@@ -149,7 +144,10 @@ export function verdictOn(scan, draft, lastProduct) {
   ) {
     return { outcome: 'confirm', reason: 'parent', key, reading };
   }
-  const { warnings, nearMatch, parentKey } = draft.row(reading, asParent);
+  const { warnings, nearMatch, parentKey, contents } = draft.row(
+    reading,
+    asParent,
+  );
   const outcome = warnings.length > 0 ? 'warn' : 'accept';
-  return { outcome, key, asParent, warnings, nearMatch, parentKey };
+  return { outcome, key, asParent, warnings, nearMatch, parentKey, contents };
 }

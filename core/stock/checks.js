@@ -92,6 +92,14 @@ function leavesParent(key, event, view) {
     : parentKey !== event.parentKey;
 }
 
+const isPast = (expiry, day) => Boolean(expiry) && expiry < day;
+
+/** A container answers for the goods that go with it. An event's parent goes nowhere. */
+const holdsExpired = (key, event, view, day) =>
+  view.hasChildren(key) &&
+  key !== event.parentKey &&
+  view.descendantsOf(key).some(inner => isPast(view.get(inner).expiry, day));
+
 /**
  * What is worth a warning about a scanned code, the parent included. `nested`
  * says that a container above it was scanned too; `day` is YYYY-MM-DD.
@@ -102,8 +110,10 @@ export function warningsFor({ key, expiry }, event, view, { nested, day }) {
   if (presence) {
     warnings.push(presence);
   }
-  const lastDay = expiry ?? view.get(key)?.expiry;
-  if (lastDay && lastDay < day) {
+  if (
+    isPast(expiry ?? view.get(key)?.expiry, day) ||
+    holdsExpired(key, event, view, day)
+  ) {
     warnings.push('expired');
   }
   if (!nested && leavesParent(key, event, view)) {

@@ -25,8 +25,9 @@ const CODE_FIELDS = [
 
 const RESEND_MS = 30 * DAY_MS;
 
-const SELECT_EVENTS = `SELECT *, coalesce(codeCount,
-  (SELECT count(*) FROM codes WHERE eventId = events.id)) AS count FROM events`;
+const SELECT_EVENTS = `SELECT *, CASE WHEN status IN ('draft', 'failed')
+  THEN (SELECT count(*) FROM codes WHERE eventId = events.id)
+  ELSE codeCount END AS count FROM events`;
 
 const toValues = fields =>
   Object.entries(fields).map(([name, value]) =>

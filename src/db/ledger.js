@@ -80,6 +80,12 @@ export async function openLedger({ db, events, stock, siteGln, onChange }) {
     return { fields, view, changes: changesOnTop(before, view) };
   }
 
+  /** Shows the effect of the codes that failed events hold now. */
+  async function followEdits(last) {
+    const { changes } = await relayLocal(await events.notIncluded());
+    await commit({ changes, last });
+  }
+
   if (meta.siteGln !== siteGln) {
     const { changes } = await relayLocal(
       await events.notIncluded(),
@@ -88,6 +94,9 @@ export async function openLedger({ db, events, stock, siteGln, onChange }) {
     );
     const values = { siteGln, cursor: null };
     await commit({ first: CLEAR_STOCK, changes, values });
+  } else if ((await events.count('failed')) > 0) {
+    // The app may have been killed during an edit.
+    await followEdits();
   }
 
   return {
@@ -131,12 +140,11 @@ export async function openLedger({ db, events, stock, siteGln, onChange }) {
         await commit({ changes, last: insertEvent({ ...event, ...fields }) });
       }),
 
-    /** Stores `fields` of a failed event, and shows the effect of its present codes. */
+    followEdits: () => inTurn(() => followEdits()),
+
+    /** Stores `fields` of a failed event together with the effect of its edits. */
     revise: (id, fields) =>
-      inTurn(async () => {
-        const { changes } = await relayLocal(await events.notIncluded());
-        await commit({ changes, last: [updateEvent(id, fields)] });
-      }),
+      inTurn(() => followEdits([updateEvent(id, fields)])),
 
     /** Takes in a whole pull. One made with no cursor replaces all stock. */
     applyPull: ({ entries, whole, version, values }) =>
@@ -168,7 +176,11 @@ export async function openLedger({ db, events, stock, siteGln, onChange }) {
     prune: now =>
       inTurn(async () => {
         if (Math.abs(now - (meta.prunedAt ?? 0)) >= DAY_MS) {
-          const old = await source.shippedBefore(now - SHIPPED_RETENTION_MS);
+          // With a later entry gone, a local event would bring its code back.
+          const [oldest] = await events.notIncluded();
+          const old = await source.shippedBefore(
+            Math.min(now - SHIPPED_RETENTION_MS, oldest?.eventTime ?? now),
+          );
           const changes = old.map(from => ({ key: from.key, from }));
           await commit({ changes, values: { prunedAt: now } });
         }

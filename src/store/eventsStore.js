@@ -3,9 +3,10 @@ import { partsOf } from '../../core/index.js';
 
 const PAGE = 50;
 
-/** The phone holds only its present site's stock to judge an edit against. */
+/** A draft needs its site's stock. The server judges a failed event, wherever it is mended. */
 export const isEditable = (event, location) =>
-  ['draft', 'failed'].includes(event?.status) && event.siteGln === location.gln;
+  event?.status === 'failed' ||
+  (event?.status === 'draft' && event.siteGln === location.gln);
 
 /** `revision` rises whenever an event changes, so a screen knows to ask again. */
 export function createEventsStore(app) {

@@ -33,13 +33,19 @@ export function subjectText({ path, key, text }) {
   );
 }
 
-export function warningTexts(t, { warnings = [], nearMatch, parentKey }) {
+export function warningTexts(
+  t,
+  { warnings = [], nearMatch, parentKey, contents },
+) {
   return warnings.map(warning => {
     if (warning === 'not_in_stock' && nearMatch) {
       return t('warning.nearMatch', { match: labelOf(nearMatch) });
     }
     if (warning === 'left_parent' && parentKey) {
       return t('warning.leaves', { container: labelOf(parentKey) });
+    }
+    if (warning === 'expired' && contents) {
+      return t('warning.holdsExpired');
     }
     return t(`flag.${warning}`);
   });

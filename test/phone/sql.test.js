@@ -166,6 +166,9 @@ for (const platform of ['android', 'ios']) {
 
       await phone.draft.open(id);
       await phone.draft.remove(GLOVES);
+      await phone.draft.close();
+      assert.equal(await stateOf(GLOVES), 'inStock');
+      await phone.draft.open(id);
       await phone.draft.confirm();
       await sync();
       assert.equal(await stateOf(GLOVES), 'inStock');

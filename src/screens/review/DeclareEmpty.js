@@ -26,7 +26,11 @@ export default function DeclareEmpty({ container: { key, contents } }) {
       {asking && (
         <Dialog
           title={t('review.emptyTitle')}
-          text={t('review.emptyText', { contents: formatLevels(t, contents) })}
+          text={
+            contents
+              ? t('review.emptyText', { contents: formatLevels(t, contents) })
+              : t('review.emptyUnknownText')
+          }
           confirm={{ label: t('review.emptyYes'), onPress: declare }}
           onCancel={() => setAsking(false)}
         >

@@ -84,9 +84,7 @@ export function createDraftStore(app) {
       const { event, workspace, draft } = open;
       try {
         if (event.eventTime && open.wasChanged) {
-          await workspace.ledger.revise(event.id, {
-            codeCount: draft.codes.size,
-          });
+          await workspace.ledger.followEdits();
         } else if (open.isNew && !open.wasFilledIn && draft.count === 0) {
           await workspace.events.deleteDraft(event.id);
         }

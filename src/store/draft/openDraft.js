@@ -20,6 +20,8 @@ export class OpenDraft {
     this.show = show;
     this.rows = [];
     this.nearMatches = new Map();
+    this.declaredEmpty = new Set();
+    this.ownKeys = new Set(event.eventTime ? keysOf({ ...event, codes }) : []);
     this.nextSeq =
       codes.reduce((last, code) => Math.max(last, code.seq), 0) + 1;
     this.draft = { codes: new Map(codes.map(code => [code.key, code])) };
@@ -77,6 +79,7 @@ export class OpenDraft {
       products: this.app.useReference.getState().products,
       day: dayOf(this.event.eventTime ?? this.workspace.now()),
       nearMatches: this.nearMatches,
+      ownKeys: this.ownKeys,
     });
     this.rows = codes.map(code => this.draft.row(code)).reverse();
     this.parent = this.event.parent && this.draft.row(this.event.parent);

@@ -46,15 +46,21 @@ export function reviewActions({ app, turn, get, release, start }) {
     review: () =>
       turn(async open => {
         const { event, draft, workspace } = open;
-        const { effect, offersEmpty } = OPERATIONS[event.op];
+        const { effect } = OPERATIONS[event.op];
         const rows = open.parent ? [open.parent, ...open.rows] : open.rows;
         const isNew = !event.eventTime;
+        const offersEmpty = isNew && Boolean(OPERATIONS[event.op].offersEmpty);
+        // The server may know contents that this phone does not.
+        const mayHoldGoods = ({ key, sscc, contents }) =>
+          contents || (offersEmpty && sscc && !open.declaredEmpty.has(key));
         return {
           time: event.eventTime ?? workspace.now(),
           problems: rows.filter(row => row.problem),
           warnings: rows.filter(row => row.warnings.length > 0),
-          containers: open.rows.filter(row => row.contents && !row.insideKey),
-          offersEmpty: isNew && Boolean(offersEmpty),
+          containers: open.rows.filter(
+            row => mayHoldGoods(row) && !row.insideKey,
+          ),
+          offersEmpty,
           offersPackNext: isNew && effect === 'pack',
           products: Array.from(draft.tally.products, ([gtin, count]) => ({
             gtin,
@@ -71,17 +77,16 @@ export function reviewActions({ app, turn, get, release, start }) {
     declareEmpty: key =>
       turn(async open => {
         const { workspace } = open;
-        if (open.view.hasChildren(key)) {
-          const { event } = await newEvent(app, 'disaggregation');
-          const parent = open.draft.codes.get(key);
-          await workspace.ledger.record(
-            { ...event, parent, allChildren: true },
-            workspace.now(),
-          );
-          await open.reload();
-          await app.useEvents.getState().refresh();
-          app.useSync.getState().sync();
-        }
+        const { event } = await newEvent(app, 'disaggregation');
+        const parent = open.draft.codes.get(key);
+        await workspace.ledger.record(
+          { ...event, parent, allChildren: true },
+          workspace.now(),
+        );
+        open.declaredEmpty.add(key);
+        await open.reload();
+        await app.useEvents.getState().refresh();
+        app.useSync.getState().sync();
       }),
 
     /** Resolves to the saved event. The store is empty from then on. */

@@ -22,8 +22,7 @@ export function scanActions({ app, turn, set, get }) {
   let feedbackId = 0;
   let gathering;
 
-  async function take(open, scans) {
-    const verdicts = await takeScans(open, scans);
+  function signal(open, verdicts) {
     const feedback = { ...gravest(verdicts), id: ++feedbackId };
     const taken = verdicts.some(isTaken);
     const completes =
@@ -40,6 +39,9 @@ export function scanActions({ app, turn, set, get }) {
     }
     return verdicts;
   }
+
+  const take = async (open, scans) =>
+    signal(open, await takeScans(open, scans));
 
   /** Scans that arrive during a write wait for it together. */
   function enqueue(scan) {
@@ -63,6 +65,25 @@ export function scanActions({ app, turn, set, get }) {
     source: 'ticked',
     time: open.workspace.now(),
   });
+
+  /** "All but one" is a row for each of the others, which the limit counts. */
+  async function tickAllBut(open, key) {
+    const { limit, count } = open.draft;
+    const others = open.view
+      .childrenOf(open.event.parentKey)
+      .filter(other => other !== key);
+    if (count + others.length > limit) {
+      signal(open, [{ outcome: 'refuse', reason: 'too_many_to_tick', limit }]);
+      return;
+    }
+    await open.change({ fields: { allChildren: false } });
+    if (others.length > 0) {
+      await take(
+        open,
+        others.map(other => ticked(open, other)),
+      );
+    }
+  }
 
   return {
     /**
@@ -113,8 +134,11 @@ export function scanActions({ app, turn, set, get }) {
     undoRemove: () =>
       turn(async open => {
         const code = get().removed;
-        if (code) {
-          set({ removed: null });
+        set({ removed: null });
+        if (code && open.draft.needsParent) {
+          // A verdict would make it the parent. The next one is judged against it.
+          await open.change({ added: [code] });
+        } else if (code) {
           const reading = { ...code, ok: true };
           await take(open, [{ reading, text: code.raw, code }]);
           open.rebuild(open.codes.sort((a, b) => a.seq - b.seq));
@@ -156,18 +180,10 @@ export function scanActions({ app, turn, set, get }) {
     /** Disaggregation: ticks or unticks one child. */
     toggleChild: key =>
       turn(async open => {
-        const { allChildren, parentKey } = open.event;
         if (open.draft.codes.has(key)) {
           await open.change({ removed: [key] });
-        } else if (allChildren) {
-          await open.change({ fields: { allChildren: false } });
-          const others = open.view.childrenOf(parentKey).filter(k => k !== key);
-          if (others.length > 0) {
-            await take(
-              open,
-              others.map(other => ticked(open, other)),
-            );
-          }
+        } else if (open.event.allChildren) {
+          await tickAllBut(open, key);
         } else {
           await take(open, [ticked(open, key)]);
         }
