@@ -105,6 +105,11 @@ module.exports = {
               'CallExpression > MemberExpression.callee[property.name=/^(toSorted|groupBy|at)$/]',
             message: 'Not every supported Hermes has this method.',
           },
+          {
+            selector:
+              'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal',
+            message: 'A phone draws a string only inside Text.',
+          },
         ],
       },
     },

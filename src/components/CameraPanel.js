@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useCameraPermission } from '../device/cameraPermission';
 import { sizes, space } from '../theme';
 import Bar from './Bar';
 import Button from './Button';
 import Notice from './Notice';
+import Scroller from './Scroller';
 import Viewfinder from './Viewfinder';
 
 const SHARE_OF_WINDOW = 0.23;
@@ -29,11 +30,11 @@ export default function CameraPanel({
         : [t('scanner.failed'), t('common.tryAgain'), () => setFailed(false)];
     return (
       <Bar>
-        <ScrollView style={styles.notice} contentContainerStyle={styles.padded}>
+        <Scroller style={styles.notice} contentContainerStyle={styles.padded}>
           <Notice tone="warning" title={title} text={fallback}>
             <Button kind="outline" label={label} onPress={onPress} />
           </Notice>
-        </ScrollView>
+        </Scroller>
       </Bar>
     );
   }

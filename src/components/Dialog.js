@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import {
   radii,
   sizes,
@@ -11,6 +11,7 @@ import {
 import { TONES } from '../theme/tones';
 import Bar from './Bar';
 import Button from './Button';
+import Scroller from './Scroller';
 import Text from './Text';
 import Toasts from './Toasts';
 
@@ -48,13 +49,13 @@ export default function Dialog({
               {title}
             </Text>
           </Bar>
-          <ScrollView contentContainerStyle={styles.body}>
+          <Scroller contentContainerStyle={styles.body}>
             {/* A dialog may be opened from a Bar, but this part scrolls. */}
             <TextScaleLimit value={undefined}>
               {text ? <Text style={styles.centred}>{text}</Text> : null}
               {children}
-            </TextScaleLimit>{' '}
-          </ScrollView>
+            </TextScaleLimit>
+          </Scroller>
           <View style={styles.buttons}>
             <Button {...confirm} />
             <Button

@@ -1,4 +1,5 @@
 import { FlatList, SectionList, StyleSheet } from 'react-native';
+import { useTapHandling } from '../device/keyboard';
 import { space } from '../theme';
 import useContentStyle from '../theme/useContentStyle';
 import Text from './Text';
@@ -18,7 +19,7 @@ export default function List({ sections, ...props }) {
   const content = useContentStyle();
   const shared = {
     role: 'list',
-    keyboardShouldPersistTaps: 'handled',
+    keyboardShouldPersistTaps: useTapHandling(),
     initialNumToRender: 10,
     windowSize: 3,
     contentContainerStyle: content,

@@ -1,13 +1,14 @@
 import { useRef } from 'react';
 import { ScrollView } from 'react-native';
+import { useTapHandling } from '../device/keyboard';
 
-/** A form's ScrollView. While `revealEnd`, it keeps its end in view as its content changes. */
+/** The app's ScrollView. While `revealEnd`, it keeps its end in view as its content changes. */
 export default function Scroller({ revealEnd, ...props }) {
   const view = useRef(null);
   return (
     <ScrollView
       ref={view}
-      keyboardShouldPersistTaps="handled"
+      keyboardShouldPersistTaps={useTapHandling()}
       onContentSizeChange={() => revealEnd && view.current.scrollToEnd()}
       {...props}
     />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { OPERATION_NAMES } from '../../core/index.js';
 import Column from '../components/Column';
 import Frame from '../components/Frame';
@@ -7,6 +7,7 @@ import Grid from '../components/Grid';
 import HomeBand from '../components/HomeBand';
 import Notice from '../components/Notice';
 import RoundButton, { ROUND_BUTTON_ROOM } from '../components/RoundButton';
+import Scroller from '../components/Scroller';
 import Tile from '../components/Tile';
 import { useEvents, useReference, useSession, useSync } from '../store';
 import { OPERATION_ICONS } from '../theme/glyphs';
@@ -47,7 +48,7 @@ export default function Home({ navigation }) {
 
   return (
     <Frame>
-      <ScrollView bounces={false} contentContainerStyle={styles.scroll}>
+      <Scroller bounces={false} contentContainerStyle={styles.scroll}>
         <HomeBand
           userName={userName}
           location={location}
@@ -93,7 +94,7 @@ export default function Home({ navigation }) {
           <Counts />
           {olderDrafts}
         </Column>
-      </ScrollView>
+      </Scroller>
       <RoundButton
         icon={ScanBarcode}
         label={t('lookup.title')}

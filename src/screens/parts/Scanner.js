@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import CameraPanel from '../../components/CameraPanel';
 import HardwarePanel from '../../components/HardwarePanel';
+import { useKeyboardOpen } from '../../device/keyboard';
 import ScannerInput from '../../device/ScannerInput';
 import { useSettings } from '../../store';
-import useKeyboardOpen from '../hooks/useKeyboardOpen';
 
 /** The camera or the hardware scanner, whichever is chosen. `behindDialog` frees the focus. */
 export default function Scanner({ caption, fallback, behindDialog, onRead }) {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-export default function useKeyboardOpen() {
+export function useKeyboardOpen() {
   const [open, setOpen] = useState(() => Keyboard.isVisible());
   useEffect(() => {
     const subscriptions = [
@@ -12,3 +12,10 @@ export default function useKeyboardOpen() {
   }, []);
   return open;
 }
+
+/**
+ * A scroll view's `keyboardShouldPersistTaps`. Before Android 11 it takes any
+ * focused field for an open keyboard, and would spend taps on blurring the
+ * hardware scanner's.
+ */
+export const useTapHandling = () => (useKeyboardOpen() ? 'handled' : 'always');
