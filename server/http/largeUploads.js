@@ -9,8 +9,8 @@ export const LARGE_BYTES = 2 ** 20;
 const RETRY_AFTER_S = 5;
 
 // Storing a large upload can hold the event loop, so whatever arrived meanwhile
-// is served before the next one starts.
-const BREATHER_MS = 250;
+// is served before the next one starts. A shorter hold leaves less waiting.
+const breatherAfter = heldMs => Math.min(heldMs / 8, 250);
 
 const busy = () =>
   new ApiError(
@@ -102,9 +102,10 @@ export default fp(async function largeUploads(app) {
     if (claim) {
       await new Promise(begin =>
         inOrder(async () => {
+          const start = performance.now();
           begin();
           await claim.ended;
-          await sleep(BREATHER_MS);
+          await sleep(breatherAfter(performance.now() - start));
         }),
       );
     }
