@@ -6,9 +6,14 @@ import { shifts } from '../testing/shifts.js';
 const [A, B, C] = ['A', 'B', 'C'].map(serial => item(serial));
 const CASE = sscc(1);
 
+function compare(scannedKeys, expected, view) {
+  const unscannedKeys = expected.filter(key => !scannedKeys.includes(key));
+  return compareInventory({ scannedKeys, unscannedKeys, siteGln: HERE }, view);
+}
+
 test('a container is counted with its contents, but not by them', () => {
   const view = viewOf(stocked([CASE, A, B]));
-  const count = (...keys) => compareInventory(keys, [CASE, A, B], view);
+  const count = (...keys) => compare(keys, [CASE, A, B], view);
   expect(count(A, CASE)).toMatchObject({ missing: [], extra: [] });
   expect(count(A, B, C)).toEqual({
     expected: 3,
@@ -31,7 +36,7 @@ test('missing is what was expected and not seen, and extra the reverse', () => {
         key => !expected.includes(key),
       );
 
-      const report = compareInventory(labels, expected, viewOf(stock));
+      const report = compare([...new Set(labels)], expected, viewOf(stock));
       expect(report.missing).toEqual(expected.filter(key => !isSeen(key)));
       expect(report.extra.sort()).toEqual(others.filter(isSeen).sort());
     }),

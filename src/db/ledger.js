@@ -50,10 +50,13 @@ export async function openLedger({ db, events, stock, siteGln, onChange }) {
   const relayLocal = async (local, entries = [], from = source) =>
     relay({ source: from, entries, events: await withCodes(local) });
 
-  const inventoryOf = async (codes, view) =>
+  const inventoryOf = async ({ id }, codes, view) =>
     compareInventory(
-      codes.map(code => code.key),
-      await stock.inStockKeys(),
+      {
+        scannedKeys: codes.map(code => code.key),
+        unscannedKeys: await stock.unscannedKeys(id),
+        siteGln,
+      },
       view,
     );
 
@@ -112,7 +115,8 @@ export async function openLedger({ db, events, stock, siteGln, onChange }) {
         return (await relayLocal(others)).view.load(keys, source);
       }),
 
-    inventoryOf: (codes, view) => inTurn(() => inventoryOf(codes, view)),
+    inventoryOf: (event, codes, view) =>
+      inTurn(() => inventoryOf(event, codes, view)),
 
     /** Makes a draft pending, with `edits` to its fields, in one transaction. */
     confirm: (event, codes, now, edits) =>
@@ -120,7 +124,11 @@ export async function openLedger({ db, events, stock, siteGln, onChange }) {
         const { fields, view, changes } = await settle(event, codes, now);
         let findings = [];
         if (OPERATIONS[event.op].effect === 'count') {
-          const { missing, extra, ...report } = await inventoryOf(codes, view);
+          const { missing, extra, ...report } = await inventoryOf(
+            event,
+            codes,
+            view,
+          );
           fields.report = report;
           findings = insertFindings(event.id, { missing, extra });
         }

@@ -71,10 +71,15 @@ export function stockQueries(db) {
     children: key =>
       rows('FROM stock s WHERE s.parentKey = ? ORDER BY s.key', [key]),
 
-    inStockKeys: async () =>
-      (await db.query(`SELECT key FROM stock WHERE state = 'inStock'`, [])).map(
-        row => row.key,
-      ),
+    /** Keys in stock that are not among an event's codes. */
+    unscannedKeys: async eventId =>
+      (
+        await db.query(
+          `SELECT key FROM stock s WHERE state = 'inStock' AND NOT EXISTS
+            (SELECT 1 FROM codes c WHERE c.eventId = ? AND c.key = s.key)`,
+          [eventId],
+        )
+      ).map(row => row.key),
 
     /** Keys in stock that Caps Lock or a Y/Z swap could turn into these. */
     lookalikes: async keys =>

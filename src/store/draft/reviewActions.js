@@ -68,7 +68,7 @@ export function reviewActions({ app, turn, get, release, start }) {
           })).filter(({ count }) => count > 0),
           report:
             isNew && effect === 'count'
-              ? await workspace.ledger.inventoryOf(open.codes, open.view)
+              ? await workspace.ledger.inventoryOf(event, open.codes, open.view)
               : null,
         };
       }),
