@@ -140,4 +140,18 @@ test('an event from Preparation to the Event list', async t => {
       await operator.sees(say('events.emptyFiltered'));
     },
   );
+
+  await t.test('an event is found by its number or by a label', async () => {
+    await operator.open('events');
+    await operator.field(say('events.search')).fill('rma 18');
+    await operator.sees(say('events.noMatchesHelp'));
+    await operator.tap(say('search.clear'));
+    await operator.eventCards('shipment', 'pending').waitFor();
+    await operator.tap(say('search.scan'));
+    await operator.holdUp(container(1));
+    await operator
+      .eventCards('shipment', 'pending')
+      .waitFor({ state: 'hidden' });
+    await operator.sees('RMA 17');
+  });
 });

@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../core/index.js';
+import { whereEvents } from './eventFilters.js';
 import { replaceRows, statementsIn } from './sql.js';
 
 const JSON_FIELDS = [
@@ -77,13 +78,13 @@ export function eventsTable(db) {
     notIncluded: () =>
       select('WHERE included = 0 AND eventTime > 0 ORDER BY eventTime'),
 
-    list({ op, status, offset, limit }) {
-      const filters = Object.entries({ op, status }).filter(([, is]) => is);
-      const tests = filters.map(([column]) => `${column} = ?`).join(' AND ');
-      return select(
-        `${tests && `WHERE ${tests}`} ORDER BY listedAt DESC LIMIT ? OFFSET ?`,
-        [...filters.map(([, is]) => is), limit, offset],
-      );
+    list({ offset, limit, ...filters }) {
+      const [where, params] = whereEvents(filters);
+      return select(`${where} ORDER BY listedAt DESC LIMIT ? OFFSET ?`, [
+        ...params,
+        limit,
+        offset,
+      ]);
     },
 
     takenPickLists: async () =>

@@ -4,6 +4,9 @@ import { chunksOf } from '../../core/index.js';
 // and at most 999 variables in a statement.
 const MAX_VARIABLES = 999;
 
+/** Sorts after every character that a GS1 code or lot may hold. */
+export const END = '~';
+
 export const marks = count => '?,'.repeat(count).slice(0, -1);
 
 /** Statements that write rows, each an array of values in the columns' order. */

@@ -1,10 +1,7 @@
 import { levelFrom, partsOf, sgtinKey, swapYZ } from '../../core/index.js';
-import { marks, selectIn } from './sql.js';
+import { END, marks, selectIn } from './sql.js';
 
 const STATES = ['inStock', 'shipped', 'destroyed'];
-
-// Sorts after every character that a GS1 code or lot may hold.
-const END = '~';
 
 const ROW = `SELECT s.key, s.state, s.parentKey, s.level, s.lot, s.expiry, s.updatedAt,
   (SELECT count(*) FROM stock c WHERE c.parentKey = s.key) AS childCount,

@@ -4,19 +4,31 @@ import { OPERATION_NAMES } from '../../core/index.js';
 import Tabs from '../components/Tabs';
 import Events from './events/Events';
 import Page from './parts/Page';
+import SearchField from './parts/SearchField';
 
 /** Every event, or those with the route's `status`. */
 export default function EventList({ route: { params: { status } = {} } }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState('all');
+  const [text, setText] = useState('');
   const tabs = [
     { key: 'all', title: t('common.all') },
     ...OPERATION_NAMES.map(op => ({ key: op, title: t(`op.${op}`) })),
   ];
   return (
     <Page title={status ? t(`events.only.${status}`) : t('events.title')}>
+      <SearchField
+        label={t('events.search')}
+        placeholder={t('events.searchHint')}
+        value={text}
+        onChange={setText}
+      />
       <Tabs scrolls tabs={tabs} value={tab} onChange={setTab}>
-        <Events status={status} op={tab === 'all' ? undefined : tab} />
+        <Events
+          status={status}
+          op={tab === 'all' ? undefined : tab}
+          text={text.trim()}
+        />
       </Tabs>
     </Page>
   );

@@ -40,9 +40,18 @@ export function createEventsStore(app) {
       }
     },
 
-    /** Newest first. `op` and `status` are optional. */
-    list: async ({ op, status, offset = 0, limit = PAGE } = {}) =>
-      app.workspace().events.list({ op, status, offset, limit }),
+    /**
+     * Newest first. `op`, `status` and `text` are optional; `text` is part of a
+     * document number, a scanned code or its GTIN.
+     */
+    async list({ op, status, text = '', offset = 0, limit = PAGE } = {}) {
+      const { key, gtin } = app.useStock
+        .getState()
+        .read({ text, source: 'typed' });
+      return app
+        .workspace()
+        .events.list({ op, status, text, key, gtin, offset, limit });
+    },
 
     /** An event with its `codes`, newest first, and an inventory's whole `report`. */
     async detail(id) {

@@ -55,6 +55,8 @@ for (const platform of ['android', 'ios']) {
 
     const sync = async () => assert.equal(await phone.sync.sync(), true);
     const stateOf = async key => (await phone.stock.lookUp(key))?.state;
+    const ops = async page =>
+      (await phone.events.list(page)).map(event => event.op);
     const refuseOnce = (url, status, data) => {
       const { intercept } = phone;
       phone.intercept = (config, send) => {
@@ -176,13 +178,27 @@ for (const platform of ['android', 'ios']) {
     });
 
     test('events are listed by page and by operation', async () => {
-      const ops = async page =>
-        (await phone.events.list(page)).map(event => event.op);
       assert.deepEqual(await ops({ offset: 1, limit: 2 }), [
         'inventory',
         'return',
       ]);
       assert.deepEqual(await ops({ op: 'receipt' }), ['receipt', 'receipt']);
+    });
+
+    test('events are found by number, code, parent and product', async () => {
+      assert.deepEqual(await ops({ text: 'inv-' }), ['inventory']);
+      assert.deepEqual(await ops({ text: '%' }), []);
+      assert.deepEqual(await ops({ text: item('Ay') }), []);
+      assert.deepEqual(await ops({ text: UNITS[99] }), [
+        'aggregation',
+        'receipt',
+      ]);
+      assert.deepEqual(await ops({ text: CASE.slice(2) }), [
+        'aggregation',
+        'aggregation',
+      ]);
+      assert.deepEqual(await ops({ text: PALLET, op: 'return' }), ['return']);
+      assert.deepEqual(await ops({ text: PRODUCTS[1].gtin }), ['receipt']);
     });
 
     test('stock is pulled whole from a restored server', async () => {

@@ -7,20 +7,20 @@ import EventCard from '../../components/EventCard';
 import List from '../../components/List';
 import ListItem from '../../components/ListItem';
 import { useEvents } from '../../store';
-import { Inbox } from '../../theme/icons';
+import { Inbox, Search } from '../../theme/icons';
 import useQuery from '../hooks/useQuery';
 
 const PAGE = 30;
 
-/** The events that pass both optional filters, newest first, fetched as the list is scrolled. */
-export default function Events({ op, status }) {
+/** The events that pass the optional filters, newest first, fetched as the list is scrolled. */
+export default function Events({ op, status, text }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [limit, setLimit] = useState(PAGE);
   const query = useQuery(
     useCallback(
-      () => useEvents.getState().list({ op, status, limit }),
-      [op, status, limit],
+      () => useEvents.getState().list({ op, status, text, limit }),
+      [op, status, text, limit],
     ),
     useEvents(events => events.revision),
   );
@@ -43,11 +43,19 @@ export default function Events({ op, status }) {
       )}
       onEndReached={() => query.data.length === limit && setLimit(limit * 2)}
       ListEmptyComponent={
-        <EmptyState
-          icon={Inbox}
-          title={op ? t('events.emptyFiltered') : noneAtAll}
-          text={!status && t('events.emptyHelp')}
-        />
+        text ? (
+          <EmptyState
+            icon={Search}
+            title={t('common.noMatches')}
+            text={t('events.noMatchesHelp')}
+          />
+        ) : (
+          <EmptyState
+            icon={Inbox}
+            title={op ? t('events.emptyFiltered') : noneAtAll}
+            text={!status && t('events.emptyHelp')}
+          />
+        )
       }
     />
   );
