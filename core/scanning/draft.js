@@ -2,6 +2,7 @@ import { partsOf } from '../gs1/index.js';
 import { MAX_CODES_PER_EVENT } from '../limits.js';
 import { OPERATIONS } from '../operations.js';
 import {
+  expiredInside,
   nestingObstacle,
   revivesDestroyed,
   warningsFor,
@@ -146,6 +147,7 @@ export class Draft {
       nearMatch: warnings.includes('not_in_stock')
         ? this.nearMatches.get(key)
         : undefined,
+      expiredKey: expiredInside(key, event, view, day),
       problem: this.problemWith(key),
     };
   }

@@ -144,10 +144,10 @@ export function verdictOn(scan, draft, lastProduct) {
   ) {
     return { outcome: 'confirm', reason: 'parent', key, reading };
   }
-  const { warnings, nearMatch, parentKey, contents } = draft.row(
+  const { warnings, nearMatch, parentKey, expiredKey } = draft.row(
     reading,
     asParent,
   );
   const outcome = warnings.length > 0 ? 'warn' : 'accept';
-  return { outcome, key, asParent, warnings, nearMatch, parentKey, contents };
+  return { outcome, key, asParent, warnings, nearMatch, parentKey, expiredKey };
 }

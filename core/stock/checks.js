@@ -95,10 +95,10 @@ function leavesParent(key, event, view) {
 const isPast = (expiry, day) => Boolean(expiry) && expiry < day;
 
 /** A container answers for the goods that go with it. An event's parent goes nowhere. */
-const holdsExpired = (key, event, view, day) =>
-  view.hasChildren(key) &&
-  key !== event.parentKey &&
-  view.descendantsOf(key).some(inner => isPast(view.get(inner).expiry, day));
+export const expiredInside = (key, event, view, day) =>
+  view.hasChildren(key) && key !== event.parentKey
+    ? view.descendantsOf(key).find(inner => isPast(view.get(inner).expiry, day))
+    : undefined;
 
 /**
  * What is worth a warning about a scanned code, the parent included. `nested`
@@ -112,7 +112,7 @@ export function warningsFor({ key, expiry }, event, view, { nested, day }) {
   }
   if (
     isPast(expiry ?? view.get(key)?.expiry, day) ||
-    holdsExpired(key, event, view, day)
+    expiredInside(key, event, view, day)
   ) {
     warnings.push('expired');
   }

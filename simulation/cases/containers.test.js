@@ -66,7 +66,8 @@ test('a pallet with an expired item deep inside warns and is flagged', async t =
   await perform(phone, 'aggregation', [BOX, A, `${B}~17200131`]);
   await perform(phone, 'aggregation', [PALLET, BOX]);
   await begin(phone, 'shipment');
-  assert.deepEqual((await scan(phone, PALLET)).warnings, ['expired']);
+  const { warnings, expiredKey } = await scan(phone, PALLET);
+  assert.deepEqual([warnings, expiredKey], [['expired'], B]);
   const shipment = await phone.draft.confirm();
   await syncAll(phone);
   assert.deepEqual(await flagsOf(phone, shipment), ['expired']);

@@ -35,7 +35,7 @@ export function subjectText({ path, key, text }) {
 
 export function warningTexts(
   t,
-  { warnings = [], nearMatch, parentKey, contents },
+  { warnings = [], nearMatch, parentKey, expiredKey },
 ) {
   return warnings.map(warning => {
     if (warning === 'not_in_stock' && nearMatch) {
@@ -44,8 +44,8 @@ export function warningTexts(
     if (warning === 'left_parent' && parentKey) {
       return t('warning.leaves', { container: labelOf(parentKey) });
     }
-    if (warning === 'expired' && contents) {
-      return t('warning.holdsExpired');
+    if (warning === 'expired' && expiredKey) {
+      return t('warning.holdsExpired', { code: labelOf(expiredKey) });
     }
     return t(`flag.${warning}`);
   });

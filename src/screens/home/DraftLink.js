@@ -4,7 +4,9 @@ import { OPERATION_ICONS } from '../../theme/glyphs';
 import { joinParts } from '../../utils/format';
 import useOpenEvent from '../hooks/useOpenEvent';
 
-export default function DraftLink({ draft: { id, op, docNumber, codeCount } }) {
+export default function DraftLink({
+  draft: { id, op, docNumber, codeCount, allChildren },
+}) {
   const { t } = useTranslation();
   const [resume] = useOpenEvent();
   return (
@@ -12,7 +14,12 @@ export default function DraftLink({ draft: { id, op, docNumber, codeCount } }) {
       icon={OPERATION_ICONS[op]}
       tone="warning"
       title={t('home.resume', { op: t(`op.${op}`) })}
-      text={joinParts(docNumber, t('code.count', { count: codeCount }))}
+      text={joinParts(
+        docNumber,
+        allChildren
+          ? t('event.allContents')
+          : t('code.count', { count: codeCount }),
+      )}
       onPress={() => resume(id)}
     />
   );

@@ -78,7 +78,11 @@ export default function ReviewList({ event, review }) {
             />
           )}
           {OPERATIONS[event.op].effect === 'destroy' && (
-            <Notice tone="warning" title={t('review.final')} />
+            <Notice
+              tone="warning"
+              title={t('review.final')}
+              text={containers.length > 0 && t('review.finalContents')}
+            />
           )}
           {picking?.short && (
             <Notice tone="warning" title={t('review.short')} />

@@ -1,6 +1,9 @@
 import { failure, OPERATIONS } from '../../../core/index.js';
 import { newEvent } from './newEvent.js';
 
+// One with a warning is listed there, and would seem to be counted twice.
+const isPlainContainer = row => row.contents && row.warnings.length === 0;
+
 /** What the Review screen does. `release` closes the draft; `start` opens a new one. */
 export function reviewActions({ app, turn, get, release, start }) {
   async function confirm(open) {
@@ -51,15 +54,15 @@ export function reviewActions({ app, turn, get, release, start }) {
         const isNew = !event.eventTime;
         const offersEmpty = isNew && Boolean(OPERATIONS[event.op].offersEmpty);
         // The server may know contents that this phone does not.
-        const mayHoldGoods = ({ key, sscc, contents }) =>
-          contents || (offersEmpty && sscc && !open.declaredEmpty.has(key));
+        const mayBeEmpty = ({ key, sscc, contents }) =>
+          contents || (sscc && !open.declaredEmpty.has(key));
         return {
           time: event.eventTime ?? workspace.now(),
           problems: rows.filter(row => row.problem),
           warnings: rows.filter(row => row.warnings.length > 0),
-          containers: open.rows.filter(
-            row => mayHoldGoods(row) && !row.insideKey,
-          ),
+          containers: open.rows
+            .filter(offersEmpty ? mayBeEmpty : isPlainContainer)
+            .filter(row => !row.insideKey),
           offersEmpty,
           offersPackNext: isNew && effect === 'pack',
           products: Array.from(draft.tally.products, ([gtin, count]) => ({
