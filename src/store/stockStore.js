@@ -11,6 +11,12 @@ const FUZZY = {
   ignoreDiacritics: true,
 };
 
+/** Word by word, since nobody types all of a long name in its order. */
+const namedLike = (text, groups) =>
+  new Fuse(groups, FUZZY)
+    .search({ $and: text.split(/\s+/).map(name => ({ name })) })
+    .map(({ item }) => item);
+
 const byName = (a, b) => {
   const [left, right] = [a, b].map(g => g.name?.toLowerCase() ?? `~${g.gtin}`);
   return left < right ? -1 : Number(left > right);
@@ -69,7 +75,7 @@ export function createStockStore(app) {
             ]
           : []),
       ]);
-      const named = new Fuse(all, FUZZY).search(text).map(({ item }) => item);
+      const named = namedLike(text, all);
       const numbered = all.filter(
         group => group.gtin === gtin || (isDigits && group.gtin.includes(bare)),
       );

@@ -103,6 +103,11 @@ for (const platform of ['android', 'ios']) {
       assert.deepEqual(await found('aY999'), [UNITS[999]]);
       assert.deepEqual(await found('lot7'), [GLOVES]);
       assert.deepEqual(await found(GLOVES), [GLOVES]);
+      const named = async text =>
+        (await stock.search(text)).groups.map(group => group.gtin);
+      assert.deepEqual(await named('box nitril'), [PRODUCTS[1].gtin]);
+      assert.deepEqual(await named('salne'), [PRODUCTS[0].gtin]);
+      assert.deepEqual(await named('saline gloves'), []);
     });
 
     test('a draft is edited, reopened and deleted', async () => {
