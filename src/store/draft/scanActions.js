@@ -1,11 +1,11 @@
 import {
   createSight,
-  labelOf,
   MAX_SCAN_LENGTH,
   OPERATIONS,
   readScan,
 } from '../../../core/index.js';
 import { gravest, takeScans } from './takeScans.js';
+import { tickActions } from './tickActions.js';
 
 const BUZZ = {
   accept: 'accepted',
@@ -57,32 +57,6 @@ export function scanActions({ app, turn, set, get }) {
     }
     const at = gathering.scans.push(scan) - 1;
     return gathering.turn.then(verdicts => verdicts?.[at]);
-  }
-
-  const ticked = (open, key) => ({
-    reading: { ok: true, key },
-    text: labelOf(key),
-    source: 'ticked',
-    time: open.workspace.now(),
-  });
-
-  /** "All but one" is a row for each of the others, which the limit counts. */
-  async function tickAllBut(open, key) {
-    const { limit, count } = open.draft;
-    const others = open.view
-      .childrenOf(open.event.parentKey)
-      .filter(other => other !== key);
-    if (count + others.length > limit) {
-      signal(open, [{ outcome: 'refuse', reason: 'too_many_to_tick', limit }]);
-      return;
-    }
-    await open.change({ fields: { allChildren: false } });
-    if (others.length > 0) {
-      await take(
-        open,
-        others.map(other => ticked(open, other)),
-      );
-    }
   }
 
   return {
@@ -168,25 +142,6 @@ export function scanActions({ app, turn, set, get }) {
           .then(() => set({ removed: null })),
       ),
 
-    /** Disaggregation: "all" means whatever the parent holds, known here or not. */
-    setAllChildren: allChildren =>
-      turn(open =>
-        open.change({
-          fields: { allChildren },
-          removed: open.codes.map(code => code.key),
-        }),
-      ),
-
-    /** Disaggregation: ticks or unticks one child. */
-    toggleChild: key =>
-      turn(async open => {
-        if (open.draft.codes.has(key)) {
-          await open.change({ removed: [key] });
-        } else if (open.event.allChildren) {
-          await tickAllBut(open, key);
-        } else {
-          await take(open, [ticked(open, key)]);
-        }
-      }),
+    ...tickActions({ turn, take, signal }),
   };
 }
