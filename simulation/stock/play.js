@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { DAY_MS, OPERATIONS } from '../../core/index.js';
 import { item, PARTNER_GLN, sscc } from '../../server/ledger/testing/events.js';
 import { addCompany } from '../../server/testing/index.js';
@@ -89,11 +90,17 @@ async function mendFailed(phone) {
     e => e.status === 'failed',
   )) {
     await phone.draft.open(id);
-    const wrong = errorKeys.includes(parentKey)
-      ? phone.draft.rows.map(row => row.key)
-      : errorKeys;
-    for (const key of wrong) {
-      await phone.draft.remove(key);
+    // Review holds Retry back until it lists no problem.
+    let marked = errorKeys;
+    while (marked.length > 0) {
+      const wrong = marked.includes(parentKey)
+        ? phone.draft.rows.map(row => row.key)
+        : marked;
+      for (const key of wrong) {
+        await phone.draft.remove(key);
+      }
+      marked = (await phone.draft.review()).problems.map(row => row.key);
+      assert.ok(wrong.length > 0 || marked.length === 0, 'an edit can end');
     }
     await phone.draft.confirm();
   }
