@@ -56,6 +56,45 @@ test('a hardware scan on Preparation is refused, and the form still takes typing
   await operator.seesListed([item('EARLY')]);
 });
 
+test('a hardware scan searches Stock and Events, and is refused on an event and in Settings', async t => {
+  const company = await openCompany(t);
+  const operator = await company.enrol('warehouse1');
+  const [wanted, other] = [item('WANTED'), item('OTHER')];
+  await operator.start('receipt', { from: FACTORY });
+  await operator.useHardwareScanner();
+  await operator.pullTrigger(wanted);
+  await operator.pullTrigger(other);
+  await operator.seesCount(2);
+  await operator.finish();
+  await operator.confirm();
+  await operator.seesSynced();
+
+  await operator.open('stock');
+  await operator.pullTrigger(wanted);
+  await operator.seesListed([wanted]);
+  const search = operator.field(say('stock.search'));
+  await search.clear();
+  await search.pressSequentially('OTH', { delay: 150 });
+  await operator.seesListed([other]);
+
+  await operator.open('events');
+  const receipts = operator.eventCards('receipt', 'synced');
+  await receipts.waitFor();
+  await operator.pullTrigger(item('NEVER'));
+  await receipts.waitFor({ state: 'hidden' });
+  await operator.pullTrigger(wanted);
+  await receipts.click();
+  await operator.seesListed([other, wanted]);
+  await operator.pullTrigger(wanted);
+  await operator.seesToast(say('scanner.notHere'));
+
+  await operator.open('settings');
+  await operator.tap(say('settings.signOut'));
+  await operator.pullTrigger(wanted);
+  await operator.seesToast(say('scanner.notHere'));
+  assert.ok(await operator.text(say('settings.signOutTitle')).isVisible());
+});
+
 test('a denied camera leaves typing or an explanation, and works once it is granted', async t => {
   const company = await openCompany(t);
   const operator = await company.enrol('warehouse1');

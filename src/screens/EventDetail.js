@@ -16,6 +16,7 @@ import useCodeLinks from './hooks/useCodeLinks';
 import useQuery from './hooks/useQuery';
 import EventSummary from './parts/EventSummary';
 import Page from './parts/Page';
+import ScanCatcher from './parts/ScanCatcher';
 import { reportSections, unitSection } from './parts/sections';
 
 export default function EventDetail({ route: { params } }) {
@@ -83,6 +84,7 @@ export default function EventDetail({ route: { params } }) {
         }
       />
       <EventActions event={event} />
+      <ScanCatcher />
     </Page>
   );
 }

@@ -14,6 +14,7 @@ import { LogOut, Send } from '../theme/icons';
 import { showError, showToast } from '../utils/toast';
 import useAction from './hooks/useAction';
 import Page from './parts/Page';
+import ScanCatcher from './parts/ScanCatcher';
 
 export default function Settings() {
   const { t, i18n } = useTranslation();
@@ -96,8 +97,11 @@ export default function Settings() {
           }
           confirm={{ label: t('settings.signOut'), onPress: leave }}
           onCancel={() => setAsking(false)}
-        />
+        >
+          <ScanCatcher />
+        </Dialog>
       )}
+      <ScanCatcher />
     </Page>
   );
 }

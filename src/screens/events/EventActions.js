@@ -7,6 +7,7 @@ import { useEvents } from '../../store';
 import { showToast } from '../../utils/toast';
 import useAction from '../hooks/useAction';
 import useOpenEvent from '../hooks/useOpenEvent';
+import ScanCatcher from '../parts/ScanCatcher';
 
 /** Delete and Edit for a draft, Retry and Edit for a failed event, and nothing for the rest. */
 export default function EventActions({
@@ -57,7 +58,9 @@ export default function EventActions({
             onPress: deleteDraft,
           }}
           onCancel={() => setAsking(false)}
-        />
+        >
+          <ScanCatcher />
+        </Dialog>
       )}
     </Footer>
   ) : null;

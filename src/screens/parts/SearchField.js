@@ -7,6 +7,7 @@ import Strip from '../../components/Strip';
 import { ScanBarcode, Search, X } from '../../theme/icons';
 import useAndroidBack from '../hooks/useAndroidBack';
 import useReader from '../hooks/useReader';
+import ScanCatcher from './ScanCatcher';
 import Scanner from './Scanner';
 
 /** A list's search text, typed or filled in from a label. */
@@ -30,12 +31,14 @@ export default function SearchField({ value, onChange, ...input }) {
 
   return (
     <>
-      {scanning && (
+      {scanning ? (
         <Scanner
           caption={t('scanner.aim')}
           fallback={t('scanner.typeInstead')}
           onRead={onRead}
         />
+      ) : (
+        <ScanCatcher onRead={onRead} />
       )}
       <Strip>
         <Input
