@@ -39,7 +39,7 @@ test('a pallet of 2,400 items opens as a tree', async t => {
     await link.click();
     await operator.sees(say('lookup.below'));
     await whileThere?.();
-    await operator.tap(say('common.goBack'));
+    await operator.goBack();
     await operator.text(say('lookup.below')).waitFor({ state: 'hidden' });
     await eventually(async () =>
       assert.deepEqual(await link.boundingBox(), place),

@@ -39,7 +39,7 @@ test('a hardware scan on Preparation is refused, and the form still takes typing
   const operator = await company.enrol('warehouse1');
   await operator.start('receipt', { from: FACTORY });
   await operator.useHardwareScanner();
-  await operator.tap(say('common.goBack'));
+  await operator.goBack();
 
   const docNumber = operator.field(say('event.docNumber'));
   const proposed = await docNumber.inputValue();

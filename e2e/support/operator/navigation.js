@@ -14,12 +14,19 @@ export function navigation({ say, button, tap }) {
     }
   }
 
+  // A toast that slid in between press and release would take the tap.
+  async function tapInHeader(name) {
+    await button(say('common.dismiss')).waitFor({ state: 'hidden' });
+    await tap(name);
+  }
+
   return {
     goHome,
+    goBack: () => tapInHeader(say('common.goBack')),
     /** Opens 'events', 'stock' or 'settings' from anywhere. */
     async open(place) {
       await goHome();
-      await tap(say(PLACES[place]));
+      await (place === 'settings' ? tapInHeader : tap)(say(PLACES[place]));
     },
   };
 }
