@@ -147,7 +147,9 @@ export class Draft {
       nearMatch: warnings.includes('not_in_stock')
         ? this.nearMatches.get(key)
         : undefined,
-      expiredKey: expiredInside(key, event, view, day),
+      expiredKey: warnings.includes('expired')
+        ? expiredInside(key, event, view, day)
+        : undefined,
       problem: this.problemWith(key),
     };
   }
