@@ -6,8 +6,9 @@ import EmptyState from '../../components/EmptyState';
 import EventCard from '../../components/EventCard';
 import List from '../../components/List';
 import ListItem from '../../components/ListItem';
+import NoMatches from '../../components/NoMatches';
 import { useEvents } from '../../store';
-import { Inbox, Search } from '../../theme/icons';
+import { Inbox } from '../../theme/icons';
 import useQuery from '../hooks/useQuery';
 
 const PAGE = 30;
@@ -44,11 +45,7 @@ export default function Events({ op, status, text }) {
       onEndReached={() => query.data.length === limit && setLimit(limit * 2)}
       ListEmptyComponent={
         text ? (
-          <EmptyState
-            icon={Search}
-            title={t('common.noMatches')}
-            text={t('events.noMatchesHelp')}
-          />
+          <NoMatches text={t('events.noMatchesHelp')} />
         ) : (
           <EmptyState
             icon={Inbox}

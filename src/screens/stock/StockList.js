@@ -4,8 +4,9 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
 import ListItem from '../../components/ListItem';
+import NoMatches from '../../components/NoMatches';
 import ProductTotal from '../../components/ProductTotal';
-import { Boxes, Search } from '../../theme/icons';
+import { Boxes } from '../../theme/icons';
 import useCodeLinks from '../hooks/useCodeLinks';
 import Unit from '../parts/Unit';
 import useStockItems from './useStockItems';
@@ -53,11 +54,7 @@ export default function StockList({ state, text }) {
       keyboardDismissMode="on-drag"
       ListEmptyComponent={
         text.trim() ? (
-          <EmptyState
-            icon={Search}
-            title={t('common.noMatches')}
-            text={t('stock.noMatchesHelp')}
-          />
+          <NoMatches text={t('stock.noMatchesHelp')} />
         ) : (
           <EmptyState
             icon={Boxes}
