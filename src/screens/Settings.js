@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import Body from '../components/Body';
 import Button from '../components/Button';
 import Card from '../components/Card';
-import Dialog from '../components/Dialog';
 import Facts from '../components/Facts';
 import Notice from '../components/Notice';
 import RadioGroup from '../components/RadioGroup';
@@ -14,6 +13,7 @@ import { LogOut, Send } from '../theme/icons';
 import { showError, showToast } from '../utils/toast';
 import useAction from './hooks/useAction';
 import Page from './parts/Page';
+import Question from './parts/Question';
 import ScanCatcher from './parts/ScanCatcher';
 
 export default function Settings() {
@@ -88,7 +88,7 @@ export default function Settings() {
         />
       </Body>
       {asking && (
-        <Dialog
+        <Question
           title={t('settings.signOutTitle')}
           text={
             pendingCount > 0
@@ -97,9 +97,7 @@ export default function Settings() {
           }
           confirm={{ label: t('settings.signOut'), onPress: leave }}
           onCancel={() => setAsking(false)}
-        >
-          <ScanCatcher />
-        </Dialog>
+        />
       )}
       <ScanCatcher />
     </Page>

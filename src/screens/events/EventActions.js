@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Dialog from '../../components/Dialog';
 import Footer from '../../components/Footer';
 import { useEvents } from '../../store';
 import { showToast } from '../../utils/toast';
 import useAction from '../hooks/useAction';
 import useOpenEvent from '../hooks/useOpenEvent';
-import ScanCatcher from '../parts/ScanCatcher';
+import Question from '../parts/Question';
 
 /** Delete and Edit for a draft, Retry and Edit for a failed event, and nothing for the rest. */
 export default function EventActions({
@@ -48,7 +47,7 @@ export default function EventActions({
       right={edit}
     >
       {asking && (
-        <Dialog
+        <Question
           tone="danger"
           title={t('event.deleteTitle')}
           text={t('event.deleteText', { count: codeCount, docNumber })}
@@ -58,9 +57,7 @@ export default function EventActions({
             onPress: deleteDraft,
           }}
           onCancel={() => setAsking(false)}
-        >
-          <ScanCatcher />
-        </Dialog>
+        />
       )}
     </Footer>
   ) : null;

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
-import Dialog from '../../components/Dialog';
 import { useDraft } from '../../store';
 import { formatLevels } from '../../utils/format';
 import useAction from '../hooks/useAction';
-import ScanCatcher from '../parts/ScanCatcher';
+import Question from '../parts/Question';
 
 /** For a container that no longer holds what the records say. */
 export default function DeclareEmpty({ container: { key, contents } }) {
@@ -24,7 +23,7 @@ export default function DeclareEmpty({ container: { key, contents } }) {
         onPress={() => setAsking(true)}
       />
       {asking && (
-        <Dialog
+        <Question
           title={t('review.emptyTitle')}
           text={
             contents
@@ -33,9 +32,7 @@ export default function DeclareEmpty({ container: { key, contents } }) {
           }
           confirm={{ label: t('review.emptyYes'), onPress: declare }}
           onCancel={() => setAsking(false)}
-        >
-          <ScanCatcher />
-        </Dialog>
+        />
       )}
     </>
   );

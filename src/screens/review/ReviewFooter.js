@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
-import Dialog from '../../components/Dialog';
 import Footer from '../../components/Footer';
 import Text from '../../components/Text';
 import { useDraft } from '../../store';
 import { showToast } from '../../utils/toast';
 import useAction from '../hooks/useAction';
 import useSettled from '../hooks/useSettled';
-import ScanCatcher from '../parts/ScanCatcher';
+import Question from '../parts/Question';
 
 export default function ReviewFooter({ event, review }) {
   const { t } = useTranslation();
@@ -62,7 +61,7 @@ export default function ReviewFooter({ event, review }) {
         />
       )}
       {question && (
-        <Dialog
+        <Question
           tone="warning"
           title={picking.short ? t('review.shortTitle') : t('review.overTitle')}
           text={[
@@ -76,9 +75,7 @@ export default function ReviewFooter({ event, review }) {
             onPress: () => save(question),
           }}
           onCancel={() => setQuestion(null)}
-        >
-          <ScanCatcher />
-        </Dialog>
+        />
       )}
     </Footer>
   );

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import Dialog from '../../components/Dialog';
 import { useDraft } from '../../store';
 import { showError } from '../../utils/toast';
-import ScanCatcher from '../parts/ScanCatcher';
+import Question from '../parts/Question';
 import Unit from '../parts/Unit';
 
 const answer = yes => useDraft.getState().answer(yes).catch(showError);
@@ -12,7 +11,7 @@ export default function Prompt() {
   const { t } = useTranslation();
   const prompt = useDraft(draft => draft.prompt);
   return prompt ? (
-    <Dialog
+    <Question
       title={t(`prompt.${prompt.reason}.title`)}
       text={t(`prompt.${prompt.reason}.text`)}
       confirm={{
@@ -20,11 +19,9 @@ export default function Prompt() {
         onPress: () => answer(true),
       }}
       onCancel={() => answer(false)}
+      onRead={read => useDraft.getState().scan(read).catch(showError)}
     >
       <Unit code={{ key: prompt.key }} />
-      <ScanCatcher
-        onRead={read => useDraft.getState().scan(read).catch(showError)}
-      />
-    </Dialog>
+    </Question>
   ) : null;
 }
