@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../../core/index.js';
-import { item } from '../../server/ledger/testing/events.js';
 import { perform } from '../support/operator.js';
 import {
+  A,
   COLLEAGUE,
   MINUTE_MS,
   phonesAt,
@@ -11,8 +11,6 @@ import {
   syncAll,
   WAREHOUSE,
 } from './support.js';
-
-const A = item('A');
 
 /** Syncs, calling `out` before the pull and `back` after it, and goes offline. */
 async function slowPull(phone, { out, back }) {

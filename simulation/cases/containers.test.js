@@ -2,22 +2,25 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_NESTING } from '../../core/index.js';
 import { updateConfig } from '../../server/company/config.js';
-import { item, sscc } from '../../server/ledger/testing/events.js';
+import { sscc } from '../../server/ledger/testing/events.js';
 import { begin, perform, scan } from '../support/operator.js';
 import {
+  A,
+  B,
+  BOX,
+  C,
   COLLEAGUE,
   DISTRIBUTION,
   FACTORY,
   flagsOf,
   glnOf,
+  OTHER_BOX,
+  PALLET,
   phonesAt,
   statesOf,
   syncAll,
   WAREHOUSE,
 } from './support.js';
-
-const [A, B, C] = ['A', 'B', 'C'].map(serial => item(serial));
-const [BOX, OTHER_BOX, PALLET] = [1, 2, 3].map(sscc);
 
 const offeredAsEmpty = async phone =>
   (await phone.draft.review()).containers.map(row => row.key);

@@ -1,30 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { item, sscc } from '../../server/ledger/testing/events.js';
+import { sscc } from '../../server/ledger/testing/events.js';
 import { inviteOperator } from '../../server/testing/index.js';
 import { perform, scan } from '../support/operator.js';
 import {
-  COLLEAGUE,
+  A,
+  B,
+  BOX,
+  C,
+  D,
   DISTRIBUTION,
-  phonesAt,
+  OTHER_BOX,
   statesOf,
   syncAll,
-  WAREHOUSE,
+  unawareOf,
 } from './support.js';
-
-const [A, B, C, D] = ['A', 'B', 'C', 'D'].map(serial => item(serial));
-const [BOX, OTHER_BOX] = [1, 2].map(sscc);
-
-/** The first phone is offline, and has not heard that `key` was destroyed. */
-async function unawareOf(t, key) {
-  const phones = await phonesAt(t, WAREHOUSE, COLLEAGUE);
-  const [phone, other] = phones;
-  phone.setOnline(false);
-  await perform(other, 'destruction', [key]);
-  await syncAll(other);
-  phones.wait();
-  return phones;
-}
 
 const statusOf = async (phone, id) => (await phone.events.detail(id)).status;
 

@@ -2,10 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../../core/index.js';
 import { updateConfig } from '../../server/company/config.js';
-import { item, sscc } from '../../server/ledger/testing/events.js';
+import { item } from '../../server/ledger/testing/events.js';
 import { perform } from '../support/operator.js';
 import {
+  A,
+  B,
+  BOX,
+  C,
   COLLEAGUE,
+  D,
   DISTRIBUTION,
   FACTORY,
   flagsOf,
@@ -14,11 +19,9 @@ import {
   phonesAt,
   statesOf,
   syncAll,
+  unawareOf,
   WAREHOUSE,
 } from './support.js';
-
-const [A, B, C, D] = ['A', 'B', 'C', 'D'].map(serial => item(serial));
-const BOX = sscc(1);
 
 test('a lost reply, then a reconnect and a retry together, give one event', async t => {
   const phones = await phonesAt(t, WAREHOUSE);
@@ -66,12 +69,7 @@ test('a unit shipped alone leaves its case, which takes only the rest', async t 
 });
 
 test('a failed receipt does not undo a later shipment', async t => {
-  const phones = await phonesAt(t, WAREHOUSE, COLLEAGUE);
-  const [phone, other] = phones;
-  phone.setOnline(false);
-  await perform(other, 'destruction', [D]);
-  await syncAll(other);
-  phones.wait();
+  const [phone] = await unawareOf(t, D);
   await perform(phone, 'receipt', [A, B, D]);
   await perform(phone, 'shipment', [A]);
   await syncAll(phone);

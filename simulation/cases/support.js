@@ -1,8 +1,12 @@
 import { DAY_MS } from '../../core/index.js';
+import { item, sscc } from '../../server/ledger/testing/events.js';
 import { startTestServer } from '../../server/testing/index.js';
-import { enrolPhone, shownStock } from '../support/operator.js';
+import { enrolPhone, perform, shownStock } from '../support/operator.js';
 
 export const [WAREHOUSE, COLLEAGUE, FACTORY, DISTRIBUTION] = [0, 1, 2, 3];
+
+export const [A, B, C, D] = ['A', 'B', 'C', 'D'].map(serial => item(serial));
+export const [BOX, OTHER_BOX, PALLET] = [1, 2, 3].map(sscc);
 
 export const MINUTE_MS = 60000;
 
@@ -47,6 +51,17 @@ export async function syncAll(...phones) {
     phone.setOnline(true);
     await phone.sync.sync();
   }
+}
+
+/** The first phone is offline, and has not heard that `key` was destroyed. */
+export async function unawareOf(t, key) {
+  const phones = await phonesAt(t, WAREHOUSE, COLLEAGUE);
+  const [phone, other] = phones;
+  phone.setOnline(false);
+  await perform(other, 'destruction', [key]);
+  await syncAll(other);
+  phones.wait();
+  return phones;
 }
 
 export const flagsOf = async (phone, { id }) =>
