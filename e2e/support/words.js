@@ -1,6 +1,6 @@
 import i18next from 'i18next';
-import en from '../../src/i18n/en.json' with { type: 'json' };
-import es from '../../src/i18n/es.json' with { type: 'json' };
+import en from '../../src/i18n/en/index.js';
+import es from '../../src/i18n/es/index.js';
 
 const texts = i18next.createInstance();
 await texts.init({

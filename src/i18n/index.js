@@ -3,8 +3,8 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { useLayoutEffect } from 'react';
 import { initReactI18next } from 'react-i18next';
-import en from './en.json';
-import es from './es.json';
+import en from './en/index.js';
+import es from './es/index.js';
 
 /** Each language under its own name for itself. */
 export const LANGUAGES = [

@@ -2,8 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import i18next from 'i18next';
 import { OPERATIONS, OPERATION_NAMES } from '../../core/index.js';
-import en from './en.json';
-import es from './es.json';
+import en from './en/index.js';
+import es from './es/index.js';
 import './index';
 
 const ROOT = path.join(__dirname, '../..');

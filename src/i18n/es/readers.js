@@ -1,0 +1,42 @@
+export default {
+  scanner: {
+    torch: 'Linterna',
+    typeCode: 'Escribe un código',
+    denied: 'Sin acceso a la cámara',
+    failed: 'La cámara no se inició',
+    openSettings: 'Abrir ajustes',
+    aim: 'Apunta a una etiqueta',
+    close: 'Cerrar el escáner',
+    useHardware: 'Usar un lector externo',
+    useCamera: 'Usar la cámara',
+    hardwareReady: 'Lector externo listo',
+    typeInstead: 'Aún puedes escribir los códigos abajo.',
+    blocked: 'La entrada manual está desactivada: no se puede escanear.',
+    notHere: 'Lectura no registrada: vuelve atrás para escanearla',
+    notYet: 'Lectura no registrada: espera un momento y repítela',
+  },
+  settings: {
+    title: 'Ajustes',
+    language: 'Idioma',
+    scanWith: 'Escanear con',
+    camera: 'Cámara',
+    scanner: 'Lector externo',
+    support: 'Soporte',
+    operator: 'Operario',
+    version: 'Versión',
+    deviceId: 'ID del dispositivo',
+    diagnosticsHelp:
+      'Tu administrador recibe una copia de los eventos, el stock y el registro de este teléfono, sin contraseña ni PIN.',
+    sendDiagnostics: 'Enviar diagnóstico',
+    diagnosticsSent: 'Diagnóstico enviado',
+    diagnosticsQueued: 'Diagnóstico en cola',
+    diagnosticsWaiting: 'Hay un envío a la espera de conexión.',
+    signOut: 'Cerrar sesión',
+    signOutTitle: '¿Cerrar sesión?',
+    signOutText: 'Necesitarás conexión y tu contraseña para volver a entrar.',
+    signOutPending:
+      '{{count, number}} eventos pendientes se quedan en este teléfono hasta que alguien inicie sesión, lo que requiere conexión.',
+    signOutPending_one:
+      'Un evento pendiente se queda en este teléfono hasta que alguien inicie sesión, lo que requiere conexión.',
+  },
+};

@@ -1,0 +1,117 @@
+export default {
+  state: {
+    inStock: 'En stock',
+    shipped: 'Enviado',
+    destroyed: 'Destruido',
+  },
+  flag: {
+    not_in_stock: 'No está en stock aquí',
+    already_in_stock: 'Ya está en stock',
+    expired: 'Caducado',
+    left_parent: 'Sacado de su contenedor',
+    not_in_parent: 'No está dentro de este contenedor',
+    at_destination: 'Ya está en su destino',
+    destroyed: 'Consta como destruido',
+    cycle: 'Quedaría dentro de su propio contenido',
+    too_deep: 'Demasiados niveles de anidación',
+    future_time: 'Tiene fecha futura: revisa el reloj del teléfono',
+  },
+  report: {
+    agrees: 'El recuento coincide con el stock',
+    differs: 'El recuento no coincide con el stock',
+    totals:
+      'Esperados: {{expected, number}} · Faltan: {{missingCount, number}} · Sobran: {{extraCount, number}}',
+    missingTitle: 'Códigos que faltan',
+    extraTitle: 'Códigos que sobran',
+  },
+  events: {
+    title: 'Eventos',
+    empty: 'Aún no hay eventos',
+    emptyFiltered: 'No hay eventos de este tipo',
+    emptyHelp: 'Vuelve atrás y elige una operación para registrar uno.',
+    only: {
+      pending: 'Eventos pendientes',
+      failed: 'Eventos fallidos',
+    },
+    none: {
+      pending: 'No hay nada pendiente de enviar',
+      failed: 'No hay nada rechazado',
+    },
+    search: 'Buscar eventos',
+    searchHint: 'Documento o código',
+    noMatchesHelp:
+      'Prueba otra pestaña, parte de un número de documento o una etiqueta escaneada con este teléfono.',
+  },
+  event: {
+    title: 'Evento',
+    docNumber: 'Número de documento',
+    time: 'Fecha y hora',
+    codes: 'Códigos',
+    allContents: 'Todo el contenido',
+    total: 'Total con el contenido',
+    parent: 'Contenedor',
+    pickList: 'Lista de picking',
+    reason: 'Motivo',
+    gone: 'Este borrador se eliminó',
+    waiting:
+      'Guardado en este teléfono. Se enviará en cuanto haya conexión con el servidor.',
+    edit: 'Editar',
+    retry: 'Reintentar',
+    delete: 'Eliminar',
+    deleteTitle: '¿Eliminar este borrador?',
+    deleteText: 'Se perderán {{docNumber}} y sus {{count, number}} códigos.',
+    deleteText_one: 'Se perderán {{docNumber}} y su único código.',
+    deleteYes: 'Eliminar borrador',
+    deleted: 'Borrador eliminado',
+  },
+  stock: {
+    title: 'Stock',
+    search: 'Buscar en el stock',
+    searchHint: 'Producto, código o lote',
+    showMore: 'Mostrar más',
+    noMatchesHelp:
+      'Prueba otra pestaña, un nombre de producto o el principio de un código o lote.',
+    empty: {
+      inStock: 'No hay nada en stock',
+      shipped: 'No se ha enviado nada',
+      destroyed: 'No se ha destruido nada',
+      all: 'Aún no hay códigos',
+    },
+    emptyHelp:
+      'Los códigos aparecen aquí al confirmar un evento que los incluya.',
+  },
+  lookup: {
+    title: 'Consultar un código',
+    details: 'Detalles del código',
+    submit: 'Consultar',
+    empty: 'Escanea un artículo, una caja o un palé',
+    emptyHelp: 'Verás su estado, dónde está y qué contiene.',
+    unknown: 'No consta en esta ubicación',
+    unknownHelp:
+      '{{code}} no ha pasado por aquí. Registra una recepción si ha llegado.',
+    gtin: 'GTIN',
+    lastEvent: 'Último evento',
+    above: 'Dentro de',
+    below: 'Contenido',
+  },
+  rejection: {
+    code_destroyed: 'Rechazado: un código estaba destruido',
+    cycle: 'Rechazado: un contenedor quedaría dentro de su propio contenido',
+    too_deep: 'Rechazado: habría más de {{limit}} niveles de contenedores',
+    event_malformed: 'Rechazado: un dato del evento no es válido',
+    too_large: 'Rechazado: el evento es demasiado grande',
+    other: 'El servidor rechazó este evento',
+    code_invalid: 'Rechazado: un código no es válido',
+  },
+  rejectionHelp: {
+    code_destroyed:
+      'Aparta esa mercancía, quita sus códigos del evento y reintenta.',
+    cycle: 'Quita los códigos marcados o cambia el contenedor, y reintenta.',
+    too_deep: 'Quita los códigos marcados o cambia el contenedor, y reintenta.',
+    other: 'Corrígelo y reintenta, o muéstraselo a tu administrador.',
+  },
+  search: {
+    scan: 'Escanear para buscar',
+    clear: 'Borrar la búsqueda',
+  },
+};
