@@ -1,7 +1,3 @@
-import { sql } from 'kysely';
-
-// Times are milliseconds since 1970, flags are 0 or 1, and JSON is text, so
-// that SQLite and PostgreSQL run the same statements.
 const TENANT = 'tenant_id text not null references tenants (id)';
 
 const accounts = [
@@ -181,27 +177,9 @@ const ledger = ({ clustered, key }) => [
   )`,
 ];
 
-const COLUMN_TYPES = {
-  sqlite: { bytes: 'blob', key: 'text', clustered: 'without rowid' },
-  postgres: { bytes: 'bytea', key: 'text collate "C"', clustered: '' },
-};
-
-/** Kysely migrations by name. One that has been released is never edited. */
-export function migrationsFor(dialect) {
-  const types = COLUMN_TYPES[dialect];
-  const running = statements => ({
-    async up(db) {
-      for (const statement of statements) {
-        await sql.raw(statement).execute(db);
-      }
-    },
-  });
-  return {
-    '001-first-release': running([
-      ...accounts,
-      ...catalogue,
-      ...support(types),
-      ...ledger(types),
-    ]),
-  };
-}
+export default types => [
+  ...accounts,
+  ...catalogue,
+  ...support(types),
+  ...ledger(types),
+];
