@@ -1,5 +1,6 @@
 import { CONFIG_SCHEMA, readConfig } from '../company/config.js';
 import { listLocations, LOCATION_SCHEMA } from '../company/locations.js';
+import { listPartners } from '../company/partners.js';
 import { listProducts, PRODUCT_SCHEMA } from '../company/products.js';
 import { listOf, objectOf, TEXT } from '../http/schemas.js';
 
@@ -37,6 +38,13 @@ export default async function catalogueRoutes(app) {
     "The company's locations",
     listOf(LOCATION_SCHEMA),
     ({ tenantId }) => listLocations(app, tenantId),
+  );
+
+  offer(
+    '/partners',
+    "The company's suppliers and customers",
+    listOf(objectOf({ id: TEXT, gln: TEXT, name: TEXT })),
+    ({ tenantId }) => listPartners(app, tenantId),
   );
 
   offer(
