@@ -23,6 +23,9 @@ export function sessionCalls(request) {
     config: () => request({ url: '/config', expects: c => c.enabledOps }),
     locations: list('/locations'),
     pickLists: list('/picklists'),
+    partners: list('/partners'),
+    deliveries: list('/deliveries'),
+    holds: list('/holds'),
     products: list('/products', BULK_TIMEOUT_MS),
 
     stock: (locationId, cursor, lastEventId) =>

@@ -10,6 +10,12 @@ const JSON_FIELDS = [
   'flags',
   'report',
   'errorKeys',
+  'keepContents',
+  'docNumberDrawn',
+  'movesAtConfirm',
+  'closesList',
+  'totals',
+  'voided',
 ];
 
 const CODE_FIELDS = [
@@ -22,7 +28,12 @@ const CODE_FIELDS = [
   'expiry',
   'scannedAt',
   'manual',
+  'ticked',
+  'contentGtin',
+  'contentCount',
 ];
+
+const CODE_BOOLEANS = ['manual', 'ticked'];
 
 const RESEND_MS = 30 * DAY_MS;
 
@@ -30,16 +41,31 @@ const SELECT_EVENTS = `SELECT *, CASE WHEN status IN ('draft', 'failed')
   THEN (SELECT count(*) FROM codes WHERE eventId = events.id)
   ELSE codeCount END AS count FROM events`;
 
-const toValues = fields =>
-  Object.entries(fields).map(([name, value]) =>
-    JSON_FIELDS.includes(name) ? JSON.stringify(value) : value,
-  );
+// iOS can bind '' as NULL, which the column of document numbers does not take.
+const BLANK = ' ';
+
+function toValue([name, value = null]) {
+  if (JSON_FIELDS.includes(name)) {
+    return JSON.stringify(value);
+  }
+  if (value === '') {
+    return name === 'docNumber' ? BLANK : null;
+  }
+  return value;
+}
+
+const toValues = fields => Object.entries(fields).map(toValue);
 
 function toEvent({ count, ...row }) {
   for (const name of JSON_FIELDS) {
     row[name] = JSON.parse(row[name]);
   }
-  return { ...row, codeCount: count, parentKey: row.parent?.key ?? null };
+  return {
+    ...row,
+    docNumber: row.docNumber.trim(),
+    codeCount: count,
+    parentKey: row.parent?.key ?? null,
+  };
 }
 
 export const insertEvent = event =>
@@ -113,7 +139,10 @@ export function eventsTable(db) {
         `SELECT ${CODE_FIELDS.join()} FROM codes WHERE eventId = ? ORDER BY seq`,
         [id],
       );
-      rows.forEach(row => (row.manual = row.manual === 1));
+      for (const row of rows) {
+        row.manual = row.manual === 1;
+        row.ticked = row.ticked === 1;
+      }
       return rows;
     },
 
@@ -157,7 +186,9 @@ export function eventsTable(db) {
           added.map(code => [
             id,
             ...CODE_FIELDS.map(name =>
-              name === 'manual' ? Number(code.manual) : code[name],
+              CODE_BOOLEANS.includes(name)
+                ? Number(Boolean(code[name]))
+                : (code[name] ?? null),
             ),
           ]),
         ),

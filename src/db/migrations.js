@@ -1,5 +1,8 @@
 import { failure } from '../../core/index.js';
 
+const addColumns = (table, columns) =>
+  columns.map(column => `ALTER TABLE ${table} ADD COLUMN ${column}`);
+
 /** Format N is what the first N of these leave. A released one is never edited. */
 const MIGRATIONS = [
   [
@@ -86,6 +89,27 @@ const MIGRATIONS = [
   ],
   // The server's word for a rejection, which the app can put in any language.
   ['ALTER TABLE events ADD COLUMN errorCode TEXT'],
+  [
+    ...addColumns('events', [
+      'keepContents TEXT',
+      'docNumberDrawn TEXT',
+      'movesAtConfirm TEXT',
+      'orderNumber TEXT',
+      'closesList TEXT',
+      'deliveryId TEXT',
+      'countId TEXT',
+      'countGtin TEXT',
+      'totals TEXT',
+      'voided TEXT',
+    ]),
+    ...addColumns('codes', [
+      'contentGtin TEXT',
+      'contentCount INTEGER',
+      'ticked INTEGER NOT NULL DEFAULT 0',
+    ]),
+    // Their "It is empty" was dated after the scan of its container.
+    `UPDATE events SET movesAtConfirm = 'true'`,
+  ],
 ];
 
 export async function migrate(db) {

@@ -24,6 +24,11 @@ export async function openWorkspace(device, session, listeners) {
   /** The phone's clock, corrected by its last known offset to the server's. */
   const now = () => device.now() + (repository.ledger.meta().clockOffset ?? 0);
 
+  let lastTime = 0;
+  /** The time of a scan. Steps leave room for what is dated just before one. */
+  const nextTime = () => (lastTime = Math.max(now(), lastTime + 2));
+
+  const timeListeners = [];
   const cleanUps = [];
   const { request, accessToken } = withSession(
     createClient({ ...device, server }),
@@ -44,6 +49,8 @@ export async function openWorkspace(device, session, listeners) {
     location,
     log,
     now,
+    nextTime,
+    onTimesCorrected: listener => timeListeners.push(listener),
     api: sessionCalls(request),
     accessToken,
     onStockChange: listener => stockListeners.push(listener),
