@@ -52,7 +52,8 @@ function refusalFor(error, request) {
       );
 }
 
-export function replyWithError(error, request, reply) {
+/** Sets the status and headers of a refusal, and gives its `{ code, error }`. */
+export function prepareRefusal(error, request, reply) {
   const { status, code, message, extra } = refusalFor(error, request);
   if (status >= 500 && !(error instanceof ApiError)) {
     request.log.error({ err: error }, 'request failed');
@@ -65,11 +66,12 @@ export function replyWithError(error, request, reply) {
   if (status === 413) {
     reply.removeHeader('connection');
   }
-  reply
-    .code(status)
-    .type('application/json')
-    .removeHeader('content-disposition')
-    .send({ code, error: message, ...extra });
+  reply.code(status).removeHeader('content-disposition');
+  return { code, error: message, ...extra };
+}
+
+export function replyWithError(error, request, reply) {
+  reply.type('application/json').send(prepareRefusal(error, request, reply));
 }
 
 export const replyNotFound = (request, reply) =>
