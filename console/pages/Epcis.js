@@ -4,14 +4,18 @@ import { failure } from '../../core/failure.js';
 import { download, send, withQuery } from '../api.js';
 import Access from '../components/Access.js';
 import Action from '../components/Action.js';
+import Choice from '../components/Choice.js';
 import Field from '../components/Field.js';
 import Form from '../components/Form.js';
 import Listing from '../components/Listing.js';
 import Section from '../components/Section.js';
 import Time from '../components/Time.js';
+import { useQuery } from '../queries.js';
 
 const COLUMNS = {
   Name: token => <strong>{token.name}</strong>,
+  'For': token =>
+    token.wholeCompany ? 'The whole company' : (token.partnerName ?? 'No scope'),
   Issued: token => <Time value={token.createdAt} />,
   Status: token => <Access ended={token.revokedAt && 'Revoked'} />,
 };
@@ -39,7 +43,7 @@ const revoke = ({ id, name, revokedAt }) =>
       title="Revoke token"
       onSubmit={() => send('DELETE', `/epcis/tokens/${id}`)}
     >
-      <p>{name} can no longer read events.</p>
+      <p>{name} can no longer read events or announce deliveries.</p>
     </Action>
   );
 
@@ -49,6 +53,64 @@ const showToken = ({ token }) => (
     <output className="secret">{token}</output>
   </>
 );
+
+const WHOLE_COMPANY = 'company';
+
+// Nothing is chosen at first, so the whole company is never given by default.
+const scopeOptions = partners => [
+  ['', 'Choose…'],
+  ...partners.map(({ id, name, gln }) => [id, `${name} (${gln})`]),
+  [WHOLE_COMPANY, 'The whole company: your own systems only'],
+];
+
+const issue = ({ name, partnerId }) =>
+  send('POST', '/epcis/tokens', {
+    name,
+    ...(partnerId === WHOLE_COMPANY ? { wholeCompany: true } : { partnerId }),
+  });
+
+const hasScope = token => token.wholeCompany || token.partnerId !== null;
+
+function Tokens() {
+  const { data: tokens = [] } = useQuery('/epcis/tokens');
+  return (
+    <Section
+      title="Tokens"
+      about="A partner's token reads only what you shipped to that partner, and announces only its own deliveries. A token for the whole company reads every event."
+      actions={
+        <Action
+          label="Issue token"
+          look=""
+          submitLabel="Issue"
+          onSubmit={issue}
+          outcome={showToken}
+        >
+          <Field label="Name" name="name" hint="Who will use it." />
+          <Choice
+            label="For"
+            name="partnerId"
+            path="/partners"
+            optionsOf={scopeOptions}
+          />
+        </Action>
+      }
+    >
+      {!tokens.every(hasScope) && (
+        <p className="notice warning">
+          Tokens with no scope were revoked by an upgrade, because each could
+          read every customer's shipments. To replace one, add its holder under
+          Partners, then choose Issue token.
+        </p>
+      )}
+      <Listing
+        path="/epcis/tokens"
+        columns={COLUMNS}
+        actions={revoke}
+        empty="No tokens yet. Issue one for each partner or system."
+      />
+    </Section>
+  );
+}
 
 export default function Epcis() {
   return (
@@ -75,28 +137,7 @@ export default function Epcis() {
           </Form>
         </div>
       </Section>
-      <Section
-        title="Read-only tokens"
-        about="A token lets another system read all your events at /epcis/events."
-        actions={
-          <Action
-            label="Issue token"
-            look=""
-            submitLabel="Issue"
-            onSubmit={values => send('POST', '/epcis/tokens', values)}
-            outcome={showToken}
-          >
-            <Field label="Name" name="name" hint="Who will use it." />
-          </Action>
-        }
-      >
-        <Listing
-          path="/epcis/tokens"
-          columns={COLUMNS}
-          actions={revoke}
-          empty="No tokens yet. Issue one for each partner or system."
-        />
-      </Section>
+      <Tokens />
     </>
   );
 }

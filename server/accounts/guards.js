@@ -1,5 +1,6 @@
 import jwt from '@fastify/jwt';
 import fp from 'fastify-plugin';
+import { scopeOfEpcisToken } from '../company/epcisTokens.js';
 import { ApiError } from '../errors.js';
 import { noteSeen } from './presence.js';
 import { hashToken, signingSecret } from './secrets.js';
@@ -78,13 +79,6 @@ export default fp(async function guards(app) {
   });
 
   app.decorate('requireEpcisToken', async request => {
-    request.auth = required(
-      await app.db
-        .selectFrom('epcisTokens')
-        .select('tenantId')
-        .where('tokenHash', '=', hashToken(bearerOf(request)))
-        .where('revokedAt', 'is', null)
-        .executeTakeFirst(),
-    );
+    request.auth = required(await scopeOfEpcisToken(app, bearerOf(request)));
   });
 });

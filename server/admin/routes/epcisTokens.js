@@ -1,36 +1,46 @@
-import { addEpcisToken, revokeEpcisToken } from '../../company/epcisTokens.js';
+import {
+  addEpcisToken,
+  listEpcisTokens,
+  revokeEpcisToken,
+} from '../../company/epcisTokens.js';
 import { listOf, objectOf, TEXT, TIME } from '../../http/schemas.js';
-import { BY_ID, TIME_OR_NULL, TYPED, withIsoTimes } from '../schemas.js';
+import {
+  BOOLEAN,
+  BY_ID,
+  orNull,
+  TIME_OR_NULL,
+  TYPED,
+  withIsoTimes,
+} from '../schemas.js';
 
-const TOKEN = {
+const TOKEN = objectOf({
   id: TEXT,
   name: TEXT,
+  partnerId: orNull(TEXT),
+  partnerName: orNull(TEXT),
+  wholeCompany: BOOLEAN,
   createdAt: TIME,
   revokedAt: TIME_OR_NULL,
-};
+});
 
 export default function epcisTokens(app, route) {
   route(
     'GET',
     '/epcis/tokens',
-    { summary: 'List read-only EPCIS tokens', reply: listOf(objectOf(TOKEN)) },
-    async tenantId => {
-      const rows = await app.db
-        .selectFrom('epcisTokens')
-        .select(Object.keys(TOKEN))
-        .where('tenantId', '=', tenantId)
-        .orderBy('createdAt', 'desc')
-        .execute();
-      return rows.map(withIsoTimes);
-    },
+    { summary: 'List EPCIS tokens', reply: listOf(TOKEN) },
+    async tenantId => (await listEpcisTokens(app, tenantId)).map(withIsoTimes),
   );
 
   route(
     'POST',
     '/epcis/tokens',
     {
-      summary: 'Issue a read-only EPCIS token, shown only in this reply',
-      body: objectOf({ name: TYPED }),
+      summary:
+        'Issue an EPCIS token for one partner or the whole company, shown only in this reply',
+      body: objectOf(
+        { name: TYPED },
+        { partnerId: TYPED, wholeCompany: BOOLEAN },
+      ),
       reply: objectOf({ id: TEXT, token: TEXT }),
     },
     (tenantId, { body }) => addEpcisToken(app, tenantId, body),

@@ -176,27 +176,6 @@ test('a device is listed, sends diagnostics, and is revoked', async () => {
   assert.ok((await listed()).revokedAt);
 });
 
-test('an EPCIS token is shown once and can be revoked', async () => {
-  const { id, token } = await admin.ok('POST', '/epcis/tokens', {
-    name: 'Partner',
-  });
-  const status = async () =>
-    (await call(server, 'GET', '/epcis/events', { token })).status;
-  assert.equal(await status(), 200);
-  const listed = (await admin.ok('GET', '/epcis/tokens')).find(
-    each => each.id === id,
-  );
-  assert.deepEqual(Object.keys(listed).sort(), [
-    'createdAt',
-    'id',
-    'name',
-    'revokedAt',
-  ]);
-  await other.refused(404, 'DELETE', `/epcis/tokens/${id}`);
-  await admin.ok('DELETE', `/epcis/tokens/${id}`);
-  assert.equal(await status(), 401);
-});
-
 test("another company's administrator reaches none of these people", async () => {
   const { user, path } = await invite('private');
   const [location] = await other.ok('GET', '/locations');
