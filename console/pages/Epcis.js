@@ -14,8 +14,10 @@ import { useQuery } from '../queries.js';
 
 const COLUMNS = {
   Name: token => <strong>{token.name}</strong>,
-  'For': token =>
-    token.wholeCompany ? 'The whole company' : (token.partnerName ?? 'No scope'),
+  For: token =>
+    token.wholeCompany
+      ? 'The whole company'
+      : (token.partnerName ?? 'No scope'),
   Issued: token => <Time value={token.createdAt} />,
   Status: token => <Access ended={token.revokedAt && 'Revoked'} />,
 };
