@@ -16,6 +16,7 @@ const JSON_FIELDS = [
   'closesList',
   'totals',
   'voided',
+  'draftState',
 ];
 
 const CODE_FIELDS = [
@@ -75,6 +76,20 @@ export const updateEvent = (id, fields) => [
   `UPDATE events SET ${Object.keys(fields).join(' = ?, ')} = ? WHERE id = ?`,
   [...toValues(fields), id],
 ];
+
+export const insertCodes = (id, codes) =>
+  replaceRows(
+    'codes',
+    ['eventId', ...CODE_FIELDS],
+    codes.map(code => [
+      id,
+      ...CODE_FIELDS.map(name =>
+        CODE_BOOLEANS.includes(name)
+          ? Number(Boolean(code[name]))
+          : (code[name] ?? null),
+      ),
+    ]),
+  );
 
 export const insertFindings = (id, { missing, extra }) =>
   replaceRows(
@@ -180,18 +195,7 @@ export function eventsTable(db) {
           removed,
           [id],
         ),
-        ...replaceRows(
-          'codes',
-          ['eventId', ...CODE_FIELDS],
-          added.map(code => [
-            id,
-            ...CODE_FIELDS.map(name =>
-              CODE_BOOLEANS.includes(name)
-                ? Number(Boolean(code[name]))
-                : (code[name] ?? null),
-            ),
-          ]),
-        ),
+        ...insertCodes(id, added),
       ]),
 
     deleteDraft: id =>

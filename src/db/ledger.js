@@ -10,7 +10,12 @@ import {
   SHIPPED_RETENTION_MS,
   StockView,
 } from '../../core/index.js';
-import { insertEvent, insertFindings, updateEvent } from './events.js';
+import {
+  insertCodes,
+  insertEvent,
+  insertFindings,
+  updateEvent,
+} from './events.js';
 import { readMeta, writeMeta } from './meta.js';
 import { changesOnTop, relay } from './overlay.js';
 import { CLEAR_STOCK, stockSource, writeStock } from './stockRows.js';
@@ -61,10 +66,7 @@ export async function openLedger({ db, events, stock, siteGln, onChange }) {
     );
 
   /** What confirming makes of an event: its new fields and its changes to stock. */
-  async function settle(event, codes, now) {
-    // Later than anything saved or pulled, whatever the clock has done.
-    const latest = Math.max(await events.latestTime(), meta.latestPulled ?? 0);
-    const eventTime = Math.max(now, latest + 1);
+  async function settle(event, codes, eventTime) {
     const tzOffset = moment(eventTime).format('Z');
     const timed = { ...event, eventTime, tzOffset, codes };
     const view = await new StockView().load(keysOf(timed), source);
@@ -121,7 +123,16 @@ export async function openLedger({ db, events, stock, siteGln, onChange }) {
     /** Makes a draft pending, with `edits` to its fields, in one transaction. */
     confirm: (event, codes, now, edits) =>
       inTurn(async () => {
-        const { fields, view, changes } = await settle(event, codes, now);
+        // Later than anything saved or pulled, whatever the clock has done.
+        const latest = Math.max(
+          await events.latestTime(),
+          meta.latestPulled ?? 0,
+        );
+        const { fields, view, changes } = await settle(
+          event,
+          codes,
+          Math.max(now, latest + 1),
+        );
         let findings = [];
         if (OPERATIONS[event.op].effect === 'count') {
           const { missing, extra, ...report } = await inventoryOf(
@@ -136,16 +147,23 @@ export async function openLedger({ db, events, stock, siteGln, onChange }) {
         await commit({ changes, last: [saved, ...findings] });
       }),
 
-    /** Saves an event that has no codes and was never a draft. */
-    record: (event, now) =>
+    /** Saves an event that was never a draft. All its steps are at `time`. */
+    record: (event, time, scanned = []) =>
       inTurn(async () => {
-        const parentKey = event.parent.key;
+        const [parent, ...codes] = [event.parent, ...scanned].map(code => ({
+          ...code,
+          scannedAt: time,
+        }));
         const { fields, changes } = await settle(
-          { ...event, parentKey },
-          [],
-          now,
+          { ...event, parent, parentKey: parent.key },
+          codes,
+          time,
         );
-        await commit({ changes, last: insertEvent({ ...event, ...fields }) });
+        const last = [
+          ...insertEvent({ ...event, parent, ...fields }),
+          ...insertCodes(event.id, codes),
+        ];
+        await commit({ changes, last });
       }),
 
     followEdits: () => inTurn(() => followEdits()),

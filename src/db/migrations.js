@@ -101,7 +101,9 @@ const MIGRATIONS = [
       'countGtin TEXT',
       'totals TEXT',
       'voided TEXT',
+      'draftState TEXT',
     ]),
+    'CREATE INDEX eventsByPickList ON events (pickListId)',
     ...addColumns('codes', [
       'contentGtin TEXT',
       'contentCount INTEGER',
