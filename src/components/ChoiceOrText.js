@@ -28,7 +28,7 @@ export default function ChoiceOrText({
   return (
     <>
       <Dropdown
-        items={[...items, { value: OTHER, label: otherLabel }]}
+        items={[...items, { value: OTHER, label: otherLabel, pinned: true }]}
         value={isOther ? OTHER : value || null}
         error={isOther ? undefined : error}
         onChange={choose}

@@ -13,6 +13,7 @@ import {
   useColors,
 } from '../theme';
 import { ChevronDown, X } from '../theme/icons';
+import { matcherOf } from '../utils/matcher';
 import DropdownOption from './DropdownOption';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -22,7 +23,10 @@ const SEARCH_FROM = 9;
 
 const Arrow = () => <Icon glyph={ChevronDown} color="textMuted" />;
 
-/** One of `items`, each `{ value, label }`, chosen from a full-screen list that a glove can work. */
+/**
+ * One of `items`, chosen from a full-screen list that a glove can work. Each is
+ * `{ value, label, detail }`, and one that is `pinned` outlasts any search.
+ */
 export default function Dropdown({
   label,
   error,
@@ -36,6 +40,12 @@ export default function Dropdown({
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   const [open, setOpen] = useState(false);
+  const [search, setSearch] = useState('');
+  const matches = matcherOf(search);
+  const shown =
+    open && search
+      ? items.filter(item => item.pinned || matches(item.label, item.detail))
+      : items;
   const chosen = items.find(item => item.value === value);
   // The picker wraps this in a touchable that has no role or label.
   const Close = useCallback(
@@ -58,18 +68,23 @@ export default function Dropdown({
         modalTitle={label}
         open={open}
         setOpen={setOpen}
-        onOpen={Keyboard.dismiss}
-        items={items}
+        onOpen={() => {
+          Keyboard.dismiss();
+          setSearch('');
+        }}
+        items={shown}
         value={value ?? null}
         onSelectItem={item => onChange(item.value)}
         placeholder={placeholder}
         searchable={items.length >= SEARCH_FROM}
-        searchWithRegionalAccents
+        disableLocalSearch
+        onChangeSearchText={setSearch}
         searchPlaceholder={t('common.search')}
         searchPlaceholderTextColor={colors.textMuted}
         searchTextInputProps={{
           'aria-label': t('common.search'),
           autoCorrect: false,
+          value: search,
         }}
         translation={{ NOTHING_TO_SHOW: t('common.noMatches') }}
         props={{

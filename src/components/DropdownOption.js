@@ -1,5 +1,6 @@
 import { sizes, space, themedStyles } from '../theme';
 import { Check } from '../theme/icons';
+import Column from './Column';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -10,13 +11,20 @@ export default function DropdownOption({ item, isSelected, onPress }) {
   return (
     <Touchable
       role="radio"
+      aria-label={item.label}
+      accessibilityHint={item.detail}
       aria-checked={isSelected}
       style={[styles.option, isSelected && styles.chosen]}
       onPress={() => onPress(item)}
     >
-      <Text variant={isSelected ? 'strong' : 'body'} style={styles.label}>
-        {item.label}
-      </Text>
+      <Column gap="xxs" grow>
+        <Text variant={isSelected ? 'strong' : 'body'}>{item.label}</Text>
+        {item.detail ? (
+          <Text variant="label" color="textMuted">
+            {item.detail}
+          </Text>
+        ) : null}
+      </Column>
       {isSelected && <Icon glyph={Check} color="primary" />}
     </Touchable>
   );
@@ -32,5 +40,4 @@ const useStyles = themedStyles(colors => ({
     borderBottomColor: colors.line,
   },
   chosen: { backgroundColor: colors.mint },
-  label: { flex: 1 },
 }));

@@ -19,11 +19,13 @@ import { showError } from '../utils/toast';
 import Page from './parts/Page';
 import ScanCatcher from './parts/ScanCatcher';
 import Counterpart from './preparation/Counterpart';
+import OrderNumber from './preparation/OrderNumber';
 import PickList from './preparation/PickList';
 import Reason from './preparation/Reason';
 
 const CONTROLS = {
   counterpart: Counterpart,
+  orderNumber: OrderNumber,
   reason: Reason,
   pickList: PickList,
 };

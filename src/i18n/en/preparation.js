@@ -14,10 +14,11 @@ export default {
   counterpart: {
     sourceGln: 'Received from',
     destGln: 'Shipped to',
-    choose: 'Choose a location',
+    choose: 'Choose a location or partner',
     other: 'Another location, by GLN',
     gln: 'GLN',
     glnHint: '13 digits, as on the delivery note',
+    kind: { recent: 'Recent', site: 'Our location', partner: 'Partner' },
   },
   problem: {
     required: 'This is required',
@@ -25,7 +26,8 @@ export default {
     not_gln: 'A GLN has exactly 13 digits',
     same_site: 'That is this location: choose another',
     too_long: 'This is too long: shorten it',
-    bad_quantity: 'Each quantity must be from 1 to {{most, number}}',
+    bad_quantity:
+      'Each quantity must be a whole number from 1 to {{most, number}}',
   },
   home: {
     greeting: 'Hello, {{name}}',
@@ -39,6 +41,9 @@ export default {
   preparation: {
     showOptional: 'Show optional fields',
     describeReason: 'Describe the reason',
+    orderNumber: 'Customer’s order number',
+    listStarted: 'Started',
+    wholeNumber: 'Type a whole number from 1 to {{most, number}}, digits only',
     start: 'Start scanning',
     notScanning: 'Scan not taken: tap Start scanning first',
     incomplete: 'Correct the field marked in red.',

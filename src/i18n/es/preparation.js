@@ -14,10 +14,11 @@ export default {
   counterpart: {
     sourceGln: 'Procedencia',
     destGln: 'Destino',
-    choose: 'Elige una ubicación',
+    choose: 'Elige una ubicación o un socio',
     other: 'Otra ubicación, por GLN',
     gln: 'GLN',
     glnHint: '13 dígitos, como en el albarán',
+    kind: { recent: 'Reciente', site: 'Ubicación propia', partner: 'Socio' },
   },
   problem: {
     required: 'Este dato es obligatorio',
@@ -25,7 +26,8 @@ export default {
     not_gln: 'Un GLN tiene exactamente 13 dígitos',
     same_site: 'Es esta misma ubicación: elige otra',
     too_long: 'Es demasiado largo: acórtalo',
-    bad_quantity: 'Cada cantidad debe estar entre 1 y {{most, number}}',
+    bad_quantity:
+      'Cada cantidad debe ser un número entero entre 1 y {{most, number}}',
   },
   home: {
     greeting: 'Hola, {{name}}',
@@ -39,6 +41,9 @@ export default {
   preparation: {
     showOptional: 'Mostrar campos opcionales',
     describeReason: 'Describe el motivo',
+    orderNumber: 'Número de pedido del cliente',
+    listStarted: 'Empezada',
+    wholeNumber: 'Escribe un entero de 1 a {{most, number}}, solo con dígitos',
     start: 'Escanear',
     notScanning: 'Lectura no registrada: toca antes Escanear',
     incomplete: 'Corrige el campo marcado en rojo.',

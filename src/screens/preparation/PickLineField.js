@@ -1,6 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_PICK_QUANTITY } from '../../../core/index.js';
+import {
+  isQuantity,
+  quantityFrom,
+} from '../../../core/scanning/preparation.js';
+import Column from '../../components/Column';
 import IconButton from '../../components/IconButton';
 import Input from '../../components/Input';
 import Row from '../../components/Row';
@@ -19,11 +25,21 @@ export default function PickLineField({
 }) {
   const { t } = useTranslation();
   const name = useProductName(gtin) ?? t('code.gtinIs', { gtin });
+  // Text that is no quantity stays as it was typed, so that the mistake shows.
+  const [typed, setTyped] = useState('');
+  const text =
+    quantityFrom(typed) === quantity ? typed : String(quantity ?? '');
+  const invalid = !isQuantity(quantity);
   return (
     <Row gap="xs">
-      <Text variant="small" style={styles.name}>
-        {name}
-      </Text>
+      <Column gap="xxs" grow>
+        <Text variant="small">{name}</Text>
+        {invalid && text !== '' && (
+          <Text role="alert" variant="label" color="dangerText">
+            {t('preparation.wholeNumber', { most: MAX_PICK_QUANTITY })}
+          </Text>
+        )}
+      </Column>
       {editable ? (
         <>
           <View style={styles.quantity}>
@@ -31,10 +47,12 @@ export default function PickLineField({
               label={t('picking.quantityOf', { name })}
               inputMode="numeric"
               selectTextOnFocus
-              maxLength={String(MAX_PICK_QUANTITY).length}
-              value={String(quantity || '')}
-              invalid={!quantity}
-              onChangeText={text => onChange(Number(text.replace(/\D/g, '')))}
+              value={text}
+              invalid={invalid}
+              onChangeText={next => {
+                setTyped(next);
+                onChange(quantityFrom(next));
+              }}
             />
           </View>
           <IconButton
@@ -52,6 +70,5 @@ export default function PickLineField({
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
   quantity: { width: sizes.quantity },
 });

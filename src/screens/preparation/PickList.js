@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Dropdown from '../../components/Dropdown';
-import { useDraft, useEvents, useReference } from '../../store';
+import { useDraft, useReference } from '../../store';
+import { joinParts } from '../../utils/format';
 import { showError } from '../../utils/toast';
 import AddPickLine from './AddPickLine';
 import PickLineField from './PickLineField';
@@ -15,7 +16,7 @@ export default function PickList({ event, error, onScanning }) {
   const { op, pickListId, pickLines } = event;
   const { choosePickList, setPickLines } = useDraft.getState();
   const pickLists = useReference(reference => reference.pickLists);
-  const taken = useEvents(events => events.takenPickLists);
+  const placeNames = useReference(reference => reference.placeNames);
   const [entering, setEntering] = useState(!pickListId && pickLines.length > 0);
 
   // The goods of an event that is being edited have already moved.
@@ -23,12 +24,29 @@ export default function PickList({ event, error, onScanning }) {
     return null;
   }
 
-  const issued = pickLists.filter(
-    list =>
-      list.op === op && (list.id === pickListId || !taken.includes(list.id)),
-  );
+  const issued = pickLists.filter(list => list.op === op);
   const isWithdrawn = pickListId && !issued.some(({ id }) => id === pickListId);
   const value = pickListId ?? (entering ? ENTERED : NONE);
+
+  const itemOf = ({
+    id,
+    name,
+    counterpartGln,
+    orderNumber,
+    lines,
+    started,
+  }) => ({
+    value: id,
+    label: name,
+    detail: joinParts(
+      placeNames.get(counterpartGln) ?? counterpartGln,
+      orderNumber,
+      started && t('preparation.listStarted'),
+      t('picking.left', {
+        count: lines.reduce((sum, line) => sum + line.expectedQty, 0),
+      }),
+    ),
+  });
 
   function choose(chosen) {
     if (chosen !== value) {
@@ -50,7 +68,7 @@ export default function PickList({ event, error, onScanning }) {
         label={t('event.pickList')}
         items={[
           { value: NONE, label: t('picking.none') },
-          ...issued.map(({ id, name }) => ({ value: id, label: name })),
+          ...issued.map(itemOf),
           ...(isWithdrawn
             ? [{ value: pickListId, label: t('picking.withdrawn') }]
             : []),
