@@ -1,9 +1,10 @@
 import { createRoot } from 'react-dom/client';
 import { HashRouter } from 'react-router';
 import '../web/fonts.css';
-import { isSignedIn } from './api.js';
+import SessionEnded from './components/SessionEnded.js';
 import Console from './Console.js';
 import SignIn from './pages/SignIn.js';
+import { sessionToken } from './session.js';
 import './styles/base.css';
 import './styles/layout.css';
 import './styles/controls.css';
@@ -13,5 +14,8 @@ import { applyTheme } from './theme.js';
 applyTheme();
 
 createRoot(document.getElementById('root')).render(
-  <HashRouter>{isSignedIn() ? <Console /> : <SignIn />}</HashRouter>,
+  <HashRouter>
+    {sessionToken() ? <Console /> : <SignIn />}
+    <SessionEnded />
+  </HashRouter>,
 );

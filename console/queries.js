@@ -3,10 +3,14 @@ import { useSearchParams } from 'react-router';
 import useSWR from 'swr';
 import useSWRInfinite from 'swr/infinite';
 import { read, withQuery } from './api.js';
+import { refresh, useRefreshed } from './refresh.js';
 
 const OPTIONS = { shouldRetryOnError: false, dedupingInterval: 0 };
 
-export const useQuery = path => useSWR(path, read, OPTIONS);
+// By default only the first page is read again, and the rest go stale.
+const PAGED = { ...OPTIONS, revalidateAll: true };
+
+export const useQuery = path => useRefreshed(useSWR(path, read, OPTIONS));
 
 /** A list that the server pages by cursor, as `{ rows, onMore }`. */
 export function usePages(path, filters, field) {
@@ -16,8 +20,9 @@ export function usePages(path, filters, field) {
         ? null
         : withQuery(path, { ...filters, cursor: last?.cursor }),
     read,
-    OPTIONS,
+    PAGED,
   );
+  useRefreshed(query);
   const pages = query.data;
   return {
     error: query.error,
@@ -35,10 +40,17 @@ export function usePages(path, filters, field) {
 export function useFilters() {
   const [params, setParams] = useSearchParams();
   const filters = Object.fromEntries(params);
-  return [
-    filters,
-    change => setParams({ ...filters, ...change }, { replace: true }),
-  ];
+
+  async function setFilters(change) {
+    const next = { ...filters, ...change };
+    if (withQuery('', next) === withQuery('', filters)) {
+      // The same question again asks for today's answer.
+      await refresh();
+    } else {
+      setParams(next, { replace: true });
+    }
+  }
+  return [filters, setFilters];
 }
 
 /** Returns a function from a GLN to its location's name, or the GLN itself. */

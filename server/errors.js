@@ -18,11 +18,16 @@ export const invalid = (sentence, field) =>
 export const badRequest = (sentence, field) =>
   new ApiError(400, 'bad_request', sentence, { field });
 
+const sizeInWords = bytes =>
+  bytes < 2 ** 20
+    ? `${Math.floor(bytes / 2 ** 10)} kB`
+    : `${Math.floor(bytes / 2 ** 20)} MB`;
+
 export const tooLarge = limit =>
   new ApiError(
     413,
     'too_large',
-    `The request is larger than the limit of ${limit} bytes.`,
+    `This is too large to send. The limit is ${sizeInWords(limit)}.`,
   );
 
 export const notFound = thing =>

@@ -5,7 +5,7 @@ import Form from './Form.js';
 
 /**
  * A button that opens a form in a dialog. With `outcome`, the dialog stays open
- * to show what `onSubmit` returned.
+ * to show what `onSubmit` returned. Other props are the form's.
  */
 export default function Action({
   label,
@@ -14,7 +14,9 @@ export default function Action({
   submitLabel = label,
   onSubmit,
   outcome,
+  onClose,
   children,
+  ...form
 }) {
   const [isOpen, setOpen] = useState(false);
   const [result, setResult] = useState();
@@ -24,18 +26,24 @@ export default function Action({
     setOpen(true);
   };
 
+  const closed = () => {
+    setOpen(false);
+    onClose?.();
+  };
+
   const content = close =>
     result ? (
       <>
         {outcome(result)}
         <div className="row answers">
-          <Button look="primary" autoFocus onClick={close}>
+          <Button look="primary" onClick={close}>
             Done
           </Button>
         </div>
       </>
     ) : (
       <Form
+        {...form}
         submitLabel={submitLabel}
         onCancel={close}
         onSubmit={async (...values) => {
@@ -53,7 +61,7 @@ export default function Action({
         {label}
       </Button>
       {isOpen && (
-        <Dialog title={title} onClose={() => setOpen(false)}>
+        <Dialog title={title} onClose={closed}>
           {content}
         </Dialog>
       )}

@@ -7,6 +7,8 @@ export const FormError = createContext();
 /**
  * Calls `onSubmit(values, formData)` and shows what it throws: beside the field
  * that the error names, or else above the buttons. Typed text stays as it is.
+ * With `onlyEdited`, `values` leaves out the fields that nobody touched here, so
+ * that saving does not undo what a colleague has changed meanwhile.
  */
 export default function Form({
   onSubmit,
@@ -14,10 +16,13 @@ export default function Form({
   submitLabel,
   doneText,
   inline,
+  onlyEdited,
+  canSubmit = true,
   look = 'primary',
   children,
 }) {
   const form = useRef();
+  const edited = useRef(new Set());
   const [{ busy, done, error, field }, setState] = useState({});
 
   useEffect(() => field?.focus(), [field, error]);
@@ -26,13 +31,23 @@ export default function Form({
     event.preventDefault();
     const { elements } = form.current;
     const data = new FormData(form.current);
+    const entries = [...data].filter(
+      ([name]) => !onlyEdited || edited.current.has(name),
+    );
     setState({ busy: true });
     try {
-      await onSubmit(Object.fromEntries(data), data);
+      await onSubmit(Object.fromEntries(entries), data);
       setState({ done: true });
     } catch (failure) {
       const named = elements.namedItem(failure.field ?? '');
       setState({ error: failure, field: named?.tagName ? named : undefined });
+    }
+  }
+
+  function noteEdit({ target }) {
+    edited.current.add(target.name);
+    if (done) {
+      setState({});
     }
   }
 
@@ -41,7 +56,8 @@ export default function Form({
       ref={form}
       className={inline ? 'filters' : 'stack'}
       onSubmit={submit}
-      onChange={() => done && setState({})}
+      onChange={noteEdit}
+      aria-busy={busy}
     >
       <FormError value={error}>{children}</FormError>
       {error && !field && <Failure error={error} />}
@@ -51,8 +67,12 @@ export default function Form({
         </p>
       )}
       <div className="row answers">
-        {onCancel && <Button onClick={onCancel}>Cancel</Button>}
-        <Button type="submit" look={look} disabled={busy}>
+        {onCancel && (
+          <Button disabled={busy} onClick={onCancel}>
+            Cancel
+          </Button>
+        )}
+        <Button type="submit" look={look} disabled={busy || !canSubmit}>
           {submitLabel}
         </Button>
       </div>

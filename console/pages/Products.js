@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { send } from '../api.js';
 import Action from '../components/Action.js';
-import CsvImport from '../components/CsvImport.js';
 import Field from '../components/Field.js';
 import Listing from '../components/Listing.js';
 import Section from '../components/Section.js';
+import SpreadsheetImport from '../components/SpreadsheetImport.js';
 
 const COLUMNS = {
   Name: product => <strong>{product.name}</strong>,
@@ -69,10 +69,10 @@ export default function Products() {
       title="Products"
       actions={
         <>
-          <CsvImport path="/products/import">
+          <SpreadsheetImport path="/products/import">
             Columns: GTIN, Name and, if you have any, Alternate GTINs. A GTIN
             that is already here is updated.
-          </CsvImport>
+          </SpreadsheetImport>
           <Action
             label="Add product"
             look="primary"
@@ -102,7 +102,7 @@ export default function Products() {
         empty={
           wanted
             ? 'No product matches. Try fewer letters or digits.'
-            : 'No products yet. Add one, or import a CSV file.'
+            : 'No products yet. Add one, or import a spreadsheet.'
         }
       />
     </Section>

@@ -142,3 +142,28 @@ dialog > h2 {
 dialog .answers .button {
   flex: 1;
 }
+dialog.covering::backdrop {
+  background: var(--color-navy);
+}
+summary {
+  padding-block: var(--space-md);
+  color: var(--color-link);
+  font: var(--text-small) var(--font-bold);
+  cursor: pointer;
+}
+details .columns {
+  row-gap: var(--space-md);
+}
+.changes {
+  max-height: 240px;
+  padding: 0;
+  overflow-y: auto;
+}
+.changes li {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: var(--space-sm);
+  padding-block: var(--space-sm);
+  border-top: var(--size-line) solid var(--color-line);
+}

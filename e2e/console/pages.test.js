@@ -83,10 +83,10 @@ test('a long list shows more on request', async () => {
 
 test('a wrong import names its row, and the corrected file goes in', async () => {
   await admin.open('Products');
-  await admin.button('Import CSV').click();
-  await admin.submit({ 'CSV file': { file: 'GTIN;Name\n9.52114E+12;Tape' } });
+  await admin.button('Import').click();
+  await admin.fill({ File: { file: 'GTIN;Name\n9.52114E+12;Tape' } });
   await admin.sees(/Row 2: .*rounded/);
-  await admin.submit({ 'CSV file': { file: 'GTIN;Name\n61414100076;Tape' } });
+  await admin.submit({ File: { file: 'GTIN;Name\n61414100076;Tape' } });
   await admin.sees('1 added, 0 updated.');
   await admin.button('Done').click();
   await admin.act('Edit', { 'Alternate GTINs': '96385074' }, admin.row('Tape'));

@@ -1,4 +1,4 @@
-import { listOf, objectOf, TEXT, TIME } from '../http/schemas.js';
+import { objectOf, TEXT, TIME } from '../http/schemas.js';
 
 export const INTEGER = { type: 'integer' };
 export const BOOLEAN = { type: 'boolean' };
@@ -7,12 +7,6 @@ export const BOOLEAN = { type: 'boolean' };
 export const TYPED = { ...TEXT, maxLength: 2000 };
 
 export const BY_ID = objectOf({ id: TEXT });
-
-export const IMPORTED = objectOf({
-  added: INTEGER,
-  updated: INTEGER,
-  ignoredColumns: listOf(TEXT),
-});
 
 export const orNull = schema => ({ ...schema, nullable: true });
 

@@ -10,20 +10,21 @@ import { quoted } from './quoted.js';
 const SCIENTIFIC = /^\d+([.,]\d+)?e[+-]?\d+$/i;
 const ROUNDED =
   'may have been rounded by a spreadsheet: format the column as text and enter it again';
-const GROUPED = /^\d{1,3}(?:[\s,.'’]\d{3})+$/;
-const ZERO_FRACTION = /[.,]0{1,2}$/;
+const WHOLE_NUMBER =
+  /^\+?(?<digits>\d+|\d{1,3}(?<group>[\s,.'’])\d{3}(?:\k<group>\d{3})*)(?:(?<point>[.,])0+)?$/;
 
 // Spreadsheets keep digits as text with a leading apostrophe or ="...".
-const unwrapped = text =>
-  text
-    .trim()
-    .replace(/^'|^="|"$/g, '')
-    .replace(ZERO_FRACTION, '');
+const unwrapped = text => text.trim().replace(/^'|^="|"$/g, '');
 
-const digitsOf = text => {
-  const value = unwrapped(text);
-  return value.replace(GROUPED.test(value) ? /\D/g : /[\s-]/g, '');
-};
+/** The digits of a whole number, which may have thousands marks and a fraction of zeros. */
+function wholeDigits(text) {
+  const { digits, group, point } =
+    WHOLE_NUMBER.exec(unwrapped(text))?.groups ?? {};
+  return point && point === group ? undefined : digits?.replace(/\D/g, '');
+}
+
+const digitsOf = text =>
+  wholeDigits(text) ?? unwrapped(text).replace(/[\s-]/g, '');
 
 const identifierReader = (kind, shortest, length) => (field, text) => {
   const refusal = cause => invalid(`${kind} ${quoted(text)} ${cause}.`, field);
@@ -40,6 +41,9 @@ const identifierReader = (kind, shortest, length) => (field, text) => {
   if (digits.length < shortest || digits.length > length) {
     throw refusal(`has too ${digits.length > length ? 'many' : 'few'} digits`);
   }
+  if (Number(digits) === 0) {
+    throw refusal('is only zeros');
+  }
   const padded = digits.padStart(length, '0');
   if (!hasCheckDigit(padded)) {
     throw refusal('has a wrong check digit');
@@ -52,11 +56,12 @@ export const readGtin = identifierReader('GTIN', 7, 14);
 export const readGln = identifierReader('GLN', 9, 13);
 
 export function readGtins(field, text) {
-  const parts =
-    GROUPED.test(unwrapped(text)) || SCIENTIFIC.test(text)
-      ? [text]
-      : unwrapped(text).split(/[\s,;|/]+/);
-  return parts.filter(Boolean).map(part => readGtin(field, part));
+  const isOne = part => wholeDigits(part) || SCIENTIFIC.test(part.trim());
+  return text
+    .split(/[;|/\n]/)
+    .flatMap(part => (isOne(part) ? part : unwrapped(part).split(/[\s,]+/)))
+    .filter(Boolean)
+    .map(part => readGtin(field, part));
 }
 
 export function readQuantity(field, text) {
@@ -65,11 +70,10 @@ export function readQuantity(field, text) {
   if (SCIENTIFIC.test(value)) {
     throw refusal(ROUNDED);
   }
-  if (/^\d{1,3}[.,]\d{3}$/.test(value)) {
+  if (/^\+?\d{1,3}[.,]\d{3}$/.test(value)) {
     throw refusal('could be thousands or a fraction: write digits only');
   }
-  const digits = GROUPED.test(value) ? value.replace(/\D/g, '') : value;
-  const quantity = /^\+?\d+$/.test(digits) ? Number(digits) : 0;
+  const quantity = Number(wholeDigits(text) ?? 0);
   if (quantity < 1 || quantity > MAX_PICK_QUANTITY) {
     throw refusal(`must be a whole number from 1 to ${MAX_PICK_QUANTITY}`);
   }

@@ -1,3 +1,4 @@
+import { folded } from '../../../core/folded.js';
 import { OPERATION_NAMES, OPERATIONS } from '../../../core/operations.js';
 import { invalid } from '../../errors.js';
 import { MAX_PICK_LINES } from '../limits.js';
@@ -8,10 +9,18 @@ const PICKING_OPS = OPERATION_NAMES.filter(
   op => OPERATIONS[op].fields.pickList,
 );
 
+const SPANISH_OPS = new Map([
+  ['recepcion', 'receipt'],
+  ['envio', 'shipment'],
+  ['expedicion', 'shipment'],
+  ['devolucion', 'return'],
+  ['agregacion', 'aggregation'],
+]);
+
 /** A place is given by its GLN or, for one of the company's own, its name. */
 function readPlace(field, text, locations) {
-  const name = text.normalize().replace(/\s+/g, ' ').trim().toLowerCase();
-  const named = locations.filter(place => place.name.toLowerCase() === name);
+  const name = folded(text);
+  const named = locations.filter(place => folded(place.name) === name);
   if (named.length > 1) {
     throw invalid(
       `Several locations are named ${quoted(text)}: give the GLN.`,
@@ -26,7 +35,8 @@ function readPlace(field, text, locations) {
 
 export function readHeading({ counterpart = '', ...texts }, { locations }) {
   const name = readName('name', texts.name);
-  const op = texts.op.toLowerCase();
+  const word = folded(texts.op);
+  const op = SPANISH_OPS.get(word) ?? word;
   if (!PICKING_OPS.includes(op)) {
     throw invalid(
       `Operation ${quoted(texts.op)} must be one of ${PICKING_OPS.join(', ')}.`,

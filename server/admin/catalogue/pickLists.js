@@ -1,21 +1,48 @@
 import { randomUUID } from 'node:crypto';
 import { chunksOf } from '../../../core/chunks.js';
+import { counted } from '../../../core/counted.js';
 import { listProducts } from '../../company/products.js';
 import { invalid, notFound } from '../../errors.js';
 import { ROWS_PER_STATEMENT } from '../limits.js';
 import { quoted } from '../quoted.js';
-import { mapRows, readTable } from './csv.js';
+import { mapRows } from '../spreadsheets/rows.js';
 import { addLine, readHeading, readLine } from './pickListValues.js';
 import { ownersOf } from './products.js';
+import { GTIN_COLUMN } from './titles.js';
 
 const COLUMNS = {
-  name: { titles: ['List', 'List name', 'Picking list'] },
-  op: { titles: ['Operation', 'Op'] },
-  location: { titles: ['Location', 'Location GLN'] },
-  counterpart: { titles: ['Counterpart', 'Counterpart GLN'], optional: true },
-  gtin: { titles: ['GTIN', 'EAN', 'UPC', 'Barcode'] },
-  quantity: { titles: ['Quantity', 'Qty', 'Expected qty'] },
+  name: {
+    titles: ['List', 'List name', 'Picking list'],
+    fallbacks: [
+      'Pick list',
+      'Lista',
+      'Nombre de la lista',
+      'Lista de picking',
+      'Lista de preparación',
+    ],
+  },
+  op: {
+    titles: ['Operation', 'Op'],
+    fallbacks: ['Operación', 'Tipo de operación'],
+  },
+  location: {
+    titles: ['Location', 'Location GLN'],
+    fallbacks: ['Site', 'Warehouse', 'Almacén', 'Centro', 'Ubicación'],
+  },
+  counterpart: {
+    titles: ['Counterpart', 'Counterpart GLN'],
+    fallbacks: ['Contraparte'],
+    optional: true,
+  },
+  gtin: GTIN_COLUMN,
+  quantity: {
+    titles: ['Quantity', 'Qty', 'Expected qty'],
+    fallbacks: ['Cantidad', 'Cant.', 'Units', 'Unidades', 'Uds.'],
+  },
 };
+
+// One order is often packed, shipped and received under the same name.
+const identityOf = ({ locationId, op, name }) => `${locationId} ${op} ${name}`;
 
 async function contextOf(db, tenantId) {
   const rowsOf = (table, columns) =>
@@ -24,10 +51,18 @@ async function contextOf(db, tenantId) {
       .select(columns)
       .where('tenantId', '=', tenantId)
       .execute();
-  const lists = await rowsOf('pickLists', ['id', 'name', 'closedAt']);
+  const lists = await rowsOf('pickLists', [
+    'id',
+    'name',
+    'op',
+    'locationId',
+    'counterpartGln',
+    'lines',
+    'closedAt',
+  ]);
   return {
     locations: await rowsOf('locations', ['id', 'gln', 'name']),
-    listsByName: new Map(lists.map(list => [list.name, list])),
+    lists: new Map(lists.map(list => [identityOf(list), list])),
     owners: ownersOf(await listProducts({ db }, tenantId)),
   };
 }
@@ -68,7 +103,7 @@ async function write({ db, tenantId, now }, lists) {
 /** `scope` is `{ db, tenantId, now }`. With an `id`, that list is replaced. */
 export async function savePickList(scope, texts, id) {
   const context = await contextOf(scope.db, scope.tenantId);
-  const current = [...context.listsByName.values()].find(l => l.id === id);
+  const current = [...context.lists.values()].find(l => l.id === id);
   if (id && !current) {
     throw notFound('picking list');
   }
@@ -78,9 +113,12 @@ export async function savePickList(scope, texts, id) {
     ...readHeading(texts, context),
     lines: [],
   };
-  const namesake = context.listsByName.get(list.name);
+  const namesake = context.lists.get(identityOf(list));
   if (namesake && namesake !== current) {
-    throw invalid(`A list is already named ${quoted(list.name)}.`, 'name');
+    throw invalid(
+      `A list for this operation and location is already named ${quoted(list.name)}.`,
+      'name',
+    );
   }
   texts.lines.forEach((line, at) =>
     addLine(`lines.${at}`, list.lines, readLine(`lines.${at}`, line, context)),
@@ -89,36 +127,68 @@ export async function savePickList(scope, texts, id) {
   return list;
 }
 
-/** Adds the file's lists, and replaces open ones of the same name. */
-export async function importPickLists(scope, bytes) {
+function sizeOf(lines) {
+  const units = lines.reduce((sum, line) => sum + line.expectedQty, 0);
+  return `${counted(lines.length, 'line')}, ${counted(units, 'unit')}`;
+}
+
+function changeOf(list, { lists, locations }) {
+  const { name, op, lines } = list;
+  const site = locations.find(({ id }) => id === list.locationId);
+  const detail = `${site.name}, ${op}: ${sizeOf(lines)}`;
+  const before = lists.get(identityOf(list));
+  if (!before) {
+    return { action: 'added', name, detail };
+  }
+  const differences = [
+    before.lines !== JSON.stringify(lines) &&
+      `had ${sizeOf(JSON.parse(before.lines))}`,
+    before.counterpartGln !== list.counterpartGln &&
+      `counterpart was ${before.counterpartGln ?? 'none'}`,
+  ].filter(Boolean);
+  return {
+    action: differences.length > 0 ? 'replaced' : 'unchanged',
+    name,
+    detail: [detail, ...differences].join('; '),
+  };
+}
+
+/** Adds the file's lists, and replaces open ones of the same name, operation and location. */
+async function plan(scope, rows) {
   const context = await contextOf(scope.db, scope.tenantId);
-  const { rows, ignoredColumns } = readTable(bytes, COLUMNS, texts => ({
-    heading: readHeading(texts, context),
-    line: readLine('line', texts, context),
-  }));
   const lists = new Map();
-  let updated = 0;
-  mapRows(rows, ({ heading, line }) => {
-    const { name } = heading;
-    if (!lists.has(name)) {
-      const stored = context.listsByName.get(name);
+  const warnings = [];
+  mapRows(rows, (texts, row) => {
+    const heading = readHeading(texts, context);
+    const line = readLine('line', texts, context);
+    const identity = identityOf(heading);
+    if (!lists.has(identity)) {
+      const stored = context.lists.get(identity);
       requireOpen(stored);
-      updated += stored ? 1 : 0;
-      lists.set(name, {
+      lists.set(identity, {
         id: stored?.id ?? randomUUID(),
         ...heading,
         lines: [],
       });
     }
-    const list = lists.get(name);
-    if (Object.keys(heading).some(field => heading[field] !== list[field])) {
+    const list = lists.get(identity);
+    if (heading.counterpartGln !== list.counterpartGln) {
       throw invalid(
-        `An earlier row gives list ${quoted(name)} another operation, location or counterpart.`,
-        'name',
+        `An earlier row gives list ${quoted(list.name)} another counterpart.`,
       );
     }
     addLine('line', list.lines, line);
+    if (!context.owners.has(line.gtin)) {
+      warnings.push({ row, cause: `GTIN ${line.gtin} is in no product.` });
+    }
   });
-  await write(scope, [...lists.values()]);
-  return { added: lists.size - updated, updated, ignoredColumns };
+  const read = [...lists.values()];
+  return {
+    changes: read.map(list => changeOf(list, context)),
+    warnings,
+    write: () => write(scope, read),
+  };
 }
+
+export const PICK_LIST_IMPORT = { columns: COLUMNS, plan };
+export const importPickLists = plan;

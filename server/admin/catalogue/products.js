@@ -3,14 +3,46 @@ import { listProducts } from '../../company/products.js';
 import { invalid, notFound } from '../../errors.js';
 import { MAX_ALTERNATE_GTINS, ROWS_PER_STATEMENT } from '../limits.js';
 import { quoted } from '../quoted.js';
+import { mapRows } from '../spreadsheets/rows.js';
 import { readGtin, readGtins, readName } from '../values.js';
-import { mapRows, readTable } from './csv.js';
+import { GTIN_COLUMN } from './titles.js';
 
 const COLUMNS = {
-  gtin: { titles: ['GTIN', 'EAN', 'UPC', 'Barcode'] },
-  name: { titles: ['Name', 'Product name', 'Product'] },
+  gtin: GTIN_COLUMN,
+  name: {
+    titles: ['Name', 'Product name', 'Product'],
+    fallbacks: [
+      'Item name',
+      'Nombre del producto',
+      'Nombre producto',
+      'Nombre del artículo',
+      'Nombre',
+      'Product description',
+      'Item description',
+      'Description',
+      'Descripción del producto',
+      'Descripción del artículo',
+      'Descripción',
+      'Denominación',
+      'Producto',
+      'Artículo',
+      'Item',
+    ],
+  },
   altGtins: {
-    titles: ['Alternate GTINs', 'Alternate GTIN', 'Alt GTINs', 'Alt GTIN'],
+    titles: [
+      'Alternate GTINs',
+      'Alternate GTIN',
+      'Alternative GTINs',
+      'Alternative GTIN',
+      'Alt GTINs',
+      'Alt GTIN',
+      'GTIN alternativos',
+      'GTINs alternativos',
+      'GTIN alternativo',
+      'EAN alternativos',
+      'EAN alternativo',
+    ],
     optional: true,
     repeats: true,
   },
@@ -94,18 +126,40 @@ export async function saveProduct({ db, tenantId }, texts, replacedGtin) {
   return product;
 }
 
-/** Adds the file's products, and replaces those whose GTIN is stored. */
-export async function importProducts({ db, tenantId }, bytes) {
+function changeOf(product, before) {
+  const { name, gtin } = product;
+  if (!before) {
+    return { action: 'added', name, detail: gtin };
+  }
+  const [was, now] = [before, product].map(
+    p => p.altGtins.join(', ') || 'none',
+  );
+  const differences = [
+    before.name !== name && `was named ${quoted(before.name)}`,
+    was !== now && `alternates were ${was}, now ${now}`,
+  ].filter(Boolean);
+  return {
+    action: differences.length > 0 ? 'changed' : 'unchanged',
+    name,
+    detail: `${gtin}: ${differences.join('; ')}`,
+  };
+}
+
+/** Adds the file's products, and changes those whose GTIN is stored. */
+async function plan({ db, tenantId }, texts) {
   const stored = new Map(
     (await listProducts({ db }, tenantId)).map(p => [p.gtin, p]),
   );
-  const { rows, ignoredColumns } = readTable(bytes, COLUMNS, texts =>
-    readProduct(texts, stored),
-  );
+  const rows = mapRows(texts, row => readProduct(row, stored));
   const products = rows.map(row => row.value);
-  const updated = products.filter(({ gtin }) => stored.delete(gtin)).length;
+  const changes = products.map(p => changeOf(p, stored.get(p.gtin)));
+  products.forEach(({ gtin }) => stored.delete(gtin));
   const owners = ownersOf([...stored.values()]);
   mapRows(rows, product => claim(owners, product));
-  await write(db, tenantId, products);
-  return { added: products.length - updated, updated, ignoredColumns };
+  const differing = products.filter(
+    (_, at) => changes[at].action !== 'unchanged',
+  );
+  return { changes, write: () => write(db, tenantId, differing) };
 }
+
+export const PRODUCT_IMPORT = { columns: COLUMNS, plan };

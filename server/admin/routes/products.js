@@ -1,7 +1,7 @@
 import { listProducts, PRODUCT_SCHEMA } from '../../company/products.js';
 import { listOf, objectOf, TEXT } from '../../http/schemas.js';
 import { changeCatalogue, deleteFromCatalogue } from '../catalogue/change.js';
-import { importProducts, saveProduct } from '../catalogue/products.js';
+import { PRODUCT_IMPORT, saveProduct } from '../catalogue/products.js';
 import { TYPED } from '../schemas.js';
 import { offerImport } from './importing.js';
 
@@ -60,7 +60,7 @@ export default function products(app, route) {
 
   offerImport(app, route, {
     path: '/products/import',
-    summary: 'Add and update products from a CSV file',
-    importFile: importProducts,
+    summary: 'Add and update products from a spreadsheet',
+    ...PRODUCT_IMPORT,
   });
 }

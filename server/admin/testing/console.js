@@ -4,11 +4,11 @@ import { call, signInAdmin } from '../../testing/index.js';
 /** Calls to the console's API as the sample company's administrator. */
 export async function asAdmin(server) {
   const { token } = await signInAdmin(server);
-  const attempt = (method, path, body) =>
+  const attempt = (method, path, body, fileType = 'text/csv') =>
     call(server, method, `/admin/api${path}`, {
       token,
       body,
-      headers: Buffer.isBuffer(body) ? { 'content-type': 'text/csv' } : {},
+      headers: Buffer.isBuffer(body) ? { 'content-type': fileType } : {},
     });
   return {
     attempt,
