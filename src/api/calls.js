@@ -17,13 +17,16 @@ export const login = (client, body) =>
 
 /** The calls that need a session, over `request` from `withSession`. */
 export function sessionCalls(request) {
-  const list = (url, timeout) => () =>
-    request({ url, timeout, expects: Array.isArray });
+  // Each takes its copy's ETag, and gives `{ data, tag }`, or null if that copy stands.
+  const ifChanged = config => tag =>
+    request({ ...config, tagged: true, headers: { 'If-None-Match': tag } });
+  const list = (url, timeout) =>
+    ifChanged({ url, timeout, expects: Array.isArray });
   return {
-    config: () => request({ url: '/config', expects: c => c.enabledOps }),
+    config: ifChanged({ url: '/config', expects: c => c.enabledOps }),
     locations: list('/locations'),
     pickLists: list('/picklists'),
-    partners: list('/partners'),
+    partners: list('/partners', BULK_TIMEOUT_MS),
     deliveries: list('/deliveries'),
     holds: list('/holds'),
     products: list('/products', BULK_TIMEOUT_MS),

@@ -4,6 +4,7 @@ import { failure } from '../../core/index.js';
 
 export const TIMEOUT_MS = 10000;
 const REFRESH_MARGIN_MS = 30000;
+const NOT_MODIFIED = 304;
 
 /** Only a reply in our own error format has a `status`; a portal's page has none. */
 function toFailure(error) {
@@ -14,11 +15,14 @@ function toFailure(error) {
 }
 
 /** A Wi-Fi portal answers 200 too, so each call says what its reply looks like. */
-function checkReply({ data, config }) {
+function checkReply({ status, headers, data, config }) {
+  if (config.tagged && status === NOT_MODIFIED) {
+    return null;
+  }
   if (!data || typeof data !== 'object' || !config.expects(data)) {
     throw failure('network', `The reply to ${config.url} is not our server's`);
   }
-  return data;
+  return config.tagged ? { data, tag: headers.etag } : data;
 }
 
 export function createClient({ server, appVersion, adapter }) {
@@ -26,6 +30,7 @@ export function createClient({ server, appVersion, adapter }) {
     baseURL: server,
     timeout: TIMEOUT_MS,
     headers: { 'X-App-Version': appVersion },
+    validateStatus: status => status < 300 || status === NOT_MODIFIED,
     adapter,
   });
   client.interceptors.response.use(checkReply, error =>

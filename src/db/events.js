@@ -128,15 +128,6 @@ export function eventsTable(db) {
       ]);
     },
 
-    takenPickLists: async () =>
-      (
-        await db.query(
-          `SELECT pickListId FROM events
-            WHERE included = 0 AND eventTime > 0 AND pickListId IS NOT NULL`,
-          [],
-        )
-      ).map(row => row.pickListId),
-
     count: status =>
       single('SELECT count(*) AS value FROM events WHERE status = ?', [status]),
 

@@ -1,6 +1,7 @@
 import { eventsTable } from './events.js';
 import { openLedger } from './ledger.js';
 import { migrate } from './migrations.js';
+import { pastEvents } from './pastEvents.js';
 import { referenceTable } from './reference.js';
 import { stockQueries } from './stockQueries.js';
 
@@ -15,6 +16,7 @@ export async function openRepository(db, { siteGln, onStockChange }) {
   return {
     events,
     stock,
+    pastEvents: pastEvents(db),
     reference: referenceTable(db),
     ledger: await openLedger({
       db,

@@ -16,26 +16,22 @@ export function createEventsStore(app) {
     failedCount: 0,
     /** This site's drafts, newest first. */
     drafts: [],
-    /** Picking lists that an event here has taken, unknown to the server so far. */
-    takenPickLists: [],
 
     async refresh() {
       const workspace = app.workspace();
       const { events, location } = workspace;
-      const [pendingCount, failedCount, drafts, takenPickLists] =
-        await Promise.all([
-          events.count('pending'),
-          events.count('failed'),
-          events.drafts(),
-          events.takenPickLists(),
-        ]);
+      const [pendingCount, failedCount, drafts] = await Promise.all([
+        events.count('pending'),
+        events.count('failed'),
+        events.drafts(),
+        app.useReference.getState().showRemainders(),
+      ]);
       if (workspace.isOpen) {
         set({
           revision: get().revision + 1,
           pendingCount,
           failedCount,
           drafts: drafts.filter(draft => draft.siteGln === location.gln),
-          takenPickLists,
         });
       }
     },

@@ -2,11 +2,10 @@ import { backoffMs } from '../api/backoff.js';
 import { TIMEOUT_MS } from '../api/client.js';
 import { keepSocket } from '../api/socket.js';
 import { coalesce } from './coalesce.js';
+import { KINDS_BEFORE_EVENT, REFERENCE_KINDS } from './referenceStore.js';
 import { saved } from './saved.js';
 import { createStockPull } from './stockPull.js';
 import { isRejection, sendDiagnostics, sendEvent } from './uploads.js';
-
-const BEFORE_EVENT = ['config', 'locations', 'pickLists'];
 
 /** Keeps one workspace and the server in step, and tells `show` how it goes. */
 export async function startSyncer(app, workspace, show) {
@@ -36,7 +35,7 @@ export async function startSyncer(app, workspace, show) {
   const pullStock = createStockPull(workspace, device, sendRecentAgain);
 
   const pullers = Object.fromEntries(
-    [...BEFORE_EVENT, 'products'].map(kind => [
+    REFERENCE_KINDS.map(kind => [
       kind,
       coalesce(() => app.useReference.getState().pull(workspace, kind)),
     ]),
@@ -169,7 +168,7 @@ export async function startSyncer(app, workspace, show) {
     pullBeforeEvent: () =>
       new Promise(resolve => {
         const cancel = device.after(connected ? TIMEOUT_MS : 0, resolve);
-        Promise.allSettled([pullReference(BEFORE_EVENT), pullStock()])
+        Promise.allSettled([pullReference(KINDS_BEFORE_EVENT), pullStock()])
           .then(resolve)
           .finally(cancel);
       }),
