@@ -1,9 +1,11 @@
 import { AppRegistry } from 'react-native';
 import App from '../App.js';
 import { name } from '../app.json';
+import { translateSeparatorKeys } from '../src/device/browser/separatorKeys.js';
 import './fonts.css';
 import './page.css';
 
+translateSeparatorKeys();
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
 

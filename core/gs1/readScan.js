@@ -8,7 +8,7 @@ import { readSymbol } from './symbologies.js';
 export const MAX_SCAN_LENGTH = 4096;
 
 /** Keyboards have no GS key, so `~` and `|` stand in, except within a URL. */
-const withSeparators = text =>
+export const withSeparators = text =>
   /^(\]..)?https?:/i.test(text) ? text : text.replace(/[~|]/g, GS);
 
 function asPrinted(typed) {

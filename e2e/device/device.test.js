@@ -1,8 +1,9 @@
-/* global openDatabase, getDeviceId, startCamera, reads, db */
+/* global openDatabase, getDeviceId, startCamera, pictures, db */
 import assert from 'node:assert/strict';
 import { after, afterEach, before, beforeEach, test } from 'node:test';
 import { readScan } from '../../core/index.js';
-import { openPhone } from '../support/index.js';
+import { container, item, openPhone } from '../support/index.js';
+import { logisticLabel, tray } from '../support/pictures.js';
 import { servePage } from './servePage.js';
 
 let site;
@@ -177,7 +178,7 @@ test("the camera reads each symbology offline, under camera-kit's format names",
   for (const [symbology, printed, formats, expected] of LABELS) {
     await phone.camera.show(printed, symbology);
     const read = await phone.page.waitForFunction(
-      seen => reads.at(-1)?.text !== seen && reads.at(-1),
+      seen => pictures.at(-1)?.[0].text !== seen && pictures.at(-1)?.[0],
       last,
     );
     const { text, format } = await read.jsonValue();
@@ -185,5 +186,26 @@ test("the camera reads each symbology offline, under camera-kit's format names",
     assert.ok(formats.includes(format), `${symbology} came as ${format}`);
     const reading = readScan(text, { format, today: new Date() });
     assert.deepEqual(reading, { ...reading, ok: true, ...expected });
+  }
+});
+
+test('the camera reports every symbol of a picture together', async () => {
+  const first = logisticLabel(container(1));
+  const second = logisticLabel(container(2), { count: 12, lot: 'LB43' });
+  const items = Array.from({ length: 12 }, (_, at) => item(`T${at}`));
+  await phone.page.evaluate(() => startCamera({ width: 340, height: 400 }));
+  for (const columns of [[first], [first, second], tray(items)]) {
+    const printed = columns.flat().map(symbol => symbol.printed);
+    await phone.camera.showAll(columns);
+    const picture = await phone.page.waitForFunction(
+      count => pictures.at(-1)?.length === count && pictures.at(-1),
+      printed.length,
+    );
+    const read = (await picture.jsonValue()).map(({ text, format }) =>
+      readScan(text, { format })
+        .ais.map(([ai, value]) => `(${ai})${value}`)
+        .join(''),
+    );
+    assert.deepEqual(read.sort(), printed.sort());
   }
 });

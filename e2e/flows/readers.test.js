@@ -14,7 +14,6 @@ test('with manual entry off, a hardware scanner gets codes in and typing does no
   const operator = await company.enrol('warehouse1');
   const labels = Array.from({ length: 12 }, (_, index) => item(`H${index}`));
   await operator.start('receipt', { from: FACTORY });
-  await operator.useHardwareScanner();
 
   await operator.typeOnKeyboard(container(1));
   await operator.seesToast(say('reason.manual_off'));
@@ -38,7 +37,6 @@ test('a hardware scan on Preparation is refused, and the form still takes typing
   const company = await openCompany(t);
   const operator = await company.enrol('warehouse1');
   await operator.start('receipt', { from: FACTORY });
-  await operator.useHardwareScanner();
   await operator.goBack();
 
   const docNumber = operator.field(say('event.docNumber'));
@@ -61,7 +59,6 @@ test('a hardware scan searches Stock and Events, and is refused on an event and 
   const operator = await company.enrol('warehouse1');
   const [wanted, other] = [item('WANTED'), item('OTHER')];
   await operator.start('receipt', { from: FACTORY });
-  await operator.useHardwareScanner();
   await operator.pullTrigger(wanted);
   await operator.pullTrigger(other);
   await operator.seesCount(2);

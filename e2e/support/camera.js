@@ -16,27 +16,46 @@ const SYMBOLOGIES = {
  * picture is ours, so the app's own decoder does all the reading.
  */
 function pointCameraAtCanvas() {
-  const canvas = Object.assign(document.createElement('canvas'), {
-    width: 960,
-    height: 540,
-  });
+  const canvas = document.createElement('canvas');
   const context = canvas.getContext('2d');
-  let label;
+  const NEAR = { width: 960, height: 540 };
+  const GAP = 40;
+  let placed = [];
 
   function paint() {
     context.fillStyle = 'white';
     context.fillRect(0, 0, canvas.width, canvas.height);
-    if (label) {
-      const left = Math.round((canvas.width - label.width) / 2);
-      const top = Math.round((canvas.height - label.height) / 2);
-      context.drawImage(label, left, top);
-    }
+    placed.forEach(({ image, x, y }) => context.drawImage(image, x, y));
   }
 
-  window.holdUpLabel = async png => {
-    label = png && (await createImageBitmap(new Blob([new Uint8Array(png)])));
+  const span = sizes => sizes.reduce((sum, size) => sum + size + GAP, -GAP);
+  const decode = png => createImageBitmap(new Blob([new Uint8Array(png)]));
+
+  window.holdUpSymbols = async pngs => {
+    const columns = await Promise.all(
+      pngs.map(column => Promise.all(column.map(decode))),
+    );
+    const widths = columns.map(all => Math.max(...all.map(one => one.width)));
+    const heights = columns.map(all => span(all.map(one => one.height)));
+    // The operator steps back until everything is in the enlarged viewfinder.
+    const side = 2 * Math.round(0.7 * Math.max(span(widths), ...heights));
+    Object.assign(
+      canvas,
+      pngs.flat().length > 1 ? { width: side, height: side } : NEAR,
+    );
+    placed = [];
+    let x = Math.round((canvas.width - span(widths)) / 2);
+    columns.forEach((column, at) => {
+      let y = Math.round((canvas.height - heights[at]) / 2);
+      for (const image of column) {
+        placed.push({ image, x, y });
+        y += image.height + GAP;
+      }
+      x += widths[at] + GAP;
+    });
     paint();
   };
+  Object.assign(canvas, NEAR);
 
   const { mediaDevices } = navigator;
   const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
@@ -53,25 +72,33 @@ function pointCameraAtCanvas() {
   };
 }
 
+async function print({ printed, symbology = 'dataMatrix' }) {
+  const png = await bwipjs.toBuffer({
+    ...SYMBOLOGIES[symbology],
+    text: printed,
+    // Lets a test print a label whose check digit is wrong.
+    dontlint: true,
+  });
+  return [...png];
+}
+
 export async function attachCamera(context, currentPage) {
   await context.addInitScript(
     `if (navigator.mediaDevices) (${pointCameraAtCanvas})()`,
   );
-  const holdUp = png =>
-    currentPage().evaluate(bytes => window.holdUpLabel(bytes), png);
+  async function showAll(columns) {
+    const pngs = await Promise.all(
+      columns.map(column => Promise.all(column.map(print))),
+    );
+    await currentPage().evaluate(all => window.holdUpSymbols(all), pngs);
+  }
 
   return {
     /** Holds a printed label in view until `clear`. GS1 text is bracketed. */
-    async show(text, symbology = 'dataMatrix') {
-      const png = await bwipjs.toBuffer({
-        ...SYMBOLOGIES[symbology],
-        text,
-        // Lets a test print a label whose check digit is wrong.
-        dontlint: true,
-      });
-      await holdUp([...png]);
-    },
-    clear: () => holdUp(undefined),
+    show: (printed, symbology) => showAll([[{ printed, symbology }]]),
+    /** The same for columns of `{ printed, symbology }`, as pictures.js makes. */
+    showAll,
+    clear: () => showAll([]),
     allow: () => context.grantPermissions(['camera']),
     async deny() {
       await context.clearPermissions();

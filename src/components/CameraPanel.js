@@ -11,15 +11,33 @@ import Viewfinder from './Viewfinder';
 
 const SHARE_OF_WINDOW = 0.23;
 
-/** The viewfinder, or why there is none. `fallback` says what can be done without a camera. */
+// What Scan needs besides: its title, the counter, one row and the footer.
+const ROOM_FOR_THE_REST = 8 * sizes.target;
+
+function heightIn(window, large) {
+  const usual = Math.min(
+    Math.max(window.height * SHARE_OF_WINDOW, sizes.viewfinderMin),
+    sizes.viewfinderMax,
+  );
+  return Math.round(
+    large ? Math.max(window.height - ROOM_FOR_THE_REST, usual * 1.75) : usual,
+  );
+}
+
+/**
+ * The viewfinder, or why there is none. `fallback` says what can be done without
+ * a camera. A picture's symbols go together to `onFrame`, or else one by one to `onRead`.
+ */
 export default function CameraPanel({
   active = true,
-  caption,
+  large,
   fallback,
   onRead,
+  onFrame = symbols => symbols.forEach(symbol => onRead(symbol)),
+  ...viewfinder
 }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const window = useWindowDimensions();
   const { status, openSettings } = useCameraPermission();
   const [failed, setFailed] = useState(false);
 
@@ -41,14 +59,10 @@ export default function CameraPanel({
   return (
     <Viewfinder
       active={active}
-      height={Math.round(
-        Math.min(
-          Math.max(height * SHARE_OF_WINDOW, sizes.viewfinderMin),
-          sizes.viewfinderMax,
-        ),
-      )}
-      caption={caption}
-      onRead={onRead}
+      height={heightIn(window, large)}
+      large={large}
+      onFrame={onFrame}
+      {...viewfinder}
       onError={() => setFailed(true)}
     />
   );

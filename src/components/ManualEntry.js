@@ -1,13 +1,32 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { readScan } from '../../core/index.js';
+import useKeystrokes from '../device/useKeystrokes';
 import { CornerDownLeft, KeyboardIcon } from '../theme/icons';
 import Input from './Input';
 
-/** `onSubmit(text)` resolves to whether the text was taken. If not, it stays to be corrected. */
-export default function ManualEntry({ submitLabel, onSubmit }) {
+/**
+ * `onSubmit(text)` resolves to whether the text was taken. If not, it stays to be
+ * corrected. `onRead` gets a hardware scan made while this field has the focus.
+ */
+export default function ManualEntry({ submitLabel, onSubmit, onRead }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  const [keystrokes, keyHandlers] = useKeystrokes(takeScan);
+
+  // Text that comes in one piece was pasted, or is the keyboard's suggestion.
+  function takeScan(read, isKeyByKey) {
+    const isScan =
+      isKeyByKey && read.source === 'scanner' && readScan(read.text, read).ok;
+    if (!isScan || !onRead) {
+      return false;
+    }
+    setText(typed => typed.replace(read.text, '').trimEnd());
+    Keyboard.dismiss();
+    onRead(read);
+    return true;
+  }
 
   async function submit() {
     if (!text.trim()) {
@@ -16,6 +35,7 @@ export default function ManualEntry({ submitLabel, onSubmit }) {
       return;
     }
     setText('');
+    keystrokes.reset();
     if (!(await onSubmit(text))) {
       setText(typedSince => typedSince || text);
     }
@@ -33,7 +53,9 @@ export default function ManualEntry({ submitLabel, onSubmit }) {
       blurOnSubmit={false}
       action={{ icon: CornerDownLeft, label: submitLabel, onPress: submit }}
       onChangeText={setText}
-      onSubmitEditing={submit}
+      onFocus={() => keystrokes.reset(text)}
+      onSubmitEditing={() => keystrokes.submit() || submit()}
+      {...keyHandlers}
     />
   );
 }

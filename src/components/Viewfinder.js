@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Camera from '../device/Camera';
 import { radii, sizes, space, themedStyles } from '../theme';
-import { Flashlight, FlashlightOff } from '../theme/icons';
+import { Expand, Flashlight, FlashlightOff, Shrink } from '../theme/icons';
 import Bar from './Bar';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -15,7 +15,9 @@ export default function Viewfinder({
   height,
   caption,
   active,
-  onRead,
+  large,
+  onResize,
+  onFrame,
   onError,
 }) {
   const { t } = useTranslation();
@@ -31,10 +33,12 @@ export default function Viewfinder({
     >
       {active && width > 0 && (
         <Camera
+          // The native views place their frame only when they start.
+          key={`${width} ${height}`}
           torch={torch}
           frame={frame}
           style={StyleSheet.absoluteFill}
-          onRead={onRead}
+          onFrame={onFrame}
           onError={onError}
         />
       )}
@@ -53,9 +57,18 @@ export default function Viewfinder({
         label={t('scanner.torch')}
         icon={torch ? Flashlight : FlashlightOff}
         color={torch ? 'navy' : 'onBand'}
-        style={[styles.torch, torch && styles.torchOn]}
+        style={[styles.button, styles.right, torch && styles.torchOn]}
         onPress={() => setTorch(!torch)}
       />
+      {onResize && (
+        <IconButton
+          label={large ? t('scanner.shrink') : t('scanner.enlarge')}
+          icon={large ? Shrink : Expand}
+          color="onBand"
+          style={[styles.button, styles.left]}
+          onPress={() => onResize(!large)}
+        />
+      )}
     </Bar>
   );
 }
@@ -116,12 +129,13 @@ const useStyles = themedStyles(colors => ({
     textAlign: 'center',
     backgroundColor: colors.scrim,
   },
-  torch: {
+  button: {
     position: 'absolute',
     top: space.md + space.sm,
-    right: space.md + space.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.scrim,
   },
+  left: { left: space.md + space.sm },
+  right: { right: space.md + space.sm },
   torchOn: { backgroundColor: colors.onBand },
 }));

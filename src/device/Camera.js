@@ -6,7 +6,8 @@ import { watchForeground } from './foreground';
 
 /**
  * The viewfinder. It reads only inside `frame`, which lies at its centre and
- * which the caller draws, and reports a label on every frame that shows it.
+ * which the caller draws. `onFrame` gets all the symbols of each picture that
+ * has any, as `[{ text, format }]`.
  */
 export default function Camera({ style, ...session }) {
   const { status } = useCameraPermission();

@@ -32,10 +32,10 @@ const emit = (name, nativeEvent) =>
   act(() => nativeView().props[name]({ nativeEvent }));
 
 async function open(props) {
-  const onRead = jest.fn();
-  render(<Camera frame={FRAME} onRead={onRead} {...props} />);
+  const onFrame = jest.fn();
+  render(<Camera frame={FRAME} onFrame={onFrame} {...props} />);
   await act(async () => {});
-  return onRead;
+  return onFrame;
 }
 
 beforeEach(() => {
@@ -45,21 +45,31 @@ beforeEach(() => {
 test.each(PAYLOADS)(
   'hands a %s read of %j to the reader',
   async (codeFormat, codeStringValue, reading) => {
-    const onRead = await open();
+    const onFrame = await open();
     expect(nativeView().props.allowedBarcodeTypes).toContain(codeFormat);
-    emit('onReadCode', { codeStringValue, codeFormat });
-    const [[{ text, format }]] = onRead.mock.calls;
+    emit('onReadCode', { codes: [{ codeStringValue, codeFormat }] });
+    const [[[{ text, format }]]] = onFrame.mock.calls;
     expect(readScan(text, { format, today: new Date() })).toMatchObject(
       reading,
     );
   },
 );
 
-test('ignores a symbol that holds no text', async () => {
-  const onRead = await open();
+test("reports a picture's symbols together, less those that hold no text", async () => {
+  const onFrame = await open();
   const codeStringValue = Platform.select({ android: null, ios: '' });
-  emit('onReadCode', { codeStringValue, codeFormat: 'qr' });
-  expect(onRead).not.toHaveBeenCalled();
+  const blank = { codeStringValue, codeFormat: 'qr' };
+  emit('onReadCode', { codes: [blank] });
+  expect(onFrame).not.toHaveBeenCalled();
+
+  const codes = PAYLOADS.map(([format, text]) => ({
+    codeStringValue: text,
+    codeFormat: format,
+  }));
+  emit('onReadCode', { codes: [blank, ...codes] });
+  expect(onFrame.mock.calls).toEqual([
+    [PAYLOADS.map(([format, text]) => ({ text, format }))],
+  ]);
 });
 
 test('reads inside the given frame, without the two-second pause', async () => {

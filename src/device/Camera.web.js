@@ -5,11 +5,11 @@ import { closeWebcam, openWebcam, setTorch } from './browser/webcam.js';
 
 const FRAME_INTERVAL_MS = 100;
 
-export default function Camera({ onRead, onError, torch, frame, style }) {
+export default function Camera({ onFrame, onError, torch, frame, style }) {
   const video = useRef(null);
   const [stream, setStream] = useState();
   const look = useEffectEvent(() => readFrame(video.current, frame));
-  const report = useEffectEvent(read => onRead(read));
+  const report = useEffectEvent(symbols => onFrame(symbols));
   const fail = useEffectEvent(error => onError?.(error));
 
   useEffect(() => {
@@ -22,9 +22,9 @@ export default function Camera({ onRead, onError, torch, frame, style }) {
           setStream(opened);
         }
         while (mounted) {
-          const read = await look();
-          if (read && mounted) {
-            report(read);
+          const symbols = await look();
+          if (symbols.length > 0 && mounted) {
+            report(symbols);
           }
           await new Promise(resolve => setTimeout(resolve, FRAME_INTERVAL_MS));
         }

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera as NativeCamera } from 'react-native-camera-kit';
 
-// Only one code in a frame is reported, so symbols that cannot hold GS1 data
-// are left out. Each platform ignores the names that belong to the other.
+// Symbols that cannot hold GS1 data are left out, so a carrier's barcode is not
+// refused aloud. Each platform ignores the names that belong to the other.
 const GS1_FORMATS = [
   'data-matrix',
   'code-128',
@@ -20,14 +20,18 @@ const GS1_FORMATS = [
 const THROTTLE_MS = 50;
 
 /** One run of the native camera, from mount to unmount. */
-export default function CameraSession({ onRead, onError, torch, frame }) {
+export default function CameraSession({ onFrame, onError, torch, frame }) {
   // A torch switched on before the camera is bound stays dark. Both platforms
   // report the first zoom at the moment of binding.
   const [isBound, setBound] = useState(false);
 
-  function report({ nativeEvent: { codeStringValue, codeFormat } }) {
-    if (codeStringValue) {
-      onRead({ text: codeStringValue, format: codeFormat });
+  // `codes` comes from our patch: the library reports only a picture's first.
+  function report({ nativeEvent: { codes } }) {
+    const symbols = codes
+      .filter(code => code.codeStringValue)
+      .map(code => ({ text: code.codeStringValue, format: code.codeFormat }));
+    if (symbols.length > 0) {
+      onFrame(symbols);
     }
   }
 

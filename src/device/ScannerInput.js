@@ -1,8 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
-import { trackKeystrokes } from './keystrokes.js';
-
-const REFOCUS_MS = 200;
+import useKeptFocus from './useKeptFocus';
+import useKeystrokes from './useKeystrokes';
 
 // These keyboards neither suggest words nor curl quotes.
 const PLAIN_KEYBOARD = Platform.select({
@@ -10,39 +9,23 @@ const PLAIN_KEYBOARD = Platform.select({
   ios: 'ascii-capable',
 });
 
-const focusedField = Platform.select({
-  web: () => TextInput.State.currentlyFocusedField(),
-  default: () => TextInput.State.currentlyFocusedInput(),
-});
-
-/** An invisible field for scanners that type like a keyboard, then Enter. */
+/** An invisible field for scanners that type like a keyboard. */
 export default function ScannerInput({ onRead }) {
   const field = useRef(null);
-  const [keystrokes] = useState(() =>
-    trackKeystrokes(() => field.current.clear()),
-  );
-
-  // The camera and dialogs take the focus and never hand it back. A field in
-  // which the operator is typing keeps it.
-  useEffect(() => {
-    const timer = setInterval(() => {
-      if (!focusedField()) {
-        field.current?.focus();
-      }
-    }, REFOCUS_MS);
-    return () => clearInterval(timer);
-  }, []);
-
-  function submit(event) {
-    const read = keystrokes.submit(event.nativeEvent.text);
-    if (read) {
+  const hasFocus = useRef(false);
+  useKeptFocus(field, hasFocus);
+  const [keystrokes, keyHandlers] = useKeystrokes(
+    read => {
       onRead(read);
-    }
-  }
+      return true;
+    },
+    () => field.current.clear(),
+  );
 
   return (
     <TextInput
       ref={field}
+      // The native projects know the field by this name.
       testID="scanner-input"
       style={styles.hidden}
       aria-hidden
@@ -56,10 +39,15 @@ export default function ScannerInput({ onRead }) {
       keyboardType={PLAIN_KEYBOARD}
       showSoftInputOnFocus={false}
       submitBehavior="submit"
-      onChange={event =>
-        keystrokes.change(event.nativeEvent.text, event.timeStamp)
-      }
-      onSubmitEditing={submit}
+      // react-native-web knows only this older name.
+      blurOnSubmit={false}
+      onFocus={() => (hasFocus.current = true)}
+      onBlur={() => {
+        hasFocus.current = false;
+        keystrokes.abandon();
+      }}
+      onSubmitEditing={keystrokes.submit}
+      {...keyHandlers}
     />
   );
 }

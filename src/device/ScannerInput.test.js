@@ -44,17 +44,42 @@ test('is hidden, opens no keyboard and keeps the focus after Enter', () => {
   expect(field().props.value).toBeUndefined();
 });
 
-test('takes the focus back, except from a field that is in use', () => {
-  render(<ScannerInput onRead={jest.fn()} />);
-  const { focus } = screen.UNSAFE_getByType(TextInput).instance;
-  const focused = jest.spyOn(TextInput.State, 'currentlyFocusedInput');
-  focus.mockClear();
+describe('the focus', () => {
+  function watch({ recorded }) {
+    render(<ScannerInput onRead={jest.fn()} />);
+    const input = screen.UNSAFE_getByType(TextInput).instance;
+    let holder = recorded === 'own' ? input : recorded;
+    jest
+      .spyOn(TextInput.State, 'currentlyFocusedInput')
+      .mockImplementation(() => holder);
+    input.isFocused.mockImplementation(() => holder === input);
+    input.blur.mockImplementation(() => (holder = null));
+    input.focus.mockClear();
+    return () => {
+      jest.advanceTimersByTime(1000);
+      screen.unmount();
+      return input.focus.mock.calls.length > 0;
+    };
+  }
 
-  focused.mockReturnValue({});
-  jest.advanceTimersByTime(1000);
-  expect(focus).not.toHaveBeenCalled();
+  test('is taken back, except from a field that is in use', () => {
+    expect(watch({ recorded: {} })()).toBe(false);
+    expect(watch({ recorded: null })()).toBe(true);
+  });
 
-  focused.mockReturnValue(null);
-  jest.advanceTimersByTime(1000);
-  expect(focus).toHaveBeenCalled();
+  test('is asked for again until the platform has given it', () => {
+    expect(watch({ recorded: 'own' })()).toBe(true);
+    const asksAgain = watch({ recorded: 'own' });
+    field().props.onFocus();
+    expect(asksAgain()).toBe(false);
+  });
+
+  test('takes an unfinished scan with it', () => {
+    const onRead = jest.fn();
+    render(<ScannerInput onRead={onRead} />);
+    field().props.onChange({ timeStamp: 0, nativeEvent: { text: LABEL } });
+    field().props.onBlur();
+    jest.advanceTimersByTime(5000);
+    expect(onRead).not.toHaveBeenCalled();
+  });
 });

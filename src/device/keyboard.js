@@ -1,11 +1,21 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+// iOS also announces a keyboard for the scanner's field, and for the shortcut
+// bar that goes with a hardware keyboard.
+const LOWEST_KEYBOARD = 120;
+
+const isKeyboard = metrics => metrics?.height >= LOWEST_KEYBOARD;
+
 export function useKeyboardOpen() {
-  const [open, setOpen] = useState(() => Keyboard.isVisible());
+  const [open, setOpen] = useState(
+    () => Keyboard.isVisible() && isKeyboard(Keyboard.metrics()),
+  );
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
+      Keyboard.addListener('keyboardDidShow', event =>
+        setOpen(isKeyboard(event.endCoordinates)),
+      ),
       Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());

@@ -4,21 +4,89 @@ const HUMAN_GAP_MS = 60;
 // Bluetooth and a busy thread cause a few long gaps; a person causes many.
 const HUMAN_SHARE = 1 / 3;
 
+// Fewer keys than this say nothing about speed.
+const SHORTEST_SCAN = 4;
+
 // A field ignores clear() once newer keys have arrived, and does not say so.
 // Only its text can tell, so it is cleared when it holds more than any one
 // label could repeat. After a single scan, serial 12 following serial 1 would
 // look like a field that had kept its text.
 const CLEAR_ABOVE = 256;
 
-/** Splits the growing text of one field into scans, and judges their speed. */
-export function trackKeystrokes(clearField) {
+// The silence that ends a scan. From a scanner that ended its last scan with a
+// key, a silence is more likely a stall of its radio, so it gets longer.
+const PAUSE_MS = 300;
+const STALL_MS = 800;
+
+// Silence is counted in ticks, since keys may be waiting behind a busy thread.
+const TICK_MS = 50;
+
+// Some scanners, such as Zebra's DataWedge, send these as text and not as keys.
+const END = /[\r\n\t]/;
+
+/**
+ * Splits the growing text of one field into scans, and judges their speed.
+ * `onRead` gets `{ text, source }`, and whether the text came key by key.
+ */
+export function trackKeystrokes({ onRead, clearField }) {
   let consumed = '';
   let isClearing = false;
-  let length = 0;
-  let slowKeys = 0;
-  let lastAt;
+  let unread = '';
+  let patience = PAUSE_MS;
+  let timer;
+  /** The keys since the last silence. */
+  let run;
 
-  function unread(text) {
+  function startRun() {
+    clearInterval(timer);
+    run = { start: unread.length, changes: 0, slowKeys: 0 };
+  }
+
+  function reset(text = '') {
+    consumed = text;
+    unread = '';
+    startRun();
+  }
+
+  /** Stray keys from before a scan are left out of it. */
+  function pendingRead() {
+    const text = unread.slice(run.start);
+    return text.length >= SHORTEST_SCAN &&
+      run.slowKeys < text.length * HUMAN_SHARE
+      ? { text, source: 'scanner' }
+      : { text: unread, source: 'typed' };
+  }
+
+  function end(nextPatience) {
+    const read = pendingRead();
+    const isKeyByKey = run.changes >= SHORTEST_SCAN;
+    patience = nextPatience;
+    reset(consumed + unread);
+    if (clearField && consumed.length > CLEAR_ABOVE) {
+      isClearing = true;
+      clearField();
+    }
+    return read.text !== '' && onRead(read, isKeyByKey);
+  }
+
+  // A person pauses in the middle of a serial, so typing waits for Enter.
+  function awaitSilence() {
+    let silence = 0;
+    clearInterval(timer);
+    timer = setInterval(() => {
+      silence += TICK_MS;
+      if (silence < patience) {
+        return;
+      }
+      if (pendingRead().source === 'scanner') {
+        end(PAUSE_MS);
+      } else {
+        startRun();
+      }
+    }, TICK_MS);
+  }
+
+  function unreadIn(text) {
     if (!text.startsWith(consumed)) {
       const isBackspace = !isClearing && consumed.startsWith(text);
       consumed = isBackspace ? text : '';
@@ -27,32 +95,40 @@ export function trackKeystrokes(clearField) {
     return text.slice(consumed.length);
   }
 
+  function grow(text, at) {
+    // Android merges changes that wait for JavaScript.
+    const added = text.length - unread.length;
+    if (added > 0 && (at - run.lastAt) / added > HUMAN_GAP_MS) {
+      run.slowKeys += added;
+    }
+    unread = text;
+    run.start = Math.min(run.start, text.length);
+    run.changes += 1;
+    run.lastAt = text === '' ? undefined : at;
+  }
+
+  startRun();
   return {
     /** `at` is when the key arrived, which can be long before it is handled. */
     change(text, at) {
-      // Android merges changes that wait for JavaScript.
-      const added = unread(text).length - length;
-      if (length > 0 && added > 0 && (at - lastAt) / added > HUMAN_GAP_MS) {
-        slowKeys += added;
+      let rest = unreadIn(text);
+      for (let to = rest.search(END); to >= 0; to = rest.search(END)) {
+        grow(rest.slice(0, to), at);
+        end(STALL_MS);
+        consumed += rest[to];
+        rest = rest.slice(to + 1);
       }
-      length += added;
-      lastAt = at;
+      grow(rest, at);
+      awaitSilence();
     },
 
-    /** Gives the scan that Enter ended, or nothing after a bare Enter. */
-    submit(text) {
-      const scan = unread(text);
-      const isTyped = slowKeys >= scan.length * HUMAN_SHARE;
-      consumed = text;
-      length = 0;
-      slowKeys = 0;
-      if (text.length > CLEAR_ABOVE) {
-        isClearing = true;
-        clearField();
-      }
-      return scan
-        ? { text: scan, source: isTyped ? 'typed' : 'scanner' }
-        : undefined;
-    },
+    /** Enter or Tab. Gives what `onRead` returns, or false if there was no text. */
+    submit: () => end(STALL_MS),
+
+    /** A scan that lost its field half way could read as a shorter serial. */
+    abandon: () => reset(consumed + unread),
+
+    /** Starts afresh with the field's `text`. */
+    reset,
   };
 }

@@ -1,3 +1,4 @@
+/* global performance */
 import { packArchive } from '../device/archive';
 import { openDatabase } from '../device/database';
 import { watchForeground } from '../device/foreground';
@@ -30,6 +31,7 @@ export const {
   watchForeground,
   watchNetwork,
   now: () => Date.now(),
+  elapsed: () => performance.now(),
   openSocket: url => new WebSocket(url),
   after(ms, task) {
     const timer = setTimeout(task, ms);

@@ -3,19 +3,18 @@ import Camera from '../../../src/device/Camera';
 import { openDatabase } from '../../../src/device/database';
 import { getDeviceId } from '../../../src/device/identity';
 
-const VIEW = { width: 360, height: 220 };
-const reads = [];
+const pictures = [];
 const root = createRoot(document.getElementById('root'));
 
 const startCamera = frame =>
   root.render(
     <Camera
       frame={frame}
-      style={VIEW}
-      onRead={read => reads.push(read)}
+      style={frame}
+      onFrame={symbols => pictures.push(symbols)}
       onError={reportError}
     />,
   );
 
-Object.assign(window, { openDatabase, getDeviceId, startCamera, reads });
+Object.assign(window, { openDatabase, getDeviceId, startCamera, pictures });
 navigator.serviceWorker.register('offline.js');

@@ -20,25 +20,22 @@ const CAMERA_KIT_FORMATS = {
 const OPTIONS = {
   formats: Object.keys(CAMERA_KIT_FORMATS),
   textMode: 'Plain',
-  maxNumberOfSymbols: 1,
 };
 
 const context = new OffscreenCanvas(1, 1).getContext('2d', {
   willReadFrequently: true,
 });
 
-/** The first label in an ImageBitmap, as a phone's camera reports it. */
+/** Every symbol in an ImageBitmap, as a phone's camera reports them. */
 expose(async picture => {
   const { width, height } = picture;
   Object.assign(context.canvas, { width, height });
   context.drawImage(picture, 0, 0);
   picture.close();
   const pixels = context.getImageData(0, 0, width, height);
-  const [label] = await readBarcodes(pixels, OPTIONS);
-  return (
-    label && {
-      text: label.text,
-      format: CAMERA_KIT_FORMATS[label.format] ?? 'unknown',
-    }
-  );
+  const symbols = await readBarcodes(pixels, OPTIONS);
+  return symbols.map(({ text, format }) => ({
+    text,
+    format: CAMERA_KIT_FORMATS[format] ?? 'unknown',
+  }));
 });

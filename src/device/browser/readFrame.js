@@ -13,13 +13,13 @@ function skipUnreadyFrame(error) {
 export async function readFrame(video, frame) {
   const { videoWidth, videoHeight, clientWidth, clientHeight } = video;
   if (video.readyState < video.HAVE_CURRENT_DATA || clientWidth === 0) {
-    return undefined;
+    return [];
   }
   const zoom = Math.max(clientWidth / videoWidth, clientHeight / videoHeight);
   const width = Math.min(frame.width / zoom, videoWidth);
   const height = Math.min(frame.height / zoom, videoHeight);
   if (width < 1 || height < 1) {
-    return undefined;
+    return [];
   }
   const picture = await createImageBitmap(
     video,
@@ -29,7 +29,7 @@ export async function readFrame(video, frame) {
     height,
   ).catch(skipUnreadyFrame);
   if (!picture) {
-    return undefined;
+    return [];
   }
   decode ??= wrap(
     new Worker(new URL('./decoder.worker.js', import.meta.url), {

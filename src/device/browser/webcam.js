@@ -1,6 +1,6 @@
 export const openWebcam = async () =>
   navigator.mediaDevices.getUserMedia({
-    video: { facingMode: 'environment', width: 1280, height: 720 },
+    video: { facingMode: 'environment', width: 1920, height: 1080 },
   });
 
 export const closeWebcam = stream =>

@@ -1,6 +1,10 @@
 export default {
   scanner: {
     torch: 'Torch',
+    enlarge: 'Enlarge the viewfinder',
+    shrink: 'Shrink the viewfinder',
+    cameraOff: 'Turn the camera off',
+    cameraOn: 'Turn the camera on',
     typeCode: 'Type a code',
     denied: 'Camera access is off',
     failed: 'The camera did not start',
@@ -11,9 +15,15 @@ export default {
     useCamera: 'Use the camera',
     hardwareReady: 'Hardware scanner ready',
     typeInstead: 'You can still type codes below.',
-    blocked: 'Manual entry is off too, so scanning is blocked.',
+    blocked:
+      'Manual entry is off too, so scanning is blocked until the camera is allowed. A hardware scanner still works.',
     notHere: 'Scan not taken: go back to scan it',
     notYet: 'Scan not taken: wait a moment and scan it again',
+  },
+  serialQuestion: {
+    title: 'Which serial is printed?',
+    text: 'The scanner may have run the serial (21) into a lot or a date. Your answer holds for this product.',
+    take: 'Take this serial',
   },
   settings: {
     title: 'Settings',

@@ -1,6 +1,10 @@
 export default {
   scanner: {
     torch: 'Linterna',
+    enlarge: 'Ampliar el visor',
+    shrink: 'Reducir el visor',
+    cameraOff: 'Apagar la cámara',
+    cameraOn: 'Encender la cámara',
     typeCode: 'Escribe un código',
     denied: 'Sin acceso a la cámara',
     failed: 'La cámara no se inició',
@@ -11,9 +15,15 @@ export default {
     useCamera: 'Usar la cámara',
     hardwareReady: 'Lector externo listo',
     typeInstead: 'Aún puedes escribir los códigos abajo.',
-    blocked: 'La entrada manual está desactivada: no se puede escanear.',
+    blocked:
+      'La entrada manual también está desactivada: no se puede escanear hasta permitir la cámara. Un lector externo sí funciona.',
     notHere: 'Lectura no registrada: vuelve atrás para escanearla',
     notYet: 'Lectura no registrada: espera un momento y repítela',
+  },
+  serialQuestion: {
+    title: '¿Qué serie está impresa?',
+    text: 'El lector puede haber unido la serie (21) a un lote o una fecha. Tu respuesta vale para este producto.',
+    take: 'Usar esta serie',
   },
   settings: {
     title: 'Ajustes',

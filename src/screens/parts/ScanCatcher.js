@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { buzz } from '../../device/haptics';
 import ScannerInput from '../../device/ScannerInput';
-import { useSettings } from '../../store';
 import { showToast } from '../../utils/toast';
 
 /**
@@ -12,14 +11,11 @@ import { showToast } from '../../utils/toast';
 export default function ScanCatcher({ refusal, onRead }) {
   const { t } = useTranslation();
   const focused = useIsFocused();
-  const usesScanner = useSettings(settings => settings.scanMode === 'scanner');
 
   function refuse() {
     buzz('refused');
     showToast('danger', refusal ?? t('scanner.notHere'));
   }
 
-  return usesScanner && focused ? (
-    <ScannerInput onRead={onRead ?? refuse} />
-  ) : null;
+  return focused ? <ScannerInput onRead={onRead ?? refuse} /> : null;
 }

@@ -5,28 +5,46 @@ import HardwarePanel from '../../components/HardwarePanel';
 import { useKeyboardOpen } from '../../device/keyboard';
 import ScannerInput from '../../device/ScannerInput';
 import { useSettings } from '../../store';
+import { showError } from '../../utils/toast';
 
-/** The camera or the hardware scanner, whichever is chosen. `behindDialog` frees the focus. */
-export default function Scanner({ caption, fallback, behindDialog, onRead }) {
+const resize = largeViewfinder =>
+  useSettings.getState().choose({ largeViewfinder }).catch(showError);
+
+/**
+ * The camera and the hardware scanner together. Reads go to `onRead`, except
+ * that an `onFrame` gets the camera's whole pictures. `behindDialog` frees the focus.
+ */
+export default function Scanner({
+  caption,
+  fallback,
+  behindDialog,
+  onRead,
+  onFrame,
+}) {
   const { t } = useTranslation();
   const focused = useIsFocused();
   const keyboardOpen = useKeyboardOpen();
-  const mode = useSettings(settings => settings.scanMode);
+  const usesCamera = useSettings(settings => settings.scanMode === 'camera');
+  const large = useSettings(settings => settings.largeViewfinder);
 
-  if (mode === 'scanner') {
-    return (
-      <HardwarePanel title={t('scanner.hardwareReady')} caption={caption}>
-        {focused && !behindDialog && <ScannerInput onRead={onRead} />}
-      </HardwarePanel>
-    );
-  }
-  // A small phone has room for the keyboard or the viewfinder, not both.
-  return keyboardOpen ? null : (
-    <CameraPanel
-      active={focused}
-      caption={caption}
-      fallback={fallback}
-      onRead={onRead}
-    />
+  return (
+    <>
+      {/* A small phone has room for the keyboard or the viewfinder, not both. */}
+      {usesCamera && !keyboardOpen && (
+        <CameraPanel
+          active={focused}
+          large={large}
+          caption={caption}
+          fallback={fallback}
+          onResize={resize}
+          onRead={onRead}
+          onFrame={onFrame}
+        />
+      )}
+      {!usesCamera && (
+        <HardwarePanel title={t('scanner.hardwareReady')} caption={caption} />
+      )}
+      {focused && !behindDialog && <ScannerInput onRead={onRead} />}
+    </>
   );
 }

@@ -1,0 +1,31 @@
+import { useEffect, useRef, useState } from 'react';
+import { trackKeystrokes } from './keystrokes.js';
+
+/** A `trackKeystrokes` for the life of a field, and the TextInput props that feed it. */
+export default function useKeystrokes(onRead, clearField) {
+  const latest = useRef(onRead);
+  useEffect(() => {
+    latest.current = onRead;
+  });
+  const [keystrokes] = useState(() =>
+    trackKeystrokes({
+      onRead: (read, isKeyByKey) => latest.current(read, isKeyByKey),
+      clearField,
+    }),
+  );
+  useEffect(() => keystrokes.abandon, [keystrokes]);
+
+  return [
+    keystrokes,
+    {
+      onChange: event =>
+        keystrokes.change(event.nativeEvent.text, event.timeStamp),
+      // In a browser. On phones the native projects turn Tab into text.
+      onKeyPress(event) {
+        if (event.nativeEvent.key === 'Tab' && keystrokes.submit()) {
+          event.preventDefault();
+        }
+      },
+    },
+  ];
+}
