@@ -1,10 +1,10 @@
 import { send } from '../api.js';
 import Action from '../components/Action.js';
 import Chip from '../components/Chip.js';
-import CsvImport from '../components/CsvImport.js';
 import Listing from '../components/Listing.js';
 import PickListFields, { pickListOf } from '../components/PickListFields.js';
 import Section from '../components/Section.js';
+import SpreadsheetImport from '../components/SpreadsheetImport.js';
 import Time from '../components/Time.js';
 import { usePlaceNames } from '../queries.js';
 import { capitalised } from '../words.js';
@@ -62,11 +62,11 @@ export default function PickLists() {
       title="Picking lists"
       actions={
         <>
-          <CsvImport path="/picklists/import">
+          <SpreadsheetImport path="/picklists/import">
             Columns: List, Operation, Location, GTIN, Quantity and, if you wish,
-            Counterpart. Each row is one line. An open list of the same name is
-            replaced.
-          </CsvImport>
+            Counterpart. Each row is one line. An open list of the same name,
+            operation and location is replaced.
+          </SpreadsheetImport>
           <Action
             label="Add list"
             look="primary"
@@ -83,7 +83,7 @@ export default function PickLists() {
         path="/picklists"
         columns={columns}
         actions={actions}
-        empty="No picking lists yet. Add one, or import a CSV file."
+        empty="No picking lists yet. Add one, or import a spreadsheet."
       />
     </Section>
   );

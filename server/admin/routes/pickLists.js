@@ -1,6 +1,6 @@
 import { listOf, objectOf, TEXT, TIME } from '../../http/schemas.js';
 import { changeCatalogue, deleteFromCatalogue } from '../catalogue/change.js';
-import { importPickLists, savePickList } from '../catalogue/pickLists.js';
+import { PICK_LIST_IMPORT, savePickList } from '../catalogue/pickLists.js';
 import {
   BY_ID,
   INTEGER,
@@ -111,7 +111,7 @@ export default function pickLists(app, route) {
 
   offerImport(app, route, {
     path: '/picklists/import',
-    summary: 'Add and replace picking lists from a CSV file',
-    importFile: importPickLists,
+    summary: 'Add and replace picking lists from a spreadsheet',
+    ...PICK_LIST_IMPORT,
   });
 }
