@@ -191,4 +191,3 @@ async function plan(scope, rows) {
 }
 
 export const PICK_LIST_IMPORT = { columns: COLUMNS, plan };
-export const importPickLists = plan;
