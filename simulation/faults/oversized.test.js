@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { Readable } from 'node:stream';
 import { test } from 'node:test';
 import { MAX_CODES_PER_EVENT } from '../../core/index.js';
-import { MAX_CSV_BYTES } from '../../server/admin/limits.js';
+import { MAX_SPREADSHEET_BYTES } from '../../core/spreadsheets.js';
 import { assertRefused, openSocket } from '../../server/testing/index.js';
 import { beginRequest, enrolClient, send } from './support/client.js';
 import { createDeployment } from './support/deployment.js';
@@ -120,7 +120,10 @@ test(
           [header, '"'],
           [header, 'x\n'],
         ]) {
-          const file = start.padEnd(sized(50000, MAX_CSV_BYTES), filler);
+          const file = start.padEnd(
+            sized(50000, MAX_SPREADSHEET_BYTES),
+            filler,
+          );
           assertRefused(await send(url, file, asCsv), 422, 'csv_invalid');
         }
       }
