@@ -43,7 +43,7 @@ async function findCamera() {
 export async function show(codeStringValue, codeFormat = 'data-matrix') {
   const { onReadCode } = (await findCamera()).props;
   await act(async () =>
-    onReadCode({ nativeEvent: { codeStringValue, codeFormat } }),
+    onReadCode({ nativeEvent: { codes: [{ codeStringValue, codeFormat }] } }),
   );
 }
 
@@ -51,5 +51,8 @@ export async function scanWithHardware(text) {
   const field = await screen.findByTestId('scanner-input', {
     includeHiddenElements: true,
   });
-  await act(async () => field.props.onSubmitEditing({ nativeEvent: { text } }));
+  await act(async () => {
+    field.props.onChange({ nativeEvent: { text } });
+    field.props.onSubmitEditing();
+  });
 }
