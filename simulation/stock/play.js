@@ -1,165 +1,166 @@
 import assert from 'node:assert/strict';
-import { DAY_MS, OPERATIONS } from '../../core/index.js';
-import { item, PARTNER_GLN, sscc } from '../../server/ledger/testing/events.js';
-import { addCompany } from '../../server/testing/index.js';
-import { begin, enrolPhone, scan } from '../support/operator.js';
+import { DAY_MS } from '../../core/index.js';
+import { inviteOperator } from '../../server/testing/index.js';
+import { createPoller } from '../support/epcisReader.js';
+import { createPhone, PIN } from '../support/phone.js';
 import { seededRandom } from '../support/seededRandom.js';
+import { CarelessOperator } from './carelessOperator.js';
+import { copyCompany } from './company.js';
+import { Floor } from './floor.js';
+import { Operator } from './operator.js';
 
-const STEPS = 40;
+const ACTS = 50;
+const CLOSING_ROUNDS = 8;
 const MINUTE_MS = 60000;
 
-// Few codes, so that events collide.
-const CONTAINERS = [1, 2, 3, 4].map(sscc);
-const KEYS = [...CONTAINERS, ...[1, 2, 3, 4, 5, 6].map(n => item(n, n % 2))];
+const PAUSES = [1000, 1000, 5000, 20000, MINUTE_MS, 2 * MINUTE_MS];
+const SKEWS = [0, 4, 6, -3, 60, -60]
+  .map(minutes => minutes * MINUTE_MS)
+  .concat(DAY_MS, -DAY_MS);
 
-const OPS = [
-  ...Array(5).fill('aggregation'),
-  ...Array(3).fill('receipt'),
-  ...Array(3).fill('shipment'),
-  ...Array(2).fill('disaggregation'),
-  'return',
-  'destruction',
-  'inventory',
-];
-
-const SKEWS = [0, 4, 6, -3, 90, -90].map(minutes => minutes * MINUTE_MS);
-
-// Two at the warehouse and one elsewhere, or one at each site.
-const CREWS = [
-  [0, 1, 2],
-  [0, 1, 3],
-  [0, 2, 3],
-];
+/** Sample operators: one at the warehouse, the factory and the distribution point. */
+export const ONE_AT_EACH_SITE = [0, 2, 3];
 
 /** Loses some requests and some replies, and delivers some requests twice. */
 const unreliably = random => async (config, send) => {
   const luck = random.next();
-  if (luck < 0.05) {
+  if (luck < 0.04) {
     throw new Error('request lost');
   }
-  if (luck < 0.1) {
+  if (luck < 0.12) {
     await send(config).catch(() => {});
   }
-  const response = await send(config).catch(error => error);
-  if (luck > 0.88) {
+  if (luck < 0.09) {
     throw new Error('reply lost');
   }
-  if (response instanceof Error) {
-    throw response;
-  }
-  return response;
+  return send(config);
 };
 
-async function randomEvent(phone, random) {
-  const op = random.pick(OPS);
-  const { locations, location } = phone.reference;
-  const others = locations.filter(({ id }) => id !== location.id);
-  await begin(phone, op, {
-    to: random.pick([PARTNER_GLN, ...others.map(site => site.gln)]),
-  });
-  if (OPERATIONS[op].hasParent) {
-    await scan(phone, random.pick(random.next() < 0.9 ? CONTAINERS : KEYS));
-    await phone.draft.answer(true);
-  }
-  if (op === 'disaggregation' && random.next() < 0.4) {
-    await phone.draft.setAllChildren(true);
-  } else {
-    const count = op === 'destruction' ? 1 : random.pick([1, 2, 3, 4]);
-    for (let n = 0; n < count; n += 1) {
-      await scan(phone, random.pick(KEYS));
+async function enrol(day, index, deviceId) {
+  const { world, company, random, uploads } = day;
+  async function send(config) {
+    const response = await world.send(config);
+    if (config.url === '/events') {
+      const body = JSON.parse(config.data);
+      if (!uploads.has(body.id)) {
+        uploads.set(body.id, { index, deviceId, body });
+      }
     }
+    return response;
   }
-  const { problems } = await phone.draft.review();
-  if (phone.draft.finishObstacle || problems.length > 0) {
-    await phone.draft.close();
-    return undefined;
-  }
-  return phone.draft.confirm().catch(error => {
-    // A pull can land between Review and Confirm.
-    if (error.code !== 'has_problems') {
-      throw error;
-    }
-    return phone.draft.close();
+  const phone = createPhone({ now: world.now, send, deviceId });
+  phone.skew = random.pick(SKEWS);
+  await phone.launch();
+  await phone.session.enrol({
+    ...company.demo.operators[index],
+    server: company.url,
+    invitationCode: await inviteOperator(company, index),
   });
+  await world.quiet();
+  phone.intercept = unreliably(seededRandom(random.next()));
+  return phone;
 }
 
-/** Takes the rejected codes out of each failed event, as an operator would. */
-async function mendFailed(phone) {
-  const events = await phone.events.list({ limit: STEPS });
-  for (const { id, errorKeys, parentKey } of events.filter(
-    e => e.status === 'failed',
-  )) {
-    await phone.draft.open(id);
-    // Review holds Retry back until it lists no problem.
-    let marked = errorKeys;
-    while (marked.length > 0) {
-      const wrong = marked.includes(parentKey)
-        ? phone.draft.rows.map(row => row.key)
-        : marked;
-      for (const key of wrong) {
-        await phone.draft.remove(key);
-      }
-      marked = (await phone.draft.review()).problems.map(row => row.key);
-      assert.ok(wrong.length > 0 || marked.length === 0, 'an edit can end');
+async function disturb(operator) {
+  const { phone, random } = operator;
+  const luck = random.next();
+  if (luck < 0.15) {
+    phone.setOnline(!phone.online);
+    operator.note(phone.online ? 'is online' : 'is offline');
+  } else if (luck < 0.22) {
+    phone.skew = random.pick(SKEWS);
+    operator.note(`has a clock that is ${phone.skew / MINUTE_MS} min ahead`);
+  } else if (luck < 0.23) {
+    // Hashing a PIN is slow, so only a phone that needs one gets one.
+    await phone.session.setPin(PIN);
+    await operator.restartPhone();
+  } else if (luck < 0.4 && !operator.job) {
+    await operator.mendFailed();
+  }
+}
+
+async function voidAnEvent({ company, random, uploads, voided, note }) {
+  const id = random.pick([...uploads.keys()].filter(one => !voided.has(one)));
+  if (id) {
+    note(`the administrator voids ${id}`);
+    await company.admin.ok('POST', `/events/${id}/void`, { reason: 'Wrong' });
+    voided.add(id);
+  }
+}
+
+const isBusy = ({ job, phone }) =>
+  job || phone.events.pendingCount + phone.events.failedCount > 0;
+
+/** The network mends, every draft is confirmed, and every phone catches up. */
+async function closeDay({ operators, world }) {
+  for (const { phone } of operators) {
+    phone.intercept = (config, send) => send(config);
+    phone.setOnline(true);
+  }
+  for (let round = 0; operators.some(isBusy); round += 1) {
+    assert.ok(round < CLOSING_ROUNDS, 'all work reaches the server');
+    for (const operator of operators.filter(isBusy)) {
+      await world.quiet();
+      world.wait(1000);
+      await operator.phone.sync.sync();
+      await (operator.job ? operator.confirm() : operator.mendFailed());
     }
-    await phone.draft.confirm();
+    await world.quiet();
+  }
+  for (const { phone, name } of operators) {
+    assert.ok(await phone.sync.sync(), `${name} syncs`);
   }
 }
 
 /**
- * One seed: three phones work through faults, and then all catch up. Gives the
- * company, the phones, and the ids that each phone confirmed, in order.
+ * One working day of five operators at three sites. `withMistakes` adds wrong
+ * scans and voids. `note` is told of all that happens, and `tally` of each case
+ * that is worth counting.
+ *
+ * Gives the day, with its `floor`, the `uploads` that the server accepted, in
+ * order and by id, the ids that were `voided`, and a partner's `poller`.
  */
-export async function play(world, seed) {
+export async function play(world, seed, { withMistakes, note, tally }) {
+  world.rewind();
   const random = seededRandom(seed);
-  world.restart();
-  const company = await addCompany(world.server, `Seed ${seed}`);
-  const phones = [];
-  for (const operator of random.pick(CREWS)) {
-    const { now, send } = world;
-    const phone = await enrolPhone(company, operator, { now, send });
-    phone.intercept = unreliably(random);
-    phones.push(Object.assign(phone, { confirmed: [] }));
+  const company = await copyCompany(world.server);
+  const day = {
+    world,
+    company,
+    random,
+    note,
+    tally,
+    floor: new Floor(),
+    operators: [],
+    uploads: new Map(),
+    voided: new Set(),
+    poller: createPoller(company),
+    quiet: world.quiet,
+    moment: () => world.wait(500),
+    isInOpenDraft: thing =>
+      day.operators.some(({ job }) => job?.scanned.has(thing)),
+  };
+  const Kind = withMistakes ? CarelessOperator : Operator;
+  for (const index of [...ONE_AT_EACH_SITE, 1, random.pick(ONE_AT_EACH_SITE)]) {
+    const { locationType } = company.demo.operators[index];
+    const name = `${locationType}-${day.operators.length}`;
+    day.operators.push(new Kind(day, await enrol(day, index, name), name));
   }
 
-  for (let step = 0; step < STEPS; step += 1) {
-    world.wait(random.pick([0, 1, 900, MINUTE_MS, 20 * MINUTE_MS, DAY_MS / 4]));
-    const phone = random.pick(phones);
-    const luck = random.next();
-    if (luck < 0.2) {
-      phone.setOnline(!phone.online);
-    } else if (luck < 0.3) {
-      phone.skew = random.pick([...SKEWS, DAY_MS, -DAY_MS]);
-    } else if (luck < 0.33) {
-      await phone.restart();
-    } else if (luck < 0.4) {
-      await mendFailed(phone);
+  for (let act = 0; act < ACTS; act += 1) {
+    world.wait(random.pick(PAUSES));
+    const operator = random.pick(day.operators);
+    await disturb(operator);
+    await world.quiet();
+    await operator.act();
+    await world.quiet();
+    if (withMistakes && random.next() < 0.05) {
+      await voidAnEvent(day);
     }
-    const event = await randomEvent(phone, random);
-    if (event) {
-      phone.confirmed.push(event.id);
-    }
-    // Otherwise its sync runs on beside the next phone's work.
-    if (random.next() < 0.7) {
-      await phone.sync.sync();
+    if (random.next() < 0.08) {
+      await day.poller.poll();
     }
   }
-
-  for (const phone of phones) {
-    phone.intercept = (config, send) => send(config);
-    phone.setOnline(true);
-    await phone.sync.sync();
-    for (
-      let round = 0;
-      phone.events.failedCount > 0 && round < STEPS;
-      round += 1
-    ) {
-      await mendFailed(phone);
-      await phone.sync.sync();
-    }
-  }
-  for (const phone of phones) {
-    await phone.sync.sync();
-  }
-  return { company, phones };
+  await closeDay(day);
+  return day;
 }

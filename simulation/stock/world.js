@@ -1,61 +1,71 @@
+import { existsSync } from 'node:fs';
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 import axios from 'axios';
-import { startSct } from '../../server/testing/commandLine.js';
-import { isPostgres, startTestServer } from '../../server/testing/index.js';
+import {
+  isPostgres,
+  startPeer,
+  startTestServer,
+} from '../../server/testing/index.js';
 
 const START = Date.UTC(2031, 2, 3, 8);
 
-/** Hands a request to the server in this process, with no socket between. */
-const inProcess = app => async config => {
-  const reply = await app.inject({
+// Syncing each commit to a disk would take most of a seed's time.
+const MEMORY_FOLDER = '/dev/shm';
+if (existsSync(MEMORY_FOLDER)) {
+  process.env.TMPDIR = MEMORY_FOLDER;
+}
+
+/** An axios adapter that hands a request to a server with no socket between. */
+async function inject({ app }, config) {
+  const { statusCode, headers, body } = await app.inject({
     method: config.method,
     url: axios.getUri(config),
     headers: config.headers.toJSON(),
     payload: config.data,
   });
-  const response = { status: reply.statusCode, data: reply.body, config };
-  if (reply.statusCode >= 300) {
+  const response = { status: statusCode, headers, data: body, config };
+  if (!config.validateStatus(statusCode)) {
     throw Object.assign(new Error('refused'), { response });
   }
   return response;
-};
+}
 
-/** On SQLite the server keeps the simulation's clock, so days pass at once. */
-async function oneProcess() {
+/**
+ * The real server on a clock that moves only with `wait`. On PostgreSQL two
+ * servers share the database, and take the phones' requests in turn.
+ */
+export async function startWorld() {
   let time = START;
   const now = () => time;
   const server = await startTestServer({ now });
+  const servers = [server];
+  if (isPostgres) {
+    servers.unshift(await startPeer(server, { now }));
+  }
+  let sent = 0;
+  let answered = 0;
   return {
     server,
     now,
-    send: inProcess(server.app),
-    restart: () => (time = START),
     wait: ms => (time += ms),
-    close: server.close,
-  };
-}
+    rewind: () => (time = START),
 
-/** On PostgreSQL, requests go to two server processes in turn, in real time. */
-async function twoProcesses() {
-  const server = await startTestServer();
-  const peers = [0, 1].map(() =>
-    startSct(server.store, 'serve', '--port', '0'),
-  );
-  const urls = await Promise.all(
-    peers.map(peer => peer.printed(/(http:\/\/127\.0\.0\.1:\d+)\D/)),
-  );
-  const overHttp = axios.getAdapter('http');
-  let requests = 0;
-  return {
-    server,
-    now: Date.now,
-    send: config => overHttp({ ...config, baseURL: urls[requests++ % 2] }),
-    restart() {},
-    wait() {},
+    send: config =>
+      inject(servers[sent++ % servers.length], config).finally(
+        () => answered++,
+      ),
+
+    /** Resolves once no phone is waiting for a reply. */
+    async quiet() {
+      do {
+        await nextLoopTurn();
+      } while (answered < sent);
+    },
+
     async close() {
-      await Promise.all(peers.map(peer => peer.stop()));
-      await server.close();
+      for (const each of servers) {
+        await each.close();
+      }
     },
   };
 }
-
-export const startWorld = isPostgres ? twoProcesses : oneProcess;
