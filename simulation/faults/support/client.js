@@ -36,8 +36,13 @@ export function send(url, body, options = {}) {
 }
 
 /** An enrolled device with no app. `upload(body)` posts an event and gives the status. */
-export async function enrolClient(deployment, { url }, deviceId = 'phone') {
-  const enrolment = { ...(await deployment.enrolment()), deviceId };
+export async function enrolClient(
+  deployment,
+  { url },
+  deviceId = 'phone',
+  operator = 0,
+) {
+  const enrolment = { ...(await deployment.enrolment(operator)), deviceId };
   const { body: session } = await send(
     `${url}/enrol`,
     JSON.stringify(enrolment),
@@ -45,6 +50,7 @@ export async function enrolClient(deployment, { url }, deviceId = 'phone') {
   const token = session.accessToken;
   let drawn = 0;
   return {
+    session,
     token,
     upload: async body => (await send(`${url}/events`, body, { token })).status,
 
