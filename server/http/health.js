@@ -1,4 +1,4 @@
-import { objectOf, TEXT } from './schemas.js';
+import { objectOf, TEXT, TIME } from './schemas.js';
 
 export default async function healthRoutes(app) {
   app.get(
@@ -7,13 +7,13 @@ export default async function healthRoutes(app) {
       // A monitor's calls would drown the log.
       logLevel: app.log.level === 'info' ? 'warn' : undefined,
       schema: {
-        summary: 'Whether the server can read its database',
-        response: { 200: objectOf({ status: TEXT }) },
+        summary: 'Whether the server can read its database, and its time',
+        response: { 200: objectOf({ status: TEXT, serverTime: TIME }) },
       },
     },
     async () => {
       await app.db.selectFrom('installation').select('name').limit(1).execute();
-      return { status: 'ok' };
+      return { status: 'ok', serverTime: new Date(app.now()).toISOString() };
     },
   );
 }

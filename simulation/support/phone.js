@@ -37,6 +37,7 @@ function memoryStorage(values) {
  * now           the true time, to which `skew` is added
  *
  * Set `online`, `skew` or `intercept(config, send)` on the phone at any time.
+ * Add to `slept` any time for which its monotonic clock stood still.
  */
 export function createPhone(options = {}) {
   const {
@@ -49,6 +50,7 @@ export function createPhone(options = {}) {
   const phone = {
     online: true,
     skew: 0,
+    slept: 0,
     intercept: (config, next) => next(config),
     buzzes: [],
     databases: new Map(),
@@ -79,6 +81,7 @@ export function createPhone(options = {}) {
       storage: whileAlive(memoryStorage(phone.values)),
       getDeviceId: async () => deviceId,
       now: () => now() + phone.skew,
+      elapsed: () => now() - phone.slept,
       buzz: kind => phone.buzzes.push(kind),
       watchNetwork: network.watch,
       watchForeground: foreground.watch,

@@ -31,6 +31,8 @@ export function sessionCalls(request) {
     holds: list('/holds'),
     products: list('/products', BULK_TIMEOUT_MS),
 
+    time: () => request({ url: '/health', expects: reply => reply.serverTime }),
+
     stock: (locationId, cursor, lastEventId) =>
       request({
         url: '/stock',

@@ -1,6 +1,7 @@
 import {
   epcUri,
   keyFromUri,
+  MAX_CLOCK_LEAD_MS,
   MAX_CODES_PER_EVENT,
   routeOf,
 } from '../../core/index.js';
@@ -61,14 +62,39 @@ export function eventBody({ event, codes, report, device, prefixes }) {
   };
 }
 
-/** A pulled StockEntry as the stock function takes it. */
-export const entryFrom = (wire, siteGln) => ({
+/** A pulled StockEntry as the step functions take it. */
+const entryFrom = (wire, siteGln) => ({
   key: keyFromUri(wire.code),
-  state: wire.state,
-  siteGln: wire.state === 'inStock' ? siteGln : null,
+  state: wire.removed ? 'removed' : wire.state,
+  siteGln: wire.inbound || wire.state === 'inStock' ? siteGln : null,
+  placedBy: wire.deliveryId ?? null,
   parentKey: wire.parentCode ? keyFromUri(wire.parentCode) : null,
   level: wire.level ?? null,
+  contentsKnown: wire.contentsKnown,
   lot: wire.lot ?? null,
   expiry: wire.expiry ?? null,
-  updatedAt: Date.parse(wire.updatedAt),
+  contentGtin: wire.contentGtin,
+  contentCount: wire.contentCount,
+  updatedAt: Date.parse(wire.updatedAt) || 0,
 });
+
+/** A page of `GET /stock`. `latest` is the time that the clock must keep ahead of. */
+export function pageFrom({ entries, events = [], ...page }, siteGln) {
+  const serverTime = Date.parse(page.serverTime);
+  const pulled = entries.map(wire => entryFrom(wire, siteGln));
+  return {
+    ...page,
+    serverTime,
+    entries: pulled,
+    events: events.map(({ id, flags, voided = null }) => ({
+      id,
+      flags,
+      voided,
+    })),
+    // A supplier may date a delivery tomorrow, and no scan should follow it there.
+    latest: pulled
+      .map(entry => entry.updatedAt)
+      .filter(time => time <= serverTime + MAX_CLOCK_LEAD_MS)
+      .reduce((latest, time) => Math.max(latest, time), 0),
+  };
+}

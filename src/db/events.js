@@ -115,6 +115,9 @@ export function eventsTable(db) {
 
     drafts: () => select(`WHERE status = 'draft' ORDER BY listedAt DESC`),
 
+    /** Drafts, and events that the server has not accepted. */
+    unsent: () => select(`WHERE status IN ('draft', 'pending', 'failed')`),
+
     /** Confirmed events whose effect the pulled stock does not show, oldest first. */
     notIncluded: () =>
       select('WHERE included = 0 AND eventTime > 0 ORDER BY eventTime'),
@@ -131,8 +134,24 @@ export function eventsTable(db) {
     count: status =>
       single('SELECT count(*) AS value FROM events WHERE status = ?', [status]),
 
-    latestTime: async () =>
-      (await single('SELECT max(eventTime) AS value FROM events')) ?? 0,
+    /** The latest time of any event or of any draft's scan. */
+    async latestTime() {
+      const times = [
+        await single('SELECT max(eventTime) AS value FROM events'),
+      ];
+      const drafts = await db.query(
+        `SELECT parent, (SELECT max(scannedAt) FROM codes WHERE eventId = events.id) AS scannedAt
+          FROM events WHERE status = 'draft' AND movesAtConfirm IS NOT 'true'`,
+        [],
+      );
+      for (const { parent, scannedAt } of drafts) {
+        times.push(scannedAt, JSON.parse(parent)?.scannedAt);
+      }
+      return Math.max(0, ...times.filter(Boolean));
+    },
+
+    latestNotIncluded: () =>
+      single('SELECT max(eventTime) AS value FROM events WHERE included = 0'),
 
     /** The event that the server acknowledged last. */
     lastSyncedId: () =>
@@ -206,7 +225,7 @@ export function eventsTable(db) {
     queueRecentAgain: now =>
       db.batch([
         [
-          `UPDATE events SET status = 'pending', version = 0, included = 0
+          `UPDATE events SET status = 'pending', version = 0, included = 0, voided = NULL
             WHERE status = 'synced' AND listedAt > ?`,
           [now - RESEND_MS],
         ],

@@ -3,6 +3,35 @@ import { failure } from '../../core/index.js';
 const addColumns = (table, columns) =>
   columns.map(column => `ALTER TABLE ${table} ADD COLUMN ${column}`);
 
+const NEW_ENTRY_COLUMNS = [
+  'deliveryId TEXT',
+  'contentsKnown INTEGER',
+  'contentGtin TEXT',
+  'contentCount INTEGER',
+];
+
+const UNSENT = `status <> 'synced'`;
+const Y1971 = Date.UTC(1971, 0);
+const LAST_SYNC = `coalesce((SELECT CAST(value AS INTEGER) FROM meta WHERE name = 'lastSyncAt'), ${Y1971})`;
+const hasScanBefore = time =>
+  `EXISTS (SELECT 1 FROM codes WHERE eventId = events.id AND scannedAt < ${time})`;
+
+// Up to format 2, a clock that reset to 1970 gave times that the server refuses,
+// and read a label's year 30 as 1930. The reset came after the last sync.
+const MEND_1970 = [
+  `UPDATE events SET status = 'pending', error = NULL, errorCode = NULL, errorKeys = '[]',
+      codeCount = (SELECT count(*) FROM codes WHERE eventId = events.id)
+    WHERE status = 'failed' AND (createdAt < 0 OR ${hasScanBefore(0)})`,
+  `UPDATE events SET parent = replace(parent, '"expiry":"19', '"expiry":"20')
+    WHERE ${UNSENT} AND (createdAt < ${Y1971} OR ${hasScanBefore(Y1971)})`,
+  `UPDATE events SET eventTime = eventTime + ${LAST_SYNC}, listedAt = max(listedAt, 0) + ${LAST_SYNC}
+    WHERE ${UNSENT} AND listedAt < ${Y1971}`,
+  `UPDATE events SET createdAt = listedAt WHERE ${UNSENT} AND createdAt < ${Y1971}`,
+  `UPDATE codes SET scannedAt = (SELECT listedAt FROM events WHERE events.id = codes.eventId),
+      expiry = CASE WHEN expiry < '1978' THEN '20' || substr(expiry, 3) ELSE expiry END
+    WHERE scannedAt < ${Y1971} AND eventId IN (SELECT id FROM events WHERE ${UNSENT})`,
+];
+
 /** Format N is what the first N of these leave. A released one is never edited. */
 const MIGRATIONS = [
   [
@@ -111,6 +140,26 @@ const MIGRATIONS = [
     ]),
     // Their "It is empty" was dated after the scan of its container.
     `UPDATE events SET movesAtConfirm = 'true'`,
+    ...MEND_1970,
+    ...addColumns('stock', NEW_ENTRY_COLUMNS),
+    `CREATE INDEX stockByDelivery ON stock (deliveryId, parentKey)
+      WHERE deliveryId IS NOT NULL`,
+    `CREATE INDEX stockByEnding ON stock (substr(key, -3) COLLATE NOCASE)`,
+    // iOS can bind '' as NULL.
+    `UPDATE stock SET pulled = 'null' WHERE pulled = ''`,
+    `UPDATE stockTotals SET gtin = 'sscc' WHERE gtin = ''`,
+    `CREATE TABLE pulledStock (
+      key TEXT PRIMARY KEY,
+      state TEXT NOT NULL,
+      parentKey TEXT,
+      level TEXT,
+      lot TEXT,
+      expiry TEXT,
+      updatedAt INTEGER NOT NULL,
+      ${NEW_ENTRY_COLUMNS.join()}
+    )`,
+    `CREATE INDEX pulledStockByParent ON pulledStock (parentKey)
+      WHERE parentKey IS NOT NULL`,
   ],
 ];
 

@@ -7,12 +7,13 @@ import { stockQueries } from './stockQueries.js';
 
 /**
  * One tenant's data on this phone, over an adapter with `query` and an atomic
- * `batch`. `onStockChange` is given the changed entries after each commit.
+ * `batch`. `onStockChange` is given the changed entries after each commit, or
+ * null where they are too many to list.
  */
 export async function openRepository(db, { siteGln, onStockChange }) {
   await migrate(db);
   const events = eventsTable(db);
-  const stock = stockQueries(db);
+  const stock = stockQueries(db, siteGln);
   return {
     events,
     stock,

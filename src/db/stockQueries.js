@@ -1,67 +1,81 @@
 import { levelFrom, partsOf, sgtinKey, swapYZ } from '../../core/index.js';
-import { END, marks, selectIn } from './sql.js';
+import { selectIn } from './sql.js';
+import { ENTRY_COLUMNS, SSCC_GROUP, toEntry } from './stockRows.js';
+import { inStates, searchesFor, startingWith } from './stockSearch.js';
 
-const STATES = ['inStock', 'shipped', 'destroyed'];
-
-const ROW = `SELECT s.key, s.state, s.parentKey, s.level, s.lot, s.expiry, s.updatedAt,
+const ROW = `SELECT ${ENTRY_COLUMNS.map(name => `s.${name}`).join()},
   (SELECT count(*) FROM stock c WHERE c.parentKey = s.key) AS childCount,
-  EXISTS (SELECT 1 FROM stock c WHERE c.parentKey = s.key AND (c.key < '01'
+  EXISTS (SELECT 1 FROM stock c WHERE c.parentKey = s.key AND (c.key < '01' OR c.contentsKnown
     OR EXISTS (SELECT 1 FROM stock g WHERE g.parentKey = c.key))) AS holdsContainers`;
 
-const toRow = ({ holdsContainers, ...row }) => ({
-  ...row,
-  ...partsOf(row.key),
-  level: levelFrom({
-    key: row.key,
-    holdsAny: row.childCount > 0,
-    holdsContainers,
-    declared: row.level,
-  }),
-});
-
-const between = (column, low, high) =>
-  `${column} COLLATE NOCASE >= ${low} AND ${column} COLLATE NOCASE < ${high}`;
-
 /** What the screens ask of stock. Each query walks an index, never the table. */
-export function stockQueries(db) {
+export function stockQueries(db, siteGln) {
+  const toRow = ({ holdsContainers, ...row }) => ({
+    ...toEntry(row, siteGln),
+    ...partsOf(row.key),
+    level: levelFrom({
+      key: row.key,
+      holdsAny: row.childCount > 0,
+      holdsContainers,
+      declared: row.level,
+    }),
+  });
   const rows = async (rest, params) =>
     (await db.query(`${ROW} ${rest}`, params)).map(toRow);
-  const statesOf = state => (state ? [state] : STATES);
-  const inStates = (table, state) =>
-    `${table}.state IN (${marks(statesOf(state).length)})`;
 
-  const startingWith = (column, prefix, { state, offset = 0, limit }) =>
-    rows(
-      `FROM stock s WHERE ${inStates('s', state)} AND ${column} IS NOT NULL
-        AND ${between(column, '?', '?')}
-        ORDER BY s.state, ${column} COLLATE NOCASE LIMIT ? OFFSET ?`,
-      [...statesOf(state), prefix, prefix + END, limit, offset],
+  const pageOf = ({ from, order, params }, { offset = 0, limit }) =>
+    rows(`${from} ORDER BY ${order} LIMIT ? OFFSET ?`, [
+      ...params,
+      limit,
+      offset,
+    ]);
+
+  const byKeyPrefix = (prefix, page) =>
+    pageOf(startingWith('s.key', prefix, page.state), page);
+
+  async function countOf(searches) {
+    const [{ total }] = await db.query(
+      `SELECT count(*) AS total FROM
+        (${searches.map(({ from }) => `SELECT s.rowid ${from}`).join(' UNION ')})`,
+      searches.flatMap(search => search.params),
     );
+    return total;
+  }
 
   return {
     /** `{ gtin, count }` for each product; SSCCs have the GTIN ''. */
-    groups: state =>
-      db.query(
+    async groups(state) {
+      const totals = await db.query(
         `SELECT gtin, sum(count) AS count FROM stockTotals t
           WHERE ${inStates('t', state)} AND t.count > 0 GROUP BY gtin`,
-        statesOf(state),
-      ),
+        [],
+      );
+      return totals.map(({ gtin, count }) => ({
+        gtin: gtin === SSCC_GROUP ? '' : gtin,
+        count,
+      }));
+    },
 
     codesOf: (gtin, page) =>
-      startingWith('s.key', gtin ? sgtinKey(gtin, '') : '00', page),
+      byKeyPrefix(gtin ? sgtinKey(gtin, '') : '00', page),
 
-    byKeyPrefix: (prefix, page) => startingWith('s.key', prefix, page),
+    byKeyPrefix,
 
-    byLotPrefix: (prefix, page) => startingWith('s.lot', prefix, page),
-
-    // A serial follows its GTIN in the key, so each product is one range.
-    bySerialPrefix: (prefix, { state, limit }) =>
-      rows(
-        `FROM stockTotals t CROSS JOIN stock s ON s.state = t.state AND
-          ${between('s.key', `'01' || t.gtin || '21' || ?`, `'01' || t.gtin || '21' || ?`)}
-          WHERE ${inStates('t', state)} LIMIT ?`,
-        [prefix, prefix + END, ...statesOf(state), limit],
-      ),
+    /** The first `limit` rows that a text finds, and the `total` of them all. */
+    async search(text, { state, limit }) {
+      const searches = searchesFor(text, state);
+      const pages = await Promise.all(
+        searches.map(search => pageOf(search, { limit })),
+      );
+      const found = new Map(pages.flat().map(row => [row.key, row]));
+      const isAll = pages.every(page => page.length < limit);
+      return {
+        rows: Array.from(found.values()).slice(0, limit),
+        total: isAll
+          ? found.size
+          : await countOf(searches.filter((_, at) => pages[at].length > 0)),
+      };
+    },
 
     row: async key => (await rows('FROM stock s WHERE s.key = ?', [key]))[0],
 

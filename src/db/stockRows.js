@@ -1,95 +1,121 @@
-import { partsOf, sameEntry } from '../../core/index.js';
+import { partsOf } from '../../core/index.js';
 import { replaceRows, selectIn, statementsIn } from './sql.js';
 
-const COLUMNS = [
+// A phone holds its own site's view alone, so a row names no site. Its `state`
+// is an entry's, or 'inbound' for shipped goods that are on their way here.
+export const STATES = ['inStock', 'inbound', 'shipped', 'destroyed'];
+
+export const ENTRY_COLUMNS = [
   'key',
   'state',
-  'parentKey',
-  'level',
+  'updatedAt',
   'lot',
   'expiry',
-  'updatedAt',
-  'pulled',
+  'parentKey',
+  'deliveryId',
+  'level',
+  'contentsKnown',
+  'contentGtin',
+  'contentCount',
 ];
 
-const SELECT = `SELECT ${COLUMNS.join()} FROM stock`;
+/** What SSCCs are counted under in `stockTotals`, in place of a GTIN. */
+export const SSCC_GROUP = 'sscc';
 
-/** Stock entries from the table. A phone holds its own site's view alone. */
-export function stockSource(db, siteGln) {
-  const placed = rows => {
-    rows.forEach(
-      row => (row.siteGln = row.state === 'inStock' ? siteGln : null),
-    );
-    return rows;
-  };
+/** An entry's values, in the order of ENTRY_COLUMNS. */
+export function valuesOf(entry, siteGln) {
+  const isInbound = entry.state === 'shipped' && entry.siteGln === siteGln;
+  return [
+    entry.key,
+    isInbound ? 'inbound' : entry.state,
+    entry.updatedAt,
+    entry.lot,
+    entry.expiry,
+    entry.parentKey,
+    (isInbound && entry.placedBy) || null,
+    entry.level,
+    entry.contentsKnown ? 1 : null,
+    entry.contentGtin ?? null,
+    entry.contentCount ?? null,
+  ];
+}
+
+/** Turns a row into the entry that the step functions take. */
+export function toEntry(row, siteGln) {
+  row.inbound = row.state === 'inbound';
+  row.siteGln = row.inbound || row.state === 'inStock' ? siteGln : null;
+  row.state = row.inbound ? 'shipped' : row.state;
+  // Steps carry this along for as long as the goods stay with their shipment.
+  row.placedBy = row.deliveryId;
+  row.contentsKnown = Boolean(row.contentsKnown);
+  return row;
+}
+
+// Old SQLite takes the partial index only for a test of its column.
+export const IS_CHANGED_HERE = 'pulled IS NOT NULL AND updatedAt >= 0';
+
+/** The entries that a StockView loads, from the rows of a table that pass a test. */
+export function entrySource({ db, siteGln }, table = 'stock', test = '1') {
+  const select = `SELECT * FROM ${table} WHERE ${test} AND`;
+  const entries = rows => rows.map(row => toEntry(row, siteGln));
   return {
-    byKeys: keys => selectIn(db, `${SELECT} WHERE key`, keys).then(placed),
-    byParents: keys =>
-      selectIn(db, `${SELECT} WHERE parentKey`, keys).then(placed),
-    // Old SQLite takes the partial index only for a test of its column.
-    changedHere: () =>
-      db
-        .query(`${SELECT} WHERE pulled IS NOT NULL AND updatedAt >= 0`, [])
-        .then(placed),
-    shippedBefore: time =>
-      db.query(
-        `${SELECT} WHERE state = 'shipped' AND updatedAt < ? AND pulled IS NULL`,
-        [time],
-      ),
+    byKeys: keys => selectIn(db, `${select} key`, keys).then(entries),
+    byParents: keys => selectIn(db, `${select} parentKey`, keys).then(entries),
+    where: (sql, params = []) =>
+      db.query(`${select} ${sql}`, params).then(entries),
   };
 }
+
+const nothing = async () => [];
+export const NO_STOCK = { byKeys: nothing, byParents: nothing, where: nothing };
 
 export const CLEAR_STOCK = [
   ['DELETE FROM stock', []],
   ['DELETE FROM stockTotals', []],
 ];
 
-function updateTotals(changes) {
-  const deltas = {
-    inStock: new Map(),
-    shipped: new Map(),
-    destroyed: new Map(),
+/** Gathers changes to the number of codes of each state and product. */
+function createTotals() {
+  const deltas = new Map(STATES.map(state => [state, new Map()]));
+  return {
+    add([key, state], by) {
+      const byGtin = deltas.get(state);
+      const gtin = partsOf(key).gtin ?? SSCC_GROUP;
+      byGtin.set(gtin, (byGtin.get(gtin) ?? 0) + by);
+    },
+    statements: () =>
+      STATES.flatMap(state =>
+        Array.from(deltas.get(state), ([gtin, by]) => [
+          `INSERT OR REPLACE INTO stockTotals (state, gtin, count) VALUES (?1, ?2, ?3 +
+            coalesce((SELECT count FROM stockTotals WHERE state = ?1 AND gtin = ?2), 0))`,
+          [state, gtin, by],
+        ]),
+      ),
   };
-  const bump = (entry, gtin, by) =>
-    entry &&
-    deltas[entry.state].set(gtin, (deltas[entry.state].get(gtin) ?? 0) + by);
-  for (const { key, from, to } of changes) {
-    if (from?.state !== to?.state) {
-      const gtin = partsOf(key).gtin ?? '';
-      bump(from, gtin, -1);
-      bump(to, gtin, 1);
-    }
-  }
-  return Object.entries(deltas).flatMap(([state, byGtin]) =>
-    Array.from(byGtin, ([gtin, by]) => [
-      `INSERT OR REPLACE INTO stockTotals (state, gtin, count) VALUES (?1, ?2, ?3 +
-        coalesce((SELECT count FROM stockTotals WHERE state = ?1 AND gtin = ?2), 0))`,
-      [state, gtin, by],
-    ]),
-  );
 }
 
 /** Statements for changes `{ key, from, to, pulled }`; no `to` drops the entry. */
-export function writeStock(changes) {
+export function writeStock(changes, siteGln) {
   const rows = [];
   const dropped = [];
-  // Rows that the server now agrees with, which leave most indexes alone.
-  const agreed = [];
+  const totals = createTotals();
   for (const { key, from, to, pulled } of changes) {
-    if (!to) {
-      dropped.push(key);
-    } else if (pulled === null && sameEntry(from, to)) {
-      agreed.push(key);
+    if (from) {
+      totals.add(valuesOf(from, siteGln), -1);
+    }
+    if (to) {
+      const values = valuesOf(to, siteGln);
+      totals.add(values, 1);
+      values.push(pulled);
+      rows.push(values);
     } else {
-      const { state, parentKey, level, lot, expiry, updatedAt } = to;
-      rows.push([key, state, parentKey, level, lot, expiry, updatedAt, pulled]);
+      dropped.push(key);
     }
   }
   // In key order, each statement touches few pages.
   rows.sort((a, b) => (a[0] < b[0] ? -1 : 1));
-  return replaceRows('stock', COLUMNS, rows).concat(
-    statementsIn('UPDATE stock SET pulled = NULL WHERE key', agreed.sort()),
+  return replaceRows('stock', [...ENTRY_COLUMNS, 'pulled'], rows).concat(
     statementsIn('DELETE FROM stock WHERE key', dropped),
-    updateTotals(changes),
+    totals.statements(),
   );
 }

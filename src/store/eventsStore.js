@@ -87,6 +87,12 @@ export function createEventsStore(app) {
     },
   }));
 
-  app.onEnter(() => store.getState().refresh());
+  app.onEnter(({ onTimesCorrected, log }) => {
+    const { refresh } = store.getState();
+    onTimesCorrected(() =>
+      refresh().catch(error => log.write(`events: ${error.message}`)),
+    );
+    return refresh();
+  });
   return store;
 }

@@ -1,29 +1,23 @@
-import { entryFrom } from '../api/wire.js';
+import { pageFrom } from '../api/wire.js';
 import { coalesce } from './coalesce.js';
 
 /**
- * The server read its clock at some point between asking and answer, which lie
- * minutes apart if the app was suspended. The known offset moves only as far as
- * that span requires.
+ * Pulls the site's stock, page by page. Each is stored as it comes, so a pull
+ * that breaks off carries on from the page that it reached.
  */
-const offsetWithin = (known, serverTime, askedAt, answeredAt) =>
-  Math.max(serverTime - answeredAt, Math.min(known, serverTime - askedAt));
+export function createStockPull(
+  workspace,
+  { onServerRestored, onEventsChanged },
+) {
+  const { api, clock, events, ledger, location } = workspace;
 
-/**
- * Pulls the site's stock, page by page. Nothing takes effect before the last
- * page, and a pull that breaks off carries on from the page that it reached.
- */
-export function createStockPull(workspace, device, onServerRestored) {
-  const { api, events, ledger, location } = workspace;
-  let pull;
-
-  const startFrom = cursor => ({ cursor, whole: !cursor, entries: new Map() });
+  const fetchPage = (cursor, lastEventId) =>
+    clock.compareWith(() => api.stock(location.id, cursor, lastEventId));
 
   async function nextPage() {
     try {
-      return await api.stock(
-        location.id,
-        pull.cursor ?? undefined,
+      return await fetchPage(
+        ledger.pullCursor() ?? undefined,
         await events.lastSyncedId(),
       );
     } catch (error) {
@@ -31,42 +25,20 @@ export function createStockPull(workspace, device, onServerRestored) {
         throw error;
       }
       await onServerRestored();
-      pull = startFrom(null);
-      return api.stock(location.id);
+      await ledger.resetPull();
+      return fetchPage();
     }
   }
 
   return coalesce(async () => {
-    pull ??= startFrom(ledger.meta().cursor);
     let page;
-    let askedAt;
     do {
-      askedAt = device.now();
-      page = await nextPage();
-      for (const wire of page.entries) {
-        const entry = entryFrom(wire, location.gln);
-        pull.entries.set(entry.key, entry);
+      page = pageFrom(await nextPage(), location.gln);
+      await ledger.storePage(page);
+      if (page.events.length > 0) {
+        await onEventsChanged();
       }
-      pull.cursor = page.cursor;
     } while (page.more && workspace.isOpen);
-
-    const serverTime = Date.parse(page.serverTime);
-    await ledger.applyPull({
-      entries: Array.from(pull.entries.values()),
-      whole: pull.whole,
-      version: page.version,
-      values: {
-        cursor: page.cursor,
-        clockOffset: offsetWithin(
-          ledger.meta().clockOffset ?? 0,
-          serverTime,
-          askedAt,
-          device.now(),
-        ),
-        lastSyncAt: serverTime,
-      },
-    });
-    pull = undefined;
-    await ledger.prune(serverTime);
+    await ledger.prune(page.serverTime);
   });
 }

@@ -1,6 +1,7 @@
 import Fuse from 'fuse.js';
 import { create } from 'zustand';
 import { contentsOf, readScan } from '../../core/index.js';
+import { digitsOf } from '../db/stockSearch.js';
 
 const PAGE = 50;
 const MAX_SEARCH_LENGTH = 200;
@@ -23,9 +24,9 @@ const byName = (a, b) => {
 };
 
 /**
- * `revision` rises whenever stock changes. `state` is 'inStock', 'shipped' or
- * 'destroyed', or undefined for all. A row is `{ key, gtin, serial, sscc,
- * state, level, lot, expiry, parentKey, childCount, updatedAt }`.
+ * `revision` rises whenever stock changes. `state` is 'inStock', 'inbound',
+ * 'shipped' or 'destroyed', or undefined for all. A row is a stock entry with
+ * `gtin`, `serial`, `sscc` and `childCount`; an inbound one is 'shipped' too.
  */
 export function createStockStore(app) {
   const store = create((set, get) => ({
@@ -50,40 +51,37 @@ export function createStockStore(app) {
 
     /** Reads a scan or typed text outside any event. */
     read: ({ text, source, format }) =>
-      readScan(text, { source, format, today: new Date(app.device.now()) }),
+      readScan(text, {
+        source,
+        format,
+        today: new Date(app.workspace().now()),
+      }),
 
-    /** `{ groups, rows }`: fuzzy on product names, exact or by prefix on the rest. */
-    async search(typed, state) {
+    /**
+     * `groups` are the products with a like name or GTIN. `rows` are the first
+     * `limit` of the `total` codes whose serial, SSCC or lot matches.
+     */
+    async search(typed, state, limit = PAGE) {
       const { stock } = app.workspace();
       const text = typed.trim().slice(0, MAX_SEARCH_LENGTH);
+      if (!text) {
+        return { groups: await get().groups(state), rows: [], total: 0 };
+      }
       const { key, gtin } = get().read({ text: typed, source: 'typed' });
       if (key) {
-        const row = await stock.row(key);
-        return { groups: [], rows: row ? [row] : [] };
+        const rows = [await stock.row(key)].filter(Boolean);
+        return { groups: [], rows, total: rows.length };
       }
-      const page = { state, limit: PAGE };
-      const bare = text.replace(/[()\s]/g, '');
-      const isDigits = /^\d{3,}/.test(bare);
-      const [all, ...found] = await Promise.all([
+      const [all, found] = await Promise.all([
         get().groups(state),
-        stock.bySerialPrefix(text, page),
-        stock.byLotPrefix(text, page),
-        ...(isDigits
-          ? [
-              stock.byKeyPrefix(`00${bare}`, page),
-              stock.byKeyPrefix(bare, page),
-            ]
-          : []),
+        stock.search(text, { state, limit }),
       ]);
-      const named = namedLike(text, all);
+      const digits = digitsOf(text);
       const numbered = all.filter(
-        group => group.gtin === gtin || (isDigits && group.gtin.includes(bare)),
+        group => group.gtin === gtin || (digits && group.gtin.includes(digits)),
       );
-      const rows = new Map(found.flat().map(row => [row.key, row]));
-      return {
-        groups: Array.from(new Set([...numbered, ...named])),
-        rows: Array.from(rows.values()).slice(0, PAGE),
-      };
+      const groups = new Set([...numbered, ...namedLike(text, all)]);
+      return { ...found, groups: Array.from(groups) };
     },
 
     /** A row with its `contents` and the rows `above` it, outermost first; or null. */

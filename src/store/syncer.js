@@ -10,7 +10,7 @@ import { isRejection, sendDiagnostics, sendEvent } from './uploads.js';
 /** Keeps one workspace and the server in step, and tells `show` how it goes. */
 export async function startSyncer(app, workspace, show) {
   const { device } = app;
-  const { events, ledger, log } = workspace;
+  const { api, clock, events, ledger, log } = workspace;
   const savedQueue = saved(
     device.storage,
     `queue:${workspace.device.tenantId}`,
@@ -32,7 +32,10 @@ export async function startSyncer(app, workspace, show) {
     sync();
   }
 
-  const pullStock = createStockPull(workspace, device, sendRecentAgain);
+  const pullStock = createStockPull(workspace, {
+    onServerRestored: sendRecentAgain,
+    onEventsChanged: app.useEvents.getState().refresh,
+  });
 
   const pullers = Object.fromEntries(
     REFERENCE_KINDS.map(kind => [
@@ -55,6 +58,11 @@ export async function startSyncer(app, workspace, show) {
 
   async function sendQueue() {
     for (let event; workspace.isOpen && (event = await events.nextPending());) {
+      if (clock.isInDoubt()) {
+        // This may correct the event's times, so it is read again.
+        await clock.compareWith(api.time);
+        continue;
+      }
       const { companyPrefixes } = app.useReference.getState().config;
       await sendEvent(workspace, event, companyPrefixes).catch(error =>
         error.code === 'history_lost'

@@ -5,42 +5,41 @@ const LARGE_EVENT = 1000;
 // Only these, from our own server, say that trying again cannot help.
 export const isRejection = error => [400, 413, 422].includes(error.status);
 
-/** The server's time for an event replaces the phone's. */
-function timeFrom({ eventTime }) {
-  const time = Date.parse(eventTime);
-  return time ? { eventTime: time, listedAt: time } : {};
-}
-
-/** Sends one pending event and stores the outcome. It throws if there is none yet. */
+/** Sends one pending event and stores the answer. It throws if there is none yet. */
 export async function sendEvent(workspace, event, prefixes) {
-  const { api, events, device, log } = workspace;
+  const { api, clock, events, ledger, device, log } = workspace;
   // Building a large upload holds up the scanner, so it waits for a server that answers.
   if (event.codeCount > LARGE_EVENT) {
-    await api.config();
+    await api.time();
   }
   const codes = await events.codes(event.id);
   const report = await events.report(event);
+  let reply;
   let fields;
   try {
-    const reply = await api.sendEvent(
+    reply = await api.sendEvent(
       eventBody({ event, codes, report, device, prefixes }),
       await events.lastSyncedId(),
     );
-    const { version, flags } = reply;
-    fields = { status: 'synced', version, flags, ...timeFrom(reply) };
+    fields = { status: 'synced', version: reply.version, flags: reply.flags };
   } catch (error) {
     if (!isRejection(error)) {
       throw error;
     }
+    reply = error.details;
     fields = {
       status: 'failed',
       error: error.message,
       errorCode: error.code,
-      errorKeys: error.details.keys ?? [],
-      ...timeFrom(error.details),
+      errorKeys: reply.keys ?? [],
     };
   }
-  await events.change(event.id, { fields });
+  const eventTime = Date.parse(reply.eventTime) || event.eventTime;
+  const destroyed = reply.destroyed ?? [];
+  await ledger.storeAnswer(event, { fields, eventTime, destroyed });
+  if (eventTime !== event.eventTime) {
+    await clock.reload();
+  }
   log.write(`event ${event.id} ${fields.status} ${fields.error ?? ''}`);
 }
 

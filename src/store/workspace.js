@@ -1,6 +1,7 @@
 import { sessionCalls } from '../api/calls.js';
 import { createClient, withSession } from '../api/client.js';
 import { openRepository } from '../db/repository.js';
+import { openClock } from './clock.js';
 import { openLog } from './log.js';
 
 /**
@@ -21,15 +22,16 @@ export async function openWorkspace(device, session, listeners) {
     throw error;
   });
 
-  /** The phone's clock, corrected by its last known offset to the server's. */
-  const now = () => device.now() + (repository.ledger.meta().clockOffset ?? 0);
-
-  let lastTime = 0;
-  /** The time of a scan. Steps leave room for what is dated just before one. */
-  const nextTime = () => (lastTime = Math.max(now(), lastTime + 2));
-
   const timeListeners = [];
-  const cleanUps = [];
+  const clock = await openClock({
+    ...repository,
+    device,
+    log,
+    onCorrected: () => timeListeners.forEach(tell => tell()),
+  });
+  const { now, nextTime } = clock;
+
+  const cleanUps = [device.watchForeground(clock.setForeground)];
   const { request, accessToken } = withSession(
     createClient({ ...device, server }),
     {
@@ -48,6 +50,7 @@ export async function openWorkspace(device, session, listeners) {
     device: session.device,
     location,
     log,
+    clock,
     now,
     nextTime,
     onTimesCorrected: listener => timeListeners.push(listener),

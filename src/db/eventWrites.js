@@ -1,0 +1,120 @@
+import moment from 'moment';
+import {
+  applyEvent,
+  compareInventory,
+  failure,
+  keysOf,
+  OPERATIONS,
+  StockView,
+} from '../../core/index.js';
+import {
+  insertCodes,
+  insertEvent,
+  insertFindings,
+  updateEvent,
+} from './events.js';
+import { changesOnTop } from './localEvents.js';
+
+/** The part of the ledger that saves new events. */
+export function eventWrites({
+  events,
+  stock,
+  siteGln,
+  source,
+  inOrder,
+  commit,
+  applyLocal,
+}) {
+  const inventoryOf = async ({ id }, codes, view) =>
+    compareInventory(
+      {
+        scannedKeys: codes.map(code => code.key),
+        unscannedKeys: await stock.unscannedKeys(id),
+        siteGln,
+      },
+      view,
+    );
+
+  /** Whether another local event has a step after this one's first. */
+  async function overlapsOthers({ parent, codes, eventTime }) {
+    const start = codes.reduce(
+      (first, code) => Math.min(first, code.scannedAt),
+      parent?.scannedAt ?? eventTime,
+    );
+    return start <= (await events.latestNotIncluded());
+  }
+
+  /** What saving makes of an event: its new fields and its changes to stock. */
+  async function takeSteps(event, codes, eventTime) {
+    const tzOffset = moment(eventTime).format('Z');
+    const timed = { ...event, eventTime, tzOffset, codes };
+    const view = await new StockView().load(keysOf(timed), source);
+    const { before, flags, skipped } = applyEvent(timed, view);
+    if (skipped.length > 0) {
+      throw failure('has_problems', 'Some codes can no longer be confirmed');
+    }
+    const fields = {
+      status: 'pending',
+      eventTime,
+      listedAt: eventTime,
+      tzOffset,
+      flags,
+      codeCount: codes.length,
+    };
+    if (OPERATIONS[event.op].onlyCounts || !(await overlapsOthers(timed))) {
+      return { fields, view, changes: changesOnTop(before, view) };
+    }
+    const { changes, results } = await applyLocal([
+      timed,
+      ...(await events.notIncluded()),
+    ]);
+    return { fields: { ...fields, flags: results[0].flags }, view, changes };
+  }
+
+  return {
+    inventoryOf: (event, codes, view) =>
+      inOrder(() => inventoryOf(event, codes, view)),
+
+    /** Makes a draft pending, with `edits` to its fields, in one transaction. */
+    confirm: (event, codes, time, edits) =>
+      inOrder(async () => {
+        // The clock may have been corrected while this call waited.
+        const eventTime = Math.max(time, (await events.latestTime()) + 1);
+        const { fields, view, changes } = await takeSteps(
+          { ...event, ...edits },
+          codes,
+          eventTime,
+        );
+        let findings = [];
+        if (OPERATIONS[event.op].onlyCounts) {
+          const { missing, extra, ...report } = await inventoryOf(
+            event,
+            codes,
+            view,
+          );
+          fields.report = report;
+          findings = insertFindings(event.id, { missing, extra });
+        }
+        const saved = updateEvent(event.id, { ...edits, ...fields });
+        await commit(changes, [saved, ...findings]);
+      }),
+
+    /** Saves an event that was never a draft. All its steps are at `time`. */
+    record: (event, time, scanned = []) =>
+      inOrder(async () => {
+        const [parent, ...codes] = [event.parent, ...scanned].map(code => ({
+          ...code,
+          scannedAt: time,
+        }));
+        const { fields, changes } = await takeSteps(
+          { ...event, parent, parentKey: parent.key },
+          codes,
+          time,
+        );
+        await commit(changes, [
+          ...insertEvent({ ...event, parent, ...fields }),
+          ...insertCodes(event.id, codes),
+        ]);
+      }),
+  };
+}
