@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../../core/index.js';
-import { perform } from '../support/operator.js';
+import { begin, perform, scan } from '../support/operator.js';
 import {
   A,
+  B,
+  BOX,
+  C,
+  flagsOf,
   COLLEAGUE,
   MINUTE_MS,
   phonesAt,
@@ -27,9 +31,37 @@ async function slowPull(phone, { out, back }) {
   phone.setOnline(false);
 }
 
-async function lagOf(phone, now) {
-  const { id } = await perform(phone, 'receipt', [A]);
-  return now() - (await phone.events.detail(id)).eventTime;
+const HOUR_MS = 60 * MINUTE_MS;
+
+/** How many seconds after `time` each of an event's scans and its Confirm are dated. */
+async function secondsAfter(time, phone, { id }) {
+  const { parent, codes, eventTime } = await phone.events.detail(id);
+  return [parent, ...codes.reverse()]
+    .filter(Boolean)
+    .map(code => code.scannedAt)
+    .concat(eventTime)
+    .map(dated => Math.round((dated - time) / 1000) + 0);
+}
+
+async function assertOnTime(phone, now) {
+  const event = await perform(phone, 'receipt', [A]);
+  assert.deepEqual(await secondsAfter(now(), phone, event), [0, 0]);
+}
+
+async function offlinePhone(t) {
+  const phones = await phonesAt(t, WAREHOUSE);
+  const [phone] = phones;
+  phone.setOnline(false);
+
+  /** The screen is off for so long. `meanwhile` happens out of the app's sight. */
+  function sleep(ms, meanwhile) {
+    phone.setForeground(false);
+    phones.wait(ms);
+    phone.slept += ms;
+    meanwhile?.();
+    phone.setForeground(true);
+  }
+  return { ...phones, phone, sleep, start: phones.now() };
 }
 
 for (const skew of [0, DAY_MS, -DAY_MS]) {
@@ -40,7 +72,7 @@ for (const skew of [0, DAY_MS, -DAY_MS]) {
       phone.skew = skew;
       await phone.sync.sync();
       await slowPull(phone, { [way]: () => phones.wait(10 * MINUTE_MS) });
-      assert.equal(await lagOf(phone, phones.now), 0);
+      await assertOnTime(phone, phones.now);
     });
   }
 }
@@ -60,5 +92,128 @@ test('a clock that is set back during a pull is corrected by that pull', async t
   const phones = await phonesAt(t, WAREHOUSE);
   const [phone] = phones;
   await slowPull(phone, { back: () => (phone.skew = -DAY_MS) });
-  assert.equal(await lagOf(phone, phones.now), 0);
+  await assertOnTime(phone, phones.now);
+});
+
+test('scans and events made in one tick are at least 2 ms apart, across a restart too', async t => {
+  const { phone } = await offlinePhone(t);
+  await begin(phone, 'receipt');
+  const { id } = phone.draft.event;
+  await Promise.all([A, B].map(key => scan(phone, key)));
+  await phone.restart();
+  await phone.draft.open(id);
+  await scan(phone, C);
+  await phone.draft.confirm();
+  const { codes, eventTime } = await phone.events.detail(id);
+  const times = [eventTime, ...codes.map(code => code.scannedAt)];
+  assert.deepEqual(
+    times.slice(1).map((time, at) => times[at] - time >= 2),
+    [true, true, true],
+  );
+});
+
+for (const jump of [-HOUR_MS, HOUR_MS]) {
+  test(`offline, a jump of ${jump} ms during a shift changes no time`, async t => {
+    const { phone, wait, start } = await offlinePhone(t);
+    await begin(phone, 'receipt');
+    await scan(phone, A);
+    wait();
+    phone.skew = jump;
+    wait();
+    await scan(phone, B);
+    wait();
+    const first = await phone.draft.confirm();
+    assert.deepEqual(await secondsAfter(start, phone, first), [0, 120, 180]);
+
+    wait();
+    await phone.restart();
+    const second = await perform(phone, 'shipment', [A]);
+    assert.deepEqual(await secondsAfter(start, phone, second), [240, 240]);
+
+    await syncAll(phone);
+    assert.deepEqual(await secondsAfter(start, phone, first), [0, 120, 180]);
+    assert.deepEqual(await secondsAfter(start, phone, second), [240, 240]);
+  });
+}
+
+test('sleep, which stops the monotonic clock, is not taken for a jump', async t => {
+  const { phone, sleep, now } = await offlinePhone(t);
+  sleep(8 * HOUR_MS);
+  await assertOnTime(phone, now);
+});
+
+for (const jump of [-DAY_MS, -MINUTE_MS, DAY_MS]) {
+  test(`what was dated after a jump of ${jump} ms in sleep is corrected before it is sent`, async t => {
+    const { phone, sleep, wait, start } = await offlinePhone(t);
+    const before = await perform(phone, 'receipt', [A]);
+    sleep(10 * MINUTE_MS, () => (phone.skew = jump));
+    const after = await perform(phone, 'aggregation', [BOX, A]);
+    wait();
+    await syncAll(phone);
+    assert.deepEqual(await secondsAfter(start, phone, before), [0, 0]);
+    assert.deepEqual(await secondsAfter(start, phone, after), [600, 600, 600]);
+    assert.deepEqual(await flagsOf(phone, after), []);
+  });
+}
+
+for (const jump of [-DAY_MS, DAY_MS]) {
+  test(`a jump of ${jump} ms is found among ordinary sleeps`, async t => {
+    const { phone, sleep, start } = await offlinePhone(t);
+    const events = [];
+    for (const key of [A, B, C]) {
+      sleep(MINUTE_MS, () => key === B && (phone.skew = jump));
+      events.push(await perform(phone, 'receipt', [key]));
+    }
+    await phone.restart();
+    await syncAll(phone);
+    const times = await Promise.all(
+      events.map(event => secondsAfter(start, phone, event)),
+    );
+    assert.deepEqual(times.flat(), [60, 60, 120, 120, 180, 180]);
+  });
+
+  test(`an open draft is corrected for a jump of ${jump} ms, from that jump on`, async t => {
+    const { phone, sleep, wait, start } = await offlinePhone(t);
+    await begin(phone, 'receipt');
+    await scan(phone, A);
+    sleep(MINUTE_MS, () => (phone.skew = jump));
+    await scan(phone, B);
+    wait();
+    await syncAll(phone);
+    await scan(phone, C);
+    const event = await phone.draft.confirm();
+    assert.deepEqual(
+      await secondsAfter(start, phone, event),
+      [0, 60, 120, 120],
+    );
+  });
+}
+
+for (const restarts of [false, true]) {
+  test(`after a reset to 1970 ${restarts ? 'across a restart' : 'in use'}, a label expires in 2030 and its event syncs`, async t => {
+    const { phone, wait, now, start } = await offlinePhone(t);
+    wait(HOUR_MS);
+    phone.skew = -now();
+    if (restarts) {
+      await phone.restart();
+    }
+    const label = `${A}\u001d17300630`;
+    assert.equal(phone.stock.read({ text: label }).expiry, '2030-06-30');
+    const event = await perform(phone, 'receipt', [label]);
+    await syncAll(phone);
+    assert.equal((await phone.events.detail(event.id)).status, 'synced');
+    assert.equal((await phone.stock.lookUp(A)).expiry, '2030-06-30');
+    assert.deepEqual(await secondsAfter(start, phone, event), [3600, 3600]);
+  });
+}
+
+test('a reset clock that the network puts right in sleep dates nothing decades ahead', async t => {
+  const { phone, sleep, now, start } = await offlinePhone(t);
+  phone.skew = -now();
+  await phone.restart();
+  sleep(MINUTE_MS, () => (phone.skew = 0));
+  const event = await perform(phone, 'receipt', [A]);
+  assert.deepEqual(await secondsAfter(start, phone, event), [0, 0]);
+  await syncAll(phone);
+  assert.deepEqual(await secondsAfter(start, phone, event), [60, 60]);
 });

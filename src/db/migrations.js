@@ -144,7 +144,7 @@ const MIGRATIONS = [
     ...addColumns('stock', NEW_ENTRY_COLUMNS),
     `CREATE INDEX stockByDelivery ON stock (deliveryId, parentKey)
       WHERE deliveryId IS NOT NULL`,
-    `CREATE INDEX stockByEnding ON stock (substr(key, -3) COLLATE NOCASE)`,
+    'CREATE INDEX stockByEnding ON stock (substr(key, -3))',
     // iOS can bind '' as NULL.
     `UPDATE stock SET pulled = 'null' WHERE pulled = ''`,
     `UPDATE stockTotals SET gtin = 'sscc' WHERE gtin = ''`,

@@ -1,4 +1,4 @@
-import { END } from './sql.js';
+import { END, marks } from './sql.js';
 import { STATES } from './stockRows.js';
 
 // A search is `{ from, order, params }`: SQL that finds rows `s` by one index,
@@ -30,14 +30,32 @@ const serialStartingWith = (prefix, state) => ({
   params: [prefix, prefix + END],
 });
 
-/** The end of a serial or of an SSCC. The + keeps SQLite off the index of states. */
-const endingWith = (text, state) => ({
-  from: `FROM stock s WHERE substr(key, -${ENDING}) COLLATE NOCASE = ? AND +${inStates('s', state)}
-    AND substr(CASE WHEN key < '01' THEN key ELSE substr(key, ${SERIAL_STARTS_AT}) END,
-      -length(?)) COLLATE NOCASE = ?`,
-  order: 's.rowid',
-  params: [text.slice(-ENDING), text, text],
-});
+/** A text in every mix of upper and lower case. */
+const caseVariants = text =>
+  Array.from(text).reduce(
+    (starts, letter) =>
+      starts.flatMap(start => [
+        start + letter.toLowerCase(),
+        start + letter.toUpperCase(),
+      ]),
+    [''],
+  );
+
+/**
+ * The end of a serial or of an SSCC. Old SQLite takes no NOCASE index of an
+ * expression, and the + keeps it off the index of states.
+ */
+function endingWith(text, state) {
+  const endings = caseVariants(text.slice(-ENDING));
+  return {
+    from: `FROM stock s WHERE substr(key, -${ENDING}) IN (${marks(endings.length)})
+      AND +${inStates('s', state)}
+      AND substr(CASE WHEN key < '01' THEN key ELSE substr(key, ${SERIAL_STARTS_AT}) END,
+        -length(?)) COLLATE NOCASE = ?`,
+    order: '+s.key',
+    params: [...endings, text, text],
+  };
+}
 
 /** Typed digits without the brackets and spaces of a label, or undefined. */
 export const digitsOf = text =>

@@ -101,6 +101,8 @@ for (const platform of ['android', 'ios']) {
       assert.deepEqual(keysIn(page), [...UNITS].sort().slice(990));
       const found = async text => keysIn((await stock.search(text)).rows);
       assert.deepEqual(await found('aY999'), [UNITS[999]]);
+      assert.deepEqual(await found('Y999'), [UNITS[999]]);
+      assert.deepEqual(await found('1Ay7'), []);
       assert.deepEqual(await found('lot7'), [GLOVES]);
       assert.deepEqual(await found(GLOVES), [GLOVES]);
       const named = async text =>
@@ -110,6 +112,17 @@ for (const platform of ['android', 'ios']) {
       assert.deepEqual(await named('saline gloves'), []);
     });
 
+    test('a search gives the number of its matches, and as many as are asked for', async () => {
+      const matches = UNITS.filter(key => key.includes('Ay1')).sort();
+      const first = await phone.stock.search('ay1', 'inStock');
+      assert.deepEqual(keysIn(first.rows), matches.slice(0, 50));
+      // Ay1 is found by its start and by its end, and counts once.
+      assert.equal(first.total, 111);
+      const all = await phone.stock.search('ay1', 'inStock', 200);
+      assert.deepEqual([keysIn(all.rows), all.total], [matches, 111]);
+      assert.equal((await phone.stock.search('ay1', 'shipped')).total, 0);
+    });
+
     test('a draft is edited, reopened and deleted', async () => {
       await begin(phone, 'shipment');
       const { id } = phone.draft.event;
@@ -117,10 +130,12 @@ for (const platform of ['android', 'ios']) {
       await scan(phone, UNITS[1]);
       await scan(phone, item('AY2'));
       await phone.draft.remove(UNITS[0]);
+      await phone.draft.update({ docNumber: '', reason: '' });
       await phone.draft.close();
 
       await phone.draft.open(id);
       assert.deepEqual(keysIn(phone.draft.rows), [item('AY2'), UNITS[1]]);
+      assert.equal(phone.draft.event.docNumber, '');
       assert.ok(JSON.stringify(phone.draft.rows[0]).includes(UNITS[2]));
       await phone.draft.close();
       await phone.events.deleteDraft(id);
@@ -214,6 +229,25 @@ for (const platform of ['android', 'ios']) {
       assert.deepEqual(await shownStock(phone), shown);
     });
 
+    test('the times of an unsent event are corrected', async () => {
+      phone.online = false;
+      phone.setForeground(false);
+      phone.skew = DAY_MS;
+      phone.setForeground(true);
+      const { id } = await perform(phone, 'aggregation', [sscc(3), item('T1')]);
+      const timesOf = async () => {
+        const { eventTime, parent, codes } = await phone.events.detail(id);
+        return [eventTime, parent.scannedAt, codes[0].scannedAt];
+      };
+      const wrong = await timesOf();
+      phone.online = true;
+      await sync();
+      const daysMoved = (await timesOf()).map((time, at) =>
+        Math.round((time - wrong[at]) / DAY_MS),
+      );
+      assert.deepEqual(daysMoved, [-1, -1, -1]);
+    });
+
     test('only long-shipped entries are dropped', async () => {
       const { ledger } = phone.app.workspace();
       await ledger.prune(Date.now() + 2 * DAY_MS);
@@ -233,6 +267,10 @@ for (const platform of ['android', 'ios']) {
 
     test('the shift called every method of the repository', () => {
       assert.deepEqual([...uncalled], []);
+    });
+
+    test('no empty text was bound, which iOS can turn into NULL', () => {
+      assert.deepEqual(db.boundEmptyText, []);
     });
 
     test('no query walks all of stock or all of the codes', () => {

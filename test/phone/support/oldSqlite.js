@@ -9,6 +9,7 @@ export function oldSqlite(platform) {
   const database = new SQL.Database();
   /** Each statement that ran, with the last values given to it. */
   const statements = new Map();
+  const boundEmptyText = [];
 
   function execute(sql, params = []) {
     const statement = database.prepare(sql);
@@ -30,11 +31,15 @@ export function oldSqlite(platform) {
 
   function record(sql, params) {
     statements.set(sql, params);
+    if (params?.includes('')) {
+      boundEmptyText.push(sql);
+    }
     return execute(sql, params);
   }
 
   return {
     statements,
+    boundEmptyText,
     planOf: sql =>
       execute(`EXPLAIN QUERY PLAN ${sql}`, statements.get(sql)).map(
         step => step.detail,
