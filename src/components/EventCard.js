@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Flag } from '../theme/icons';
 import { rejectionMessage } from '../utils/errorMessage';
-import { eventFacts } from '../utils/eventFacts';
+import { eventFacts, totalFact } from '../utils/eventFacts';
 import Card from './Card';
 import Chip from './Chip';
 import Column from './Column';
@@ -15,8 +15,8 @@ function EventCard({ event, onOpen }) {
   const { t } = useTranslation();
   return (
     <Card onPress={() => onOpen(event.id)}>
-      <EventHeading op={event.op} status={event.status} />
-      <Facts facts={eventFacts(t, event)} />
+      <EventHeading op={event.op} status={event.status} voided={event.voided} />
+      <Facts facts={[...eventFacts(t, event), totalFact(t, event.totals)]} />
       {event.flags.length > 0 && (
         <Row wrap>
           {event.flags.map(({ flag }) => (

@@ -10,8 +10,10 @@ import Notice from '../components/Notice';
 import RejectionNotice from '../components/RejectionNotice';
 import { useEvents } from '../store';
 import { Inbox } from '../theme/icons';
+import { totalFact } from '../utils/eventFacts';
 import EventActions from './events/EventActions';
 import RecordedContainer from './events/RecordedContainer';
+import VoidNotice from './events/VoidNotice';
 import useCodeLinks from './hooks/useCodeLinks';
 import useQuery from './hooks/useQuery';
 import EventSummary from './parts/EventSummary';
@@ -64,9 +66,11 @@ export default function EventDetail({ route: { params } }) {
           <Column gap="sm">
             {status === 'failed' && <RejectionNotice event={event} />}
             {status === 'pending' && <Notice text={t('event.waiting')} />}
+            {event.voided && <VoidNotice {...event.voided} />}
             <EventSummary
               event={event}
               parentLink={toDetail({ key: event.parentKey })}
+              more={[totalFact(t, event.totals)]}
             />
             {report && <InventoryTotals report={report} />}
             {flags.map(({ flag, count, keys }) => (

@@ -39,6 +39,10 @@ export const STATUS_LOOKS = {
 /** Chip props for a code's state in stock. */
 export const STATE_LOOKS = {
   inStock: { tone: 'success', icon: Warehouse },
+  inbound: { tone: 'warning', icon: ArrowDownToLine },
   shipped: { tone: 'info', icon: Truck },
   destroyed: { tone: 'danger', icon: Trash2 },
 };
+
+/** Which of those a stock row has. Goods on their way here are shipped too. */
+export const stateOf = row => (row.inbound ? 'inbound' : row.state);

@@ -1,4 +1,4 @@
-import { formatDateTime, formatNumber } from './format';
+import { formatDateTime, formatLevels, formatNumber } from './format';
 
 /** The Facts that every card of an event starts with. */
 export const eventFacts = (
@@ -12,3 +12,10 @@ export const eventFacts = (
     value: allChildren ? t('event.allContents') : formatNumber(t, codeCount),
   },
 ];
+
+/** Every unit of an event by level, contents included. A draft has no `totals` yet. */
+export const totalFact = (t, totals) => ({
+  label: t('event.total'),
+  value: totals && formatLevels(t, totals),
+  wide: true,
+});

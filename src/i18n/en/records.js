@@ -1,6 +1,7 @@
 export default {
   state: {
     inStock: 'In stock',
+    inbound: 'On its way',
     shipped: 'Shipped',
     destroyed: 'Destroyed',
   },
@@ -8,6 +9,11 @@ export default {
     not_in_stock: 'Not in stock here',
     already_in_stock: 'Already in stock',
     expired: 'Expired',
+    label_differs: 'Lot or expiry differs from the record',
+    other_source: 'Was in stock at another site',
+    never_shipped: 'Never shipped by the company',
+    contents_left: 'Its earlier contents were left behind',
+    on_hold: 'Its lot is on hold',
     left_parent: 'Taken from its container',
     not_in_parent: 'Not inside this container',
     at_destination: 'Already at its destination',
@@ -55,6 +61,9 @@ export default {
     gone: 'This draft was deleted',
     waiting:
       'Saved on this phone. It is sent as soon as the server can be reached.',
+    voided: 'Voided',
+    voidedBy: 'Voided by {{by}} on {{time}}',
+    voidedHelp: 'Stock is as if this event had never been recorded.',
     edit: 'Edit',
     retry: 'Retry',
     delete: 'Delete',
@@ -68,16 +77,21 @@ export default {
     title: 'Stock',
     search: 'Search stock',
     searchHint: 'Product, code or lot',
+    matches: '{{count, number}} codes match',
+    matches_one: '{{count, number}} code matches',
     showMore: 'Show more',
     noMatchesHelp:
-      'Try another tab, a product name, or the start of a code or lot.',
+      'Try another tab, a product name, the start of a code or lot, or the last three or more characters of a code.',
     empty: {
       inStock: 'Nothing in stock',
+      inbound: 'Nothing is on its way',
       shipped: 'Nothing shipped',
       destroyed: 'Nothing destroyed',
       all: 'No codes yet',
     },
     emptyHelp: 'Codes appear here once an event with them is confirmed.',
+    emptyInboundHelp:
+      'Goods appear here once another site or a supplier has sent them to this one.',
   },
   lookup: {
     title: 'Look up a code',

@@ -1,6 +1,7 @@
 export default {
   state: {
     inStock: 'En stock',
+    inbound: 'En camino',
     shipped: 'Enviado',
     destroyed: 'Destruido',
   },
@@ -8,6 +9,11 @@ export default {
     not_in_stock: 'No está en stock aquí',
     already_in_stock: 'Ya está en stock',
     expired: 'Caducado',
+    label_differs: 'El lote o la caducidad no son los registrados',
+    other_source: 'Estaba en stock en otra ubicación',
+    never_shipped: 'La empresa nunca lo envió',
+    contents_left: 'Su contenido anterior se quedó fuera',
+    on_hold: 'Su lote está retenido',
     left_parent: 'Sacado de su contenedor',
     not_in_parent: 'No está dentro de este contenedor',
     at_destination: 'Ya está en su destino',
@@ -55,6 +61,9 @@ export default {
     gone: 'Este borrador se eliminó',
     waiting:
       'Guardado en este teléfono. Se enviará en cuanto haya conexión con el servidor.',
+    voided: 'Anulado',
+    voidedBy: 'Anulado por {{by}} el {{time}}',
+    voidedHelp: 'El stock queda como si este evento no se hubiera registrado.',
     edit: 'Editar',
     retry: 'Reintentar',
     delete: 'Eliminar',
@@ -68,17 +77,22 @@ export default {
     title: 'Stock',
     search: 'Buscar en el stock',
     searchHint: 'Producto, código o lote',
+    matches: '{{count, number}} códigos coinciden',
+    matches_one: '{{count, number}} código coincide',
     showMore: 'Mostrar más',
     noMatchesHelp:
-      'Prueba otra pestaña, un nombre de producto o el principio de un código o lote.',
+      'Prueba otra pestaña, un nombre de producto, el principio de un código o lote, o al menos los tres últimos caracteres de un código.',
     empty: {
       inStock: 'No hay nada en stock',
+      inbound: 'No hay nada en camino',
       shipped: 'No se ha enviado nada',
       destroyed: 'No se ha destruido nada',
       all: 'Aún no hay códigos',
     },
     emptyHelp:
       'Los códigos aparecen aquí al confirmar un evento que los incluya.',
+    emptyInboundHelp:
+      'La mercancía aparece aquí cuando otra ubicación o un proveedor la envía a esta.',
   },
   lookup: {
     title: 'Consultar un código',

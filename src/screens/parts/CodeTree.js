@@ -4,10 +4,13 @@ import Awaiting from '../../components/Awaiting';
 import EmptyBody from '../../components/EmptyBody';
 import Facts from '../../components/Facts';
 import List from '../../components/List';
+import { useReference } from '../../store';
+import { stateOf } from '../../theme/glyphs';
 import { ChevronDown, ChevronUp, Search } from '../../theme/icons';
 import { formatDateTime } from '../../utils/format';
 import useBranches from '../hooks/useBranches';
 import useCodeLinks from '../hooks/useCodeLinks';
+import usePlaceName from '../hooks/usePlaceName';
 import useStockRow from '../hooks/useStockRow';
 import { unitSection } from './sections';
 import Unit from './Unit';
@@ -19,6 +22,10 @@ export default function CodeTree({ code }) {
   const query = useStockRow(code);
   const [branches, toggle] = useBranches(code);
   const row = query.data;
+  const delivery = useReference(({ deliveries }) =>
+    deliveries.find(({ id }) => id === row?.deliveryId),
+  );
+  const sender = usePlaceName(delivery?.sourceGln);
 
   if (row === null) {
     return (
@@ -43,11 +50,13 @@ export default function CodeTree({ code }) {
       : undefined;
   const relative = linkOf => other => ({
     link: linkOf(other),
-    knownState: row.state,
+    knownState: stateOf(row),
   });
   const facts = [
     { label: t('lookup.gtin'), value: row.gtin },
     { label: t('lookup.lastEvent'), value: formatDateTime(t, row.updatedAt) },
+    { label: t('counterpart.sourceGln'), value: sender },
+    { label: t('event.docNumber'), value: delivery?.docNumber },
   ];
   const nearestFirst = [...row.above].reverse();
 

@@ -6,29 +6,27 @@ import Facts from '../../components/Facts';
 import { useReference } from '../../store';
 import { eventFacts } from '../../utils/eventFacts';
 import { formatReason } from '../../utils/format';
+import usePlaceName from '../hooks/usePlaceName';
 
 /** An event's summary card, with all its fields. `more` are further facts. */
 export default function EventSummary({ event, parentLink, more = [] }) {
   const { t } = useTranslation();
   const { op, counterpartGln, parentKey } = event;
   const { counterpart } = OPERATIONS[op];
-  const counterpartName = useReference(
-    ({ locations }) =>
-      locations.find(({ gln }) => gln === counterpartGln)?.name,
-  );
+  const counterpartName = usePlaceName(counterpartGln);
   const listName = useReference(
     ({ pickLists }) =>
       pickLists.find(({ id }) => id === event.pickListId)?.name,
   );
   return (
     <Card>
-      <EventHeading op={op} status={event.status} />
+      <EventHeading op={op} status={event.status} voided={event.voided} />
       <Facts
         facts={[
           ...eventFacts(t, event),
           counterpart && {
             label: t(`counterpart.${counterpart}`),
-            value: counterpartName ?? counterpartGln,
+            value: counterpartName,
             wide: true,
           },
           {

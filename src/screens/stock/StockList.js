@@ -6,6 +6,7 @@ import List from '../../components/List';
 import ListItem from '../../components/ListItem';
 import NoMatches from '../../components/NoMatches';
 import ProductTotal from '../../components/ProductTotal';
+import Text from '../../components/Text';
 import { Boxes } from '../../theme/icons';
 import useCodeLinks from '../hooks/useCodeLinks';
 import Unit from '../parts/Unit';
@@ -22,6 +23,11 @@ export default function StockList({ state, text }) {
 
   const renderItem = ({ item }) => (
     <ListItem depth={item.depth}>
+      {item.total > 0 && (
+        <Text role="heading" variant="strong">
+          {t('stock.matches', { count: item.total })}
+        </Text>
+      )}
       {item.group && (
         <ProductTotal
           {...item.group}
@@ -59,7 +65,11 @@ export default function StockList({ state, text }) {
           <EmptyState
             icon={Boxes}
             title={t(`stock.empty.${state ?? 'all'}`)}
-            text={t('stock.emptyHelp')}
+            text={
+              state === 'inbound'
+                ? t('stock.emptyInboundHelp')
+                : t('stock.emptyHelp')
+            }
           />
         )
       }

@@ -7,49 +7,58 @@ const PAGE = 50;
 // With this few codes, every group starts open.
 const FEW = 30;
 
-async function itemsOf(group, state, limit) {
-  const id = `group:${group.gtin}`;
-  const rows =
-    limit > 0
-      ? await useStock.getState().codesOf(group.gtin, { state, limit })
-      : [];
+/** A head, the rows that are shown under it, and a button if there are more. */
+function itemsOf(head, rows, count, depth) {
+  const { key: list, limit } = head;
   return [
-    { key: id, group, limit },
-    ...rows.map(row => ({ key: `${id}:${row.key}`, row, depth: 1 })),
-    ...(limit > 0 && group.count > limit
-      ? [{ key: `${id}:more`, more: group, limit }]
+    { ...head, list },
+    ...rows.map(row => ({ key: `${list}:${row.key}`, row, depth })),
+    ...(limit > 0 && count > limit
+      ? [{ key: `${list}:more`, more: true, list, limit }]
       : []),
   ];
 }
 
-/** Stock as one flat list: the codes that a search found, then each group with its open codes. */
+/** Stock as one flat list: each group with its open codes, then the codes that a search found. */
 export default function useStockItems(state, text) {
-  // How many codes of each GTIN are shown.
+  // How many rows of each list are shown.
   const [limits, setLimits] = useState({});
   const revision = useStock(stock => stock.revision);
   const products = useReference(reference => reference.products);
 
   const load = useCallback(async () => {
     const stock = useStock.getState();
-    const { groups, rows = [] } = text.trim()
-      ? await stock.search(text, state)
-      : { groups: await stock.groups(state) };
-    const total = groups.reduce((sum, { count }) => sum + count, 0);
-    // An open group would repeat the codes that the search found.
-    const usual = total <= FEW && rows.length === 0 ? PAGE : 0;
-    const grouped = await Promise.all(
-      groups.map(group => itemsOf(group, state, limits[group.gtin] ?? usual)),
+    const matches = { key: `matches:${text}` };
+    matches.limit = limits[matches.key] ?? PAGE;
+    const { groups, rows, total } = await stock.search(
+      text,
+      state,
+      matches.limit,
     );
-    return rows.map(row => ({ key: row.key, row })).concat(grouped.flat());
+    const inGroups = groups.reduce((sum, { count }) => sum + count, 0);
+    // An open group would repeat the codes that the search found.
+    const usual = inGroups <= FEW && total === 0 ? PAGE : 0;
+    const grouped = await Promise.all(
+      groups.map(async group => {
+        const key = `group:${group.gtin}`;
+        const limit = limits[key] ?? usual;
+        const codes =
+          limit > 0 ? await stock.codesOf(group.gtin, { state, limit }) : [];
+        return itemsOf({ key, group, limit }, codes, group.count, 1);
+      }),
+    );
+    return grouped
+      .flat()
+      .concat(total > 0 ? itemsOf({ ...matches, total }, rows, total) : []);
   }, [state, text, limits]);
 
-  const show = (gtin, limit) => setLimits({ ...limits, [gtin]: limit });
+  const show = (list, limit) => setLimits({ ...limits, [list]: limit });
   return {
     query: useQuery(
       load,
       useMemo(() => [revision, products], [revision, products]),
     ),
-    toggle: ({ group, limit }) => show(group.gtin, limit > 0 ? 0 : PAGE),
-    showMore: ({ more, limit }) => show(more.gtin, limit * 2),
+    toggle: ({ list, limit }) => show(list, limit > 0 ? 0 : PAGE),
+    showMore: ({ list, limit }) => show(list, limit * 2),
   };
 }
