@@ -18,6 +18,9 @@ const SKEWS = [0, 4, 6, -3, 60, -60]
   .map(minutes => minutes * MINUTE_MS)
   .concat(DAY_MS, -DAY_MS);
 
+// A phone asks for these before each event, which would double a seed's time.
+const UNCHANGING = /^\/(config|locations|partners|picklists|products)$/;
+
 /** Sample operators: one at the warehouse, the factory and the distribution point. */
 export const ONE_AT_EACH_SITE = [0, 2, 3];
 
@@ -38,7 +41,11 @@ const unreliably = random => async (config, send) => {
 
 async function enrol(day, index, deviceId) {
   const { world, company, random, uploads } = day;
+  const lists = {};
   async function send(config) {
+    if (UNCHANGING.test(config.url)) {
+      return { ...(await (lists[config.url] ??= world.send(config))), config };
+    }
     const response = await world.send(config);
     if (config.url === '/events') {
       const body = JSON.parse(config.data);
