@@ -1,11 +1,9 @@
-import { drawingSVG, gs1_128 as gs1128 } from 'bwip-js/browser';
+import { gs1_128 as gs1128 } from 'bwip-js/browser';
 import { memo } from 'react';
+import { symbolUrl } from '../symbolUrl.js';
 
 // The style sheet sets the width, at which these bars are just over 32 mm high.
-const symbolOf = sscc =>
-  `data:image/svg+xml,${encodeURIComponent(
-    gs1128({ text: `(00)${sscc}`, height: 23 }, drawingSVG()),
-  )}`;
+const symbolOf = sscc => symbolUrl(gs1128, { text: `(00)${sscc}`, height: 23 });
 
 export default memo(function SsccLabel({ companyName, note, sscc }) {
   return (
