@@ -6,7 +6,7 @@ import Card from './Card';
 import Text from './Text';
 
 export default function Tile({ icon, tone, label, onPress }) {
-  const { short, narrow } = useRoom();
+  const { short, narrow, largeText } = useRoom();
   return (
     <Card
       aria-label={label}
@@ -17,7 +17,8 @@ export default function Tile({ icon, tone, label, onPress }) {
       <Text
         variant={narrow ? 'label' : 'value'}
         numberOfLines={1}
-        adjustsFontSizeToFit
+        // The longest label fills a tile, so it grows only when the tile does.
+        maxFontSizeMultiplier={largeText ? 1.5 : 1}
       >
         {label}
       </Text>
