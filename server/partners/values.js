@@ -2,22 +2,17 @@ import { quoted } from '../admin/quoted.js';
 import { readGln, readName } from '../admin/values.js';
 import { ADDRESS_FIELDS } from '../company/partners.js';
 import { invalid } from '../errors.js';
-
-const COUNTRIES = new Intl.DisplayNames('en', {
-  type: 'region',
-  fallback: 'none',
-});
+import { countryCodeOf } from './countries.js';
 
 function readCountryCode(field, text) {
-  const code = text.trim().toUpperCase();
-  if (!/^[A-Z]{2}$/.test(code) || !COUNTRIES.of(code)) {
+  const code = countryCodeOf(text);
+  if (!code) {
     throw invalid(
-      `Country ${quoted(text)} must be a two-letter code, such as ES or US.`,
+      `Country ${quoted(text)} is not known: give its two-letter code, such as ES.`,
       field,
     );
   }
-  // Gives ISO's GB for the UK that people often type.
-  return new Intl.Locale(`und-${code}`).region;
+  return code;
 }
 
 const readAddress = (texts = {}) =>

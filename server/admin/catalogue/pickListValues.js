@@ -1,4 +1,5 @@
 import { folded } from '../../../core/folded.js';
+import { MAX_DOC_NUMBER_LENGTH } from '../../../core/limits.js';
 import { OPERATION_NAMES, OPERATIONS } from '../../../core/operations.js';
 import { invalid } from '../../errors.js';
 import { MAX_PICK_LINES } from '../limits.js';
@@ -17,23 +18,51 @@ const SPANISH_OPS = new Map([
   ['agregacion', 'aggregation'],
 ]);
 
-/** A place is given by its GLN or, for one of the company's own, its name. */
-function readPlace(field, text, locations) {
+export function placesByName(places) {
+  const named = new Map();
+  for (const place of places) {
+    const name = folded(place.name);
+    named.set(name, [...(named.get(name) ?? []), place]);
+  }
+  return named;
+}
+
+/** One of `places`, each a `kind` of thing, by its name; or any place by its GLN. */
+function readPlace(field, text, places, kind) {
   const name = folded(text);
-  const named = locations.filter(place => folded(place.name) === name);
+  const named = places.get(name) ?? [];
   if (named.length > 1) {
     throw invalid(
-      `Several locations are named ${quoted(text)}: give the GLN.`,
+      `More than one ${kind} is named ${quoted(text)}: give the GLN.`,
       field,
     );
   }
   if (named.length === 0 && /\p{L}{2}/u.test(name)) {
-    throw invalid(`No location is named ${quoted(text)}.`, field);
+    throw invalid(`No ${kind} is named ${quoted(text)}.`, field);
   }
   return named[0]?.gln ?? readGln(field, text);
 }
 
-export function readHeading({ counterpart = '', ...texts }, { locations }) {
+function readOrderNumber(text, op) {
+  if (text.trim() === '') {
+    return null;
+  }
+  if (!OPERATIONS[op].fields.orderNumber) {
+    throw invalid('Only a shipment has an order number.', 'orderNumber');
+  }
+  if (text.trim().length > MAX_DOC_NUMBER_LENGTH) {
+    throw invalid(
+      `An order number has ${MAX_DOC_NUMBER_LENGTH} characters at most.`,
+      'orderNumber',
+    );
+  }
+  return readName('orderNumber', text);
+}
+
+export function readHeading(
+  { counterpart = '', orderNumber = '', ...texts },
+  { locations, locationsByName, counterpartsByName },
+) {
   const name = readName('name', texts.name);
   const word = folded(texts.op);
   const op = SPANISH_OPS.get(word) ?? word;
@@ -43,13 +72,23 @@ export function readHeading({ counterpart = '', ...texts }, { locations }) {
       'op',
     );
   }
-  const gln = readPlace('location', texts.location, locations);
+  const gln = readPlace(
+    'location',
+    texts.location,
+    locationsByName,
+    'location',
+  );
   const location = locations.find(place => place.gln === gln);
   if (!location) {
     throw invalid(`None of your locations has GLN ${gln}.`, 'location');
   }
   const counterpartGln = counterpart.trim()
-    ? readPlace('counterpart', counterpart, locations)
+    ? readPlace(
+        'counterpart',
+        counterpart,
+        counterpartsByName,
+        'location or partner',
+      )
     : null;
   if (counterpartGln && !OPERATIONS[op].counterpart) {
     throw invalid(`An ${op} has no counterpart.`, 'counterpart');
@@ -57,7 +96,13 @@ export function readHeading({ counterpart = '', ...texts }, { locations }) {
   if (counterpartGln === gln) {
     throw invalid('The counterpart must be another location.', 'counterpart');
   }
-  return { name, op, locationId: location.id, counterpartGln };
+  return {
+    name,
+    op,
+    locationId: location.id,
+    counterpartGln,
+    orderNumber: readOrderNumber(orderNumber, op),
+  };
 }
 
 export function readLine(field, texts, { owners }) {

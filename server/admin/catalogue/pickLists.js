@@ -6,7 +6,12 @@ import { invalid, notFound } from '../../errors.js';
 import { ROWS_PER_STATEMENT } from '../limits.js';
 import { quoted } from '../quoted.js';
 import { mapRows } from '../spreadsheets/rows.js';
-import { addLine, readHeading, readLine } from './pickListValues.js';
+import {
+  addLine,
+  placesByName,
+  readHeading,
+  readLine,
+} from './pickListValues.js';
 import { ownersOf } from './products.js';
 import { GTIN_COLUMN } from './titles.js';
 
@@ -34,6 +39,11 @@ const COLUMNS = {
     fallbacks: ['Contraparte'],
     optional: true,
   },
+  orderNumber: {
+    titles: ['Order number', 'Customer order'],
+    fallbacks: ['Purchase order', 'PO number', 'Número de pedido'],
+    optional: true,
+  },
   gtin: GTIN_COLUMN,
   quantity: {
     titles: ['Quantity', 'Qty', 'Expected qty'],
@@ -57,11 +67,16 @@ async function contextOf(db, tenantId) {
     'op',
     'locationId',
     'counterpartGln',
+    'orderNumber',
     'lines',
     'closedAt',
   ]);
+  const locations = await rowsOf('locations', ['id', 'gln', 'name']);
+  const partners = await rowsOf('partners', ['gln', 'name']);
   return {
-    locations: await rowsOf('locations', ['id', 'gln', 'name']),
+    locations,
+    locationsByName: placesByName(locations),
+    counterpartsByName: placesByName([...locations, ...partners]),
     lists: new Map(lists.map(list => [identityOf(list), list])),
     owners: ownersOf(await listProducts({ db }, tenantId)),
   };
@@ -70,14 +85,21 @@ async function contextOf(db, tenantId) {
 function requireOpen(list) {
   if (list?.closedAt) {
     throw invalid(
-      `List ${quoted(list.name)} has been picked: a new list needs a new name.`,
+      `List ${quoted(list.name)} has been picked or closed: a new list needs a new name.`,
       'name',
     );
   }
 }
 
 async function write({ db, tenantId, now }, lists) {
-  const replaced = ['name', 'op', 'locationId', 'counterpartGln', 'lines'];
+  const replaced = [
+    'name',
+    'op',
+    'locationId',
+    'counterpartGln',
+    'orderNumber',
+    'lines',
+  ];
   for (const batch of chunksOf(lists, ROWS_PER_STATEMENT)) {
     await db
       .insertInto('pickLists')
@@ -145,6 +167,8 @@ function changeOf(list, { lists, locations }) {
       `had ${sizeOf(JSON.parse(before.lines))}`,
     before.counterpartGln !== list.counterpartGln &&
       `counterpart was ${before.counterpartGln ?? 'none'}`,
+    before.orderNumber !== list.orderNumber &&
+      `order number was ${before.orderNumber ?? 'none'}`,
   ].filter(Boolean);
   return {
     action: differences.length > 0 ? 'replaced' : 'unchanged',
@@ -172,9 +196,12 @@ async function plan(scope, rows) {
       });
     }
     const list = lists.get(identity);
-    if (heading.counterpartGln !== list.counterpartGln) {
+    if (
+      heading.counterpartGln !== list.counterpartGln ||
+      heading.orderNumber !== list.orderNumber
+    ) {
       throw invalid(
-        `An earlier row gives list ${quoted(list.name)} another counterpart.`,
+        `An earlier row gives list ${quoted(list.name)} another counterpart or order number.`,
       );
     }
     addLine('line', list.lines, line);

@@ -5,9 +5,11 @@ import {
 } from '../../company/partners.js';
 import { updateOwned } from '../../company/rows.js';
 import { listOf, objectOf, TEXT } from '../../http/schemas.js';
+import { PARTNER_IMPORT } from '../../partners/spreadsheet.js';
 import { readPartner, readPartnerDetails } from '../../partners/values.js';
 import { changeCatalogue, deleteFromCatalogue } from '../catalogue/change.js';
 import { BY_ID, TYPED } from '../schemas.js';
+import { offerImport } from './importing.js';
 
 const address = objectOf(
   {},
@@ -70,4 +72,10 @@ export default function partners(app, route) {
         thing: 'partner',
       }),
   );
+
+  offerImport(app, route, {
+    path: '/partners/import',
+    summary: 'Add and update partners from a spreadsheet',
+    ...PARTNER_IMPORT,
+  });
 }

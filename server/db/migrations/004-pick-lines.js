@@ -30,7 +30,7 @@ export default () => [
     event_id text not null,
     list_id text not null references pick_lists (id) on delete cascade,
     lines text not null,
-    unlisted integer not null,
+    unlisted bigint not null,
     primary key (tenant_id, event_id)
   )`,
   `create index picks_by_list on picks (list_id)`,

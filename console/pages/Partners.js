@@ -1,0 +1,131 @@
+import { useState } from 'react';
+import { holdsWordsOf } from '../../core/folded.js';
+import { send } from '../api.js';
+import Action from '../components/Action.js';
+import Field from '../components/Field.js';
+import Listing from '../components/Listing.js';
+import Section from '../components/Section.js';
+import SpreadsheetImport from '../components/SpreadsheetImport.js';
+
+const ADDRESS_LABELS = {
+  streetAddressOne: 'Street',
+  streetAddressTwo: 'Second line',
+  city: 'City',
+  state: 'State or province',
+  postalCode: 'Postal code',
+  countryCode: 'Country',
+};
+
+const addressLine = ({ address }) => Object.values(address).join(', ');
+
+const COLUMNS = {
+  Name: partner => <strong>{partner.name}</strong>,
+  GLN: partner => <span className="code">{partner.gln}</span>,
+  Address: addressLine,
+};
+
+const partnerOf = values => ({
+  gln: values.gln,
+  name: values.name,
+  address: Object.fromEntries(
+    Object.keys(ADDRESS_LABELS).map(part => [part, values[`address.${part}`]]),
+  ),
+});
+
+const fields = partner => (
+  <>
+    <Field label="Name" name="name" defaultValue={partner?.name} />
+    <Field
+      label="GLN"
+      name="gln"
+      inputMode="numeric"
+      defaultValue={partner?.gln}
+      readOnly={Boolean(partner)}
+      hint="13 digits. The address below is optional, and goes into shipments’ files."
+    />
+    {Object.entries(ADDRESS_LABELS).map(([part, label]) => (
+      <Field
+        key={part}
+        label={label}
+        name={`address.${part}`}
+        optional
+        defaultValue={partner?.address[part]}
+      />
+    ))}
+  </>
+);
+
+const actions = partner => (
+  <>
+    <Action
+      label="Edit"
+      title="Edit partner"
+      submitLabel="Save"
+      onSubmit={values =>
+        send('PUT', `/partners/${partner.id}`, partnerOf(values))
+      }
+    >
+      {fields(partner)}
+    </Action>
+    <Action
+      label="Delete"
+      title="Delete partner"
+      onSubmit={() => send('DELETE', `/partners/${partner.id}`)}
+    >
+      <p>
+        The EPCIS tokens of {partner.name} stop working. Its events and
+        deliveries are kept, and show its GLN instead.
+      </p>
+    </Action>
+  </>
+);
+
+export default function Partners() {
+  const [search, setSearch] = useState('');
+  const matches = holdsWordsOf(search);
+  return (
+    <Section
+      main
+      title="Partners"
+      about="Suppliers and customers. Phones offer them by name."
+      actions={
+        <>
+          <SpreadsheetImport path="/partners/import">
+            Columns: GLN, Name and, if you wish, Street, Second line, City,
+            State, Postal code and Country. A GLN that is already here is
+            updated.
+          </SpreadsheetImport>
+          <Action
+            label="Add partner"
+            look="primary"
+            submitLabel="Save"
+            onSubmit={values => send('POST', '/partners', partnerOf(values))}
+          >
+            {fields()}
+          </Action>
+        </>
+      }
+    >
+      <div className="filters">
+        <Field
+          label="Search by name, GLN or address"
+          type="search"
+          optional
+          value={search}
+          onChange={event => setSearch(event.target.value)}
+        />
+      </div>
+      <Listing
+        path="/partners"
+        filter={one => matches(`${one.name} ${one.gln} ${addressLine(one)}`)}
+        columns={COLUMNS}
+        actions={actions}
+        empty={
+          search.trim()
+            ? 'No partner matches. Try fewer letters or digits.'
+            : 'No partners yet. Add one, or import a spreadsheet.'
+        }
+      />
+    </Section>
+  );
+}
