@@ -29,8 +29,10 @@ const pickOf = ({ pickLines }) => ({
 export const listsAfter = (lists, events) =>
   lists.flatMap(list => {
     const uncounted = events.filter(
-      ({ id, pickListId }) =>
-        pickListId === list.id && !list.eventIds?.includes(id),
+      ({ id, op, pickListId }) =>
+        pickListId === list.id &&
+        op === list.op &&
+        !list.eventIds?.includes(id),
     );
     if (uncounted.length === 0) {
       return list;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { holdsWordsOf } from '../../core/folded.js';
 import {
   fonts,
   fontSizes,
@@ -13,7 +14,6 @@ import {
   useColors,
 } from '../theme';
 import { ChevronDown, X } from '../theme/icons';
-import { matcherOf } from '../utils/matcher';
 import DropdownOption from './DropdownOption';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -41,10 +41,12 @@ export default function Dropdown({
   const { top, bottom } = useSafeAreaInsets();
   const [open, setOpen] = useState(false);
   const [search, setSearch] = useState('');
-  const matches = matcherOf(search);
+  const matches = holdsWordsOf(search);
   const shown =
     open && search
-      ? items.filter(item => item.pinned || matches(item.label, item.detail))
+      ? items.filter(
+          item => item.pinned || matches([item.label, item.detail].join(' ')),
+        )
       : items;
   const chosen = items.find(item => item.value === value);
   // The picker wraps this in a touchable that has no role or label.

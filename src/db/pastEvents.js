@@ -17,7 +17,7 @@ export const pastEvents = db => ({
   async ofLists(ids) {
     const rows = await selectIn(
       db,
-      `SELECT id, pickListId, pickLines, closesList FROM events
+      `SELECT id, op, pickListId, pickLines, closesList FROM events
         WHERE status <> 'draft' AND pickListId`,
       ids,
     );

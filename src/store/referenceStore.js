@@ -45,8 +45,7 @@ export function createReferenceStore(app) {
     /** Fetches one of the kinds, unless the server's is the one in the cache. */
     async pull(workspace, kind) {
       const { tags } = cache;
-      const reply = await workspace.api[kind](tags[kind]);
-      const changed = reply && (reply.data ? reply : { data: reply });
+      const changed = await workspace.api[kind](tags[kind]);
       if (changed && workspace.isOpen) {
         const items = [].concat(changed.data);
         // If the write fails, neither tag describes what is shown.
@@ -65,11 +64,11 @@ export function createReferenceStore(app) {
 
   async function showRemainders(workspace) {
     const { issuedLists } = cache;
-    const events = await workspace.pastEvents?.ofLists(
+    const events = await workspace.pastEvents.ofLists(
       issuedLists.map(({ id }) => id),
     );
     if (workspace.isOpen) {
-      store.setState({ pickLists: listsAfter(issuedLists, events ?? []) });
+      store.setState({ pickLists: listsAfter(issuedLists, events) });
     }
   }
 

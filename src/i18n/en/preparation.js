@@ -38,6 +38,57 @@ export default {
     noOperations: 'No operations are enabled',
     noOperationsHelp: 'Ask your administrator to enable some.',
   },
+  delivery: {
+    title: 'Deliveries',
+    one: 'Delivery',
+    heading: 'Deliveries ({{count, number}})',
+    find: 'Scan or find',
+    expected: 'On its way',
+    partly: 'Partly received',
+    shipped: 'Shipped',
+    outstanding: 'Codes to come',
+    order: 'Order',
+    aim: 'Scan any label of a delivery',
+    chooseInstead: 'Choose the delivery from the list.',
+    search: 'Number, order or sender',
+    none: 'Nothing is on its way',
+    noneHelp: 'For goods that were not announced, choose Receipt on Home.',
+    notOfAny: 'This label is in no open delivery: choose Receipt on Home',
+    receive: 'Receive this delivery',
+    toScan: 'Still to scan: {{count, number}}',
+    labelOnly: 'Contents were scanned, but not this label.',
+    lines: 'Received against announced',
+    complete: 'The delivery is complete',
+    closed: 'This delivery is no longer open',
+    closedHelp:
+      'A colleague has received it, or the administrator has closed it.',
+    missing: 'Missing',
+    missingCount: '{{count, number}} announced labels are missing',
+    missingCount_one: '{{count, number}} announced label is missing',
+    missingHelp:
+      'You can confirm. The rest stays open, for the next truck or a colleague.',
+    unannounced: 'Not announced',
+    unannouncedCount:
+      '{{count, number}} codes were not announced in this delivery',
+    unannouncedCount_one:
+      '{{count, number}} code was not announced in this delivery',
+    passedOver:
+      'You scanned some of its contents. {{count, number}} others come with it unscanned.',
+    passedOver_one:
+      'You scanned some of its contents. {{count, number}} other comes with it unscanned.',
+    partMissing: 'Part of it is missing',
+    whichMissing: 'What did not come?',
+    whichMissingHelp:
+      'A disaggregation is saved now, and what you tick stays on its way.',
+    searchInside: 'Serial or SSCC',
+    searchForMore: '{{count, number}} more: type part of a code',
+    leaveOut: 'Leave out {{count, number}}',
+  },
+  remainder: {
+    question: 'Will the rest be picked later?',
+    follows: 'The rest follows',
+    close: 'Close the list',
+  },
   preparation: {
     showOptional: 'Show optional fields',
     describeReason: 'Describe the reason',

@@ -38,6 +38,58 @@ export default {
     noOperations: 'No hay operaciones habilitadas',
     noOperationsHelp: 'Pide a tu administrador que habilite alguna.',
   },
+  delivery: {
+    title: 'Entregas',
+    one: 'Entrega',
+    heading: 'Entregas ({{count, number}})',
+    find: 'Leer o buscar',
+    expected: 'En camino',
+    partly: 'Recibida en parte',
+    shipped: 'Enviada',
+    outstanding: 'Códigos por llegar',
+    order: 'Pedido',
+    aim: 'Lee una etiqueta de la entrega',
+    chooseInstead: 'Elige la entrega en la lista.',
+    search: 'Número, pedido u origen',
+    none: 'No hay nada en camino',
+    noneHelp: 'Para mercancía no anunciada, elige Recepción en el inicio.',
+    notOfAny:
+      'Esta etiqueta no es de ninguna entrega abierta: elige Recepción en el inicio',
+    receive: 'Recibir esta entrega',
+    toScan: 'Por escanear: {{count, number}}',
+    labelOnly: 'Se ha leído contenido suyo, pero no esta etiqueta.',
+    lines: 'Recibido frente a anunciado',
+    complete: 'La entrega está completa',
+    closed: 'Esta entrega ya no está abierta',
+    closedHelp:
+      'La ha recibido otra persona, o el administrador la ha cerrado.',
+    missing: 'Falta',
+    missingCount: 'Faltan {{count, number}} etiquetas anunciadas',
+    missingCount_one: 'Falta {{count, number}} etiqueta anunciada',
+    missingHelp:
+      'Puedes confirmar. El resto queda abierto para otro camión u otra persona.',
+    unannounced: 'Sin anunciar',
+    unannouncedCount:
+      '{{count, number}} códigos no se anunciaron en esta entrega',
+    unannouncedCount_one:
+      '{{count, number}} código no se anunció en esta entrega',
+    passedOver:
+      'Has leído parte de su contenido. Otros {{count, number}} entran con él sin leer.',
+    passedOver_one:
+      'Has leído parte de su contenido. {{count, number}} más entra con él sin leer.',
+    partMissing: 'Falta una parte',
+    whichMissing: '¿Qué no ha llegado?',
+    whichMissingHelp:
+      'Se guarda ahora una desagregación, y lo que marques sigue en camino.',
+    searchInside: 'Serie o SSCC',
+    searchForMore: '{{count, number}} más: escribe parte de un código',
+    leaveOut: 'Dejar fuera {{count, number}}',
+  },
+  remainder: {
+    question: '¿Se preparará el resto más tarde?',
+    follows: 'El resto irá después',
+    close: 'Cerrar la lista',
+  },
   preparation: {
     showOptional: 'Mostrar campos opcionales',
     describeReason: 'Describe el motivo',

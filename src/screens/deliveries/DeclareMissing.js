@@ -1,0 +1,50 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Column from '../../components/Column';
+import Text from '../../components/Text';
+import { useDeliveries, useDraft } from '../../store';
+import useAction from '../hooks/useAction';
+import useQuery from '../hooks/useQuery';
+import MissingQuestion from './MissingQuestion';
+
+/** For a scanned container that arrived with less than was announced in it. */
+export default function DeclareMissing({ container }) {
+  const { t } = useTranslation();
+  const { key } = container;
+  const [asking, setAsking] = useState(false);
+  const { data: announced } = useQuery(
+    useCallback(() => useDeliveries.getState().announcedInside(key), [key]),
+    container,
+  );
+  const [declare, busy] = useAction(keys => {
+    setAsking(false);
+    return useDraft.getState().declareEmpty(key, keys);
+  });
+  if (!announced) {
+    return null;
+  }
+  const count = announced.passedOver.length;
+  return (
+    <Column gap="sm">
+      {count > 0 && (
+        <Text variant="label" color="warningText">
+          {t('delivery.passedOver', { count })}
+        </Text>
+      )}
+      <Button
+        kind="outline"
+        label={t('delivery.partMissing')}
+        busy={busy}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <MissingQuestion
+          announced={announced}
+          onConfirm={declare}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Column>
+  );
+}
