@@ -20,6 +20,7 @@ import PinUnlock from './src/screens/PinUnlock';
 import Preparation from './src/screens/Preparation';
 import Review from './src/screens/Review';
 import Scan from './src/screens/Scan';
+import ScannerTest from './src/screens/ScannerTest';
 import Settings from './src/screens/Settings';
 import SignIn from './src/screens/SignIn';
 import Startup from './src/screens/Startup';
@@ -49,6 +50,7 @@ const SCREENS = {
     Lookup,
     CodeDetail,
     Settings,
+    ScannerTest,
   },
 };
 

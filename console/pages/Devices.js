@@ -3,6 +3,7 @@ import Access from '../components/Access.js';
 import Action from '../components/Action.js';
 import Form from '../components/Form.js';
 import Listing from '../components/Listing.js';
+import ScannerTest from '../components/ScannerTest.js';
 import Section from '../components/Section.js';
 import Time from '../components/Time.js';
 
@@ -67,6 +68,7 @@ export default function Devices() {
           empty="None yet. Ask the operator to tap Send diagnostics in Settings."
         />
       </Section>
+      <ScannerTest />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { drawingSVG, qrcode } from 'bwip-js/browser';
+import { qrcode } from 'bwip-js/browser';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 import { invitationText, readInvitation } from '../../core/invitation.js';
@@ -8,11 +8,10 @@ import Loaded from '../components/Loaded.js';
 import Section from '../components/Section.js';
 import Time from '../components/Time.js';
 import { useQuery } from '../queries.js';
+import { symbolUrl } from '../symbolUrl.js';
 
 const qrImage = text =>
-  `data:image/svg+xml,${encodeURIComponent(
-    qrcode({ text, backgroundcolor: 'FFFFFF', padding: 16 }, drawingSVG()),
-  )}`;
+  symbolUrl(qrcode, { text, backgroundcolor: 'FFFFFF', padding: 16 });
 
 export default function Invitation() {
   const query = useQuery(`/invitations/${useParams().id}`);

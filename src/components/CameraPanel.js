@@ -26,14 +26,15 @@ function heightIn(window, large) {
 
 /**
  * The viewfinder, or why there is none. `fallback` says what can be done without
- * a camera. A picture's symbols go together to `onFrame`, or else one by one to `onRead`.
+ * a camera. A picture's symbols go together to `onFrame`, or else one by one to
+ * `onRead(symbol, picture)`.
  */
 export default function CameraPanel({
   active = true,
   large,
   fallback,
   onRead,
-  onFrame = symbols => symbols.forEach(symbol => onRead(symbol)),
+  onFrame = symbols => symbols.forEach(symbol => onRead(symbol, symbols)),
   ...viewfinder
 }) {
   const { t } = useTranslation();

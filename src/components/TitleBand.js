@@ -10,11 +10,7 @@ import Text from './Text';
 export default function TitleBand({ title, subtitle, onBack, action }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const text = {
-    color: 'onBand',
-    numberOfLines: 1,
-    adjustsFontSizeToFit: true,
-  };
+  const text = { color: 'onBand', numberOfLines: 2 };
   return (
     <Bar style={styles.band}>
       <IconButton

@@ -55,7 +55,7 @@ test.each(PAYLOADS)(
   },
 );
 
-test("reports a picture's symbols together, less those that hold no text", async () => {
+test("reports a picture's symbols together, less blanks and repeats", async () => {
   const onFrame = await open();
   const codeStringValue = Platform.select({ android: null, ios: '' });
   const blank = { codeStringValue, codeFormat: 'qr' };
@@ -66,7 +66,7 @@ test("reports a picture's symbols together, less those that hold no text", async
     codeStringValue: text,
     codeFormat: format,
   }));
-  emit('onReadCode', { codes: [blank, ...codes] });
+  emit('onReadCode', { codes: [blank, ...codes, codes[0]] });
   expect(onFrame.mock.calls).toEqual([
     [PAYLOADS.map(([format, text]) => ({ text, format }))],
   ]);

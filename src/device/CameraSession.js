@@ -27,9 +27,13 @@ export default function CameraSession({ onFrame, onError, torch, frame }) {
 
   // `codes` comes from our patch: the library reports only a picture's first.
   function report({ nativeEvent: { codes } }) {
-    const symbols = codes
-      .filter(code => code.codeStringValue)
-      .map(code => ({ text: code.codeStringValue, format: code.codeFormat }));
+    // Vision can find one linear symbol several times.
+    const formats = new Map(
+      codes.map(code => [code.codeStringValue, code.codeFormat]),
+    );
+    const symbols = [...formats]
+      .filter(([text]) => text)
+      .map(([text, format]) => ({ text, format }));
     if (symbols.length > 0) {
       onFrame(symbols);
     }

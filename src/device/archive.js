@@ -4,13 +4,13 @@ import { zip } from 'react-native-zip-archive';
 const NAME = 'diagnostics.zip';
 
 /** Packs inside the snapshot's own folder, so one removal clears everything. */
-export async function packArchive({ snapshot: { folder }, logs }) {
+export async function packArchive({ snapshot: { folder, names }, logs }) {
   const discard = () => files.unlink(folder);
   const log = `${folder}/log.txt`;
   const archive = `${folder}/${NAME}`;
   try {
     await files.writeFile(log, logs, 'utf8');
-    await zip([`${folder}/database.sqlite`, log], archive);
+    await zip([...names.map(name => `${folder}/${name}`), log], archive);
   } catch (error) {
     await discard();
     throw error;

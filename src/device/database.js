@@ -1,15 +1,6 @@
-import { Platform } from 'react-native';
-import files from 'react-native-fs';
 import SQLite from 'react-native-sqlite-storage';
-import uuid from 'react-native-uuid';
-import { createInOrder } from '../../core/index.js';
-
-// Where the library keeps its 'default' location. It marks the iOS folder as
-// excluded from backups; on Android the manifest does that.
-const FOLDER = Platform.select({
-  ios: () => `${files.LibraryDirectoryPath}/LocalDatabase`,
-  android: () => files.DocumentDirectoryPath.replace(/files$/, 'databases'),
-})();
+import { createInOrder, failure } from '../../core/index.js';
+import { copyOut, setAside } from './databaseFiles';
 
 const PRAGMAS = [
   // In WAL mode a phone's default skips the sync at commit, and on iOS a plain
@@ -21,14 +12,28 @@ const PRAGMAS = [
   'PRAGMA cache_size = -16000',
 ];
 
-// Callbacks, because the library's own promises hide a failure to open. It
-// fails with an Error, a plain object, a string or nothing.
+// SQLite's own words for SQLITE_CORRUPT and SQLITE_NOTADB.
+const DAMAGE = /disk image is malformed|malformed database|not a database/;
+
+/** The database that was opened last. */
+let latest;
+
+// The library fails with an Error, a plain object, a string or nothing.
+function errorFrom(cause) {
+  const message = cause?.message ?? cause ?? 'SQLite failed';
+  return DAMAGE.test(message)
+    ? failure('database_damaged', message)
+    : new Error(message);
+}
+
+// Callbacks, because the library's own promises hide a failure to open.
 const settle = call =>
   new Promise((resolve, reject) =>
-    call(resolve, failure =>
-      reject(new Error(failure?.message ?? failure ?? 'SQLite failed')),
-    ),
+    call(resolve, cause => reject(errorFrom(cause))),
   );
+
+const close = connection =>
+  settle((done, fail) => connection.close(done, fail));
 
 async function select(connection, sql, params = []) {
   const result = await settle((done, fail) =>
@@ -41,13 +46,29 @@ async function connect(name) {
   const connection = await settle((done, fail) =>
     SQLite.openDatabase({ name, location: 'default' }, done, fail),
   );
-  for (const pragma of PRAGMAS) {
-    await select(connection, pragma);
+  try {
+    for (const pragma of PRAGMAS) {
+      await select(connection, pragma);
+    }
+  } catch (error) {
+    await close(connection);
+    throw error;
   }
   return connection;
 }
 
+/**
+ * After a failure with the code 'database_damaged', lets that database open
+ * empty. The damaged one is kept, and goes with each snapshot.
+ */
+export async function setDamagedAside() {
+  // It is still open if the damage showed only in a later query.
+  await latest.database?.close().catch(() => {});
+  await setAside(latest.name);
+}
+
 export async function openDatabase(name) {
+  latest = { name };
   let connection = await connect(name);
   let isClosed = false;
   const inOrder = createInOrder();
@@ -66,10 +87,10 @@ export async function openDatabase(name) {
   async function disconnect() {
     const closing = connection;
     connection = undefined;
-    await settle((done, fail) => closing.close(done, fail));
+    await close(closing);
   }
 
-  return {
+  const database = {
     query: (sql, params) => inTurn(() => select(connection, sql, params)),
 
     // Not transaction(), which can commit early and still report success.
@@ -82,19 +103,8 @@ export async function openDatabase(name) {
     // the file, and the next call reopens it.
     snapshot: () =>
       inTurn(async () => {
-        const folder = `${files.CachesDirectoryPath}/snapshot-${uuid.v4()}`;
         await disconnect();
-        await files.mkdir(folder);
-        try {
-          await files.copyFile(
-            `${FOLDER}/${name}`,
-            `${folder}/database.sqlite`,
-          );
-        } catch (error) {
-          await files.unlink(folder);
-          throw error;
-        }
-        return { folder };
+        return copyOut(name);
       }),
 
     close: () =>
@@ -103,4 +113,6 @@ export async function openDatabase(name) {
         return disconnect();
       }),
   };
+  latest = { name, database };
+  return database;
 }

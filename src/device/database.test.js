@@ -1,16 +1,19 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import Database from 'better-sqlite3';
 import { strFromU8, unzipSync } from 'fflate';
 import { NativeModules } from 'react-native';
 import files from 'react-native-fs';
 import { packArchive } from './archive';
-import { openDatabase } from './database';
+import { openDatabase, setDamagedAside } from './database';
 
 const insert = (key, note = null) => [
   'INSERT INTO codes VALUES (?, ?)',
   [key, note],
 ];
+
+const unzipped = ({ part }) =>
+  unzipSync(new Uint8Array(readFileSync(fileURLToPath(part.uri))));
 
 let opened = 0;
 let name;
@@ -102,9 +105,7 @@ describe('the database', () => {
 
     const { part, discard } = await packArchive({ snapshot, logs: 'señal' });
     expect(part.type).toBe('application/zip');
-    const zip = unzipSync(
-      new Uint8Array(readFileSync(fileURLToPath(part.uri))),
-    );
+    const zip = unzipped({ part });
     expect(Object.keys(zip)).toEqual(['database.sqlite', 'log.txt']);
     expect(strFromU8(zip['log.txt'])).toBe('señal');
 
@@ -136,3 +137,33 @@ test('a database that cannot be opened rejects', async () => {
     'Could not open database',
   );
 });
+
+test.each([
+  ['header', 0],
+  ['table', 4096],
+])(
+  'a database with a damaged %s is named, kept and sent with diagnostics',
+  async (_, offset) => {
+    await database.batch([insert('unsent')]);
+    const [{ file }] = await database.query('PRAGMA database_list');
+    await database.close();
+    const damaged = readFileSync(file).fill(0xff, offset, offset + 16);
+    writeFileSync(file, damaged);
+
+    const read = async () => {
+      database = await openDatabase(name);
+      return keys();
+    };
+    await expect(read()).rejects.toMatchObject({ code: 'database_damaged' });
+    await setDamagedAside();
+    await expect(read()).rejects.toThrow('no such table');
+
+    const snapshot = await database.snapshot();
+    const zip = unzipped(await packArchive({ snapshot, logs: '' }));
+    const kept = Object.keys(zip).find(entry =>
+      /^damaged.*sqlite$/.test(entry),
+    );
+    expect(damaged.equals(zip[kept])).toBe(true);
+    await database.close();
+  },
+);

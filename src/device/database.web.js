@@ -37,3 +37,6 @@ export async function openDatabase(name) {
     close: () => (closing ??= remote.close().finally(() => worker.terminate())),
   };
 }
+
+/** Only a phone's database is reported as damaged. In a browser, clear the site's data. */
+export const setDamagedAside = undefined;

@@ -17,7 +17,7 @@ const PATTERNS = {
   refused: pulses(3, 200),
 };
 
-export function buzz(outcome) {
+export function vibrate(outcome) {
   triggerPattern(PATTERNS[outcome], {
     enableVibrateFallback: true,
     ignoreAndroidSystemSettings: true,

@@ -6,4 +6,4 @@ const PATTERNS_MS = {
   refused: [400],
 };
 
-export const buzz = result => Vibration.vibrate(PATTERNS_MS[result]);
+export const vibrate = result => Vibration.vibrate(PATTERNS_MS[result]);

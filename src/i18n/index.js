@@ -23,6 +23,14 @@ i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+// i18next's own cache of formats is keyed by the value too, and so keeps one
+// Intl.NumberFormat for each count that was ever shown.
+const numberFormats = {};
+i18next.services.formatter.add('number', (value, language) => {
+  numberFormats[language] ??= new Intl.NumberFormat(language);
+  return numberFormats[language].format(value);
+});
+
 const phoneLanguage = () =>
   Intl.DateTimeFormat().resolvedOptions().locale.split('-')[0];
 

@@ -6,19 +6,20 @@ import Card from '../components/Card';
 import Facts from '../components/Facts';
 import Notice from '../components/Notice';
 import RadioGroup from '../components/RadioGroup';
+import SwitchRow from '../components/SwitchRow';
 import Text from '../components/Text';
 import { LANGUAGES } from '../i18n';
-import { useEvents, useSession, useSettings, useSync } from '../store';
-import { LogOut, Send } from '../theme/icons';
+import { buzz, useEvents, useSession, useSettings, useSync } from '../store';
+import { LogOut, ScanBarcode, Send } from '../theme/icons';
 import { showError, showToast } from '../utils/toast';
 import useAction from './hooks/useAction';
 import Page from './parts/Page';
 import Question from './parts/Question';
 import ScanCatcher from './parts/ScanCatcher';
 
-export default function Settings() {
+export default function Settings({ navigation }) {
   const { t, i18n } = useTranslation();
-  const { deviceId, appVersion, scanMode, choose } = useSettings();
+  const { deviceId, appVersion, sounds, choose } = useSettings();
   const { user, server, signOut } = useSession();
   const queued = useSync(sync => sync.diagnosticsQueued);
   const pendingCount = useEvents(events => events.pendingCount);
@@ -36,6 +37,11 @@ export default function Settings() {
     return signOut();
   });
 
+  function setSounds(isOn) {
+    choose({ sounds: isOn }).catch(showError);
+    buzz('accepted');
+  }
+
   return (
     <Page title={t('settings.title')}>
       <Body>
@@ -47,15 +53,17 @@ export default function Settings() {
             onChange={language => choose({ language }).catch(showError)}
           />
         </Card>
-        <Card title={t('settings.scanWith')}>
-          <RadioGroup
-            label={t('settings.scanWith')}
-            options={[
-              { value: 'camera', label: t('settings.camera') },
-              { value: 'scanner', label: t('settings.scanner') },
-            ]}
-            value={scanMode}
-            onChange={mode => choose({ scanMode: mode }).catch(showError)}
+        <Card title={t('settings.scanning')}>
+          <SwitchRow
+            label={t('settings.sounds')}
+            value={sounds}
+            onChange={setSounds}
+          />
+          <Button
+            kind="outline"
+            icon={ScanBarcode}
+            label={t('scannerTest.title')}
+            onPress={() => navigation.navigate('ScannerTest')}
           />
         </Card>
         <Card title={t('settings.support')}>

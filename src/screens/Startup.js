@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyBody from '../components/EmptyBody';
 import Frame from '../components/Frame';
 import Loading from '../components/Loading';
-import { useSession } from '../store';
+import { setDamagedAside, useSession } from '../store';
 import { CircleX } from '../theme/icons';
 import { errorMessage } from '../utils/errorMessage';
 import useAction from './hooks/useAction';
@@ -11,15 +11,23 @@ import useAction from './hooks/useAction';
 export default function Startup() {
   const { t } = useTranslation();
   const notice = useSession(session => session.notice);
-  const [start, busy] = useAction(useSession.getState().start);
+  const isDamaged = notice === 'database_damaged';
+  const [start, busy] = useAction(async () => {
+    if (isDamaged) {
+      await setDamagedAside();
+    }
+    await useSession.getState().start();
+  });
+  const label = isDamaged ? t('startup.afresh') : t('common.tryAgain');
   return (
     <Frame>
       {notice ? (
         <EmptyBody
           icon={CircleX}
           tone="danger"
-          action={{ label: t('common.tryAgain'), busy, onPress: start }}
+          action={{ label, busy, onPress: start }}
           {...errorMessage(t, { code: notice })}
+          {...(isDamaged && { text: t('startup.afreshHelp') })}
         />
       ) : (
         <Loading />

@@ -2,14 +2,24 @@
 import { packArchive } from '../device/archive';
 import { openDatabase } from '../device/database';
 import { watchForeground } from '../device/foreground';
-import { buzz } from '../device/haptics';
+import { vibrate } from '../device/haptics';
 import { getAppVersion, getDeviceId } from '../device/identity';
 import { watchNetwork } from '../device/network';
 import { DEFAULT_SERVER } from '../device/serverAddress';
+import { playSound } from '../device/sounds';
 import storage from '../device/storage';
 import { createStores } from './createStores.js';
 
+export { setDamagedAside } from '../device/database';
 export { PIN_ATTEMPTS, PIN_LENGTH } from './pin.js';
+
+/** Signals 'accepted', 'warning' or 'refused' to an operator who is not looking. */
+export function buzz(outcome) {
+  vibrate(outcome);
+  if (useSettings.getState().sounds) {
+    playSound(outcome);
+  }
+}
 
 export const {
   useDraft,

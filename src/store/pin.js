@@ -1,4 +1,4 @@
-import { pbkdf2Async } from '@noble/hashes/pbkdf2.js';
+import { pbkdf2 } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
@@ -11,15 +11,16 @@ export const PIN_ATTEMPTS = 5;
 // Hermes interprets this, and an unlock has to feel immediate.
 const ROUNDS = 2048;
 
-const hash = async (pin, salt, rounds) =>
-  bytesToHex(await pbkdf2Async(sha256, pin, salt, { c: rounds }));
+// Not pbkdf2Async, which waits for a timer, and so a frame, every 10 ms.
+const hash = (pin, salt, rounds) =>
+  bytesToHex(pbkdf2(sha256, pin, salt, { c: rounds }));
 
-export const protectPin = async (pin, salt) => ({
+export const protectPin = (pin, salt) => ({
   salt,
   rounds: ROUNDS,
-  pinHash: await hash(pin, salt, ROUNDS),
+  pinHash: hash(pin, salt, ROUNDS),
   failures: 0,
 });
 
-export const pinMatches = async (pin, { salt, rounds, pinHash }) =>
-  (await hash(pin, salt, rounds)) === pinHash;
+export const pinMatches = (pin, { salt, rounds, pinHash }) =>
+  hash(pin, salt, rounds) === pinHash;

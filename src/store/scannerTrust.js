@@ -1,5 +1,6 @@
 import {
   hasSeparator,
+  judgeScanner,
   layoutOf,
   readScan,
   readWarily,
@@ -30,6 +31,16 @@ export function scannerTrust(get) {
         remember({ sendsSeparator: true });
       }
       return reading;
+    },
+
+    /** The findings on a read of the test barcode. A scanner that fails loses the trust. */
+    testScanner(read) {
+      const findings = judgeScanner(read);
+      const found = name => findings.some(({ finding }) => finding === name);
+      if (!found('other_barcode')) {
+        remember({ sendsSeparator: found('separator'), labelLayouts: {} });
+      }
+      return findings;
     },
 
     /** Takes the reading that the operator chose from a `doubt`. */

@@ -1,4 +1,13 @@
-import { copyFile, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import {
+  copyFile,
+  mkdir,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 import { zipSync } from 'fflate';
 
@@ -23,6 +32,9 @@ export const nativeFiles = folders => ({
   RNFSDocumentDirectoryPath: folders.documents,
   RNFSLibraryDirectoryPath: folders.library,
   mkdir: folder => mkdir(folder, { recursive: true }),
+  exists: async file => existsSync(file),
+  readDir: async folder => (await readdir(folder)).map(name => ({ name })),
+  moveFile: (from, to) => rename(from, to),
   copyFile: (from, to) => copyFile(from, to),
   writeFile: (file, base64) => writeFile(file, base64, 'base64'),
   unlink: file => rm(file, { recursive: true }),

@@ -28,6 +28,14 @@ Object.assign(NativeModules, {
     }),
   },
   RNHapticFeedback: { triggerPattern: jest.fn() },
+  RNSound: {
+    ...emitter,
+    getDirectories: () => ({ MainBundlePath: `${sandbox}/App.app` }),
+    enableInSilenceMode() {},
+    prepare: jest.fn((file, key, options, done) => done(null, {})),
+    play: jest.fn(),
+  },
+  ReactNativeKCKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
   RNDeviceInfo: {
     ...emitter,
     appVersion: version,

@@ -79,3 +79,44 @@ test("the Android icon is the app's mark on the theme's navy", () => {
   );
   assertHolds(android('res/values/colors.xml'), palettes.light.navy);
 });
+
+test('each sound that the app plays is bundled', () => {
+  const played = captured(read('src/device/sounds.js'), /'(\w+\.wav)'/g);
+  assert.deepEqual(
+    played,
+    new Set(readdirSync(path.join(ROOT, 'src/assets/sounds'))),
+  );
+  for (const file of played) {
+    assertHolds(xcode, `/* ${file} in Resources */,`);
+  }
+});
+
+test('Xcode compiles each Swift file', () => {
+  const sources = readdirSync(path.join(ROOT, 'ios/SupplyChainTracking'));
+  assert.deepEqual(
+    captured(xcode, /(\w+\.swift) in Sources \*\/,/g),
+    new Set(sources.filter(file => file.endsWith('.swift'))),
+  );
+});
+
+test("Android knows the scanner's field by its testID", () => {
+  const [name] = captured(read('src/device/ScannerInput.js'), /testID=(".+")/g);
+  assertHolds(
+    android('java/org/supplychaintracking/scanner/ScannerKeys.kt'),
+    name,
+  );
+});
+
+test('Android removes the parts through which ML Kit reports to Google', () => {
+  assert.deepEqual(
+    captured(
+      android('AndroidManifest.xml'),
+      /datatransport\.[\w.]+\.(\w+)" tools:node="remove"/g,
+    ),
+    new Set([
+      'TransportBackendDiscovery',
+      'JobInfoSchedulerService',
+      'AlarmManagerSchedulerBroadcastReceiver',
+    ]),
+  );
+});

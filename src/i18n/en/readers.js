@@ -25,12 +25,52 @@ export default {
     text: 'The scanner may have run the serial (21) into a lot or a date. Your answer holds for this product.',
     take: 'Take this serial',
   },
+  scannerTest: {
+    title: 'Scanner test',
+    scan: 'Scan the test barcode with your hardware scanner',
+    where:
+      'Your administrator has it in the console, under Devices. It is also on the demo’s label sheet.',
+    ready: 'This scanner is ready',
+    change: 'Change this, then scan again',
+    received: 'What arrived',
+  },
+  scannerFinding: {
+    separator: 'The separator arrives',
+    letters: 'Letters and signs are right',
+    speed: 'Keys come fast enough',
+    identifier: 'It names the type of barcode',
+    no_identifier: 'It does not name the type of barcode',
+    no_separator: 'The separator is lost',
+    other_separator: 'The separator arrives as something else',
+    caps_lock: 'Capitals and small letters change places',
+    layout: 'The keyboard layouts differ',
+    slow: 'Keys come so slowly that they count as typing',
+    affixes: 'It adds text of its own',
+    other_barcode: 'That is not the test barcode',
+  },
+  scannerRemedy: {
+    no_identifier:
+      'Optional: set it to send the AIM code ID, which tells short barcodes apart.',
+    no_separator:
+      'Set the scanner to send ~ in place of GS. Until then a serial can run into its lot.',
+    other_separator: 'Set the scanner to send ~ in place of GS.',
+    caps_lock: 'Turn off Caps Lock, and the scanner’s case conversion.',
+    layout:
+      'Set the scanner’s keyboard country to the phone’s physical keyboard layout.',
+    slow: 'Set the scanner’s delay between keys to 40 ms or less.',
+    affixes: 'Remove its prefix, and any suffix but Enter or Tab.',
+    other_barcode: 'Scan the one marked “Scanner test”.',
+  },
+  startup: {
+    afresh: 'Set it aside and start afresh',
+    afreshHelp:
+      'Stock will load again from the server. Drafts and unsent events stay in the damaged copy, which Send diagnostics takes to your administrator.',
+  },
   settings: {
     title: 'Settings',
     language: 'Language',
-    scanWith: 'Scan with',
-    camera: 'Camera',
-    scanner: 'Hardware scanner',
+    scanning: 'Scanning',
+    sounds: 'Sounds',
     support: 'Support',
     operator: 'Operator',
     version: 'App version',

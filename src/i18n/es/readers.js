@@ -25,12 +25,52 @@ export default {
     text: 'El lector puede haber unido la serie (21) a un lote o una fecha. Tu respuesta vale para este producto.',
     take: 'Usar esta serie',
   },
+  scannerTest: {
+    title: 'Prueba del lector',
+    scan: 'Escanea el código de prueba con tu lector externo',
+    where:
+      'Tu administrador lo tiene en la consola, en Devices. También está en la hoja de etiquetas de la demo.',
+    ready: 'Este lector está listo',
+    change: 'Cambia esto y vuelve a escanear',
+    received: 'Lo que llegó',
+  },
+  scannerFinding: {
+    separator: 'El separador llega',
+    letters: 'Las letras y los signos son correctos',
+    speed: 'Las teclas llegan a buen ritmo',
+    identifier: 'Indica el tipo de código',
+    no_identifier: 'No indica el tipo de código',
+    no_separator: 'El separador se pierde',
+    other_separator: 'El separador llega como otra cosa',
+    caps_lock: 'Cambia mayúsculas y minúsculas',
+    layout: 'Los teclados no coinciden',
+    slow: 'Las teclas llegan tan despacio que cuentan como escritura',
+    affixes: 'Añade texto propio',
+    other_barcode: 'Ese no es el código de prueba',
+  },
+  scannerRemedy: {
+    no_identifier:
+      'Opcional: haz que envíe el identificador AIM, que distingue los códigos cortos.',
+    no_separator:
+      'Haz que el lector envíe ~ en lugar de GS. Hasta entonces, una serie puede unirse a su lote.',
+    other_separator: 'Haz que el lector envíe ~ en lugar de GS.',
+    caps_lock: 'Desactiva Bloq Mayús y la conversión de mayúsculas del lector.',
+    layout:
+      'Pon en el lector el mismo idioma que en el teclado físico del teléfono.',
+    slow: 'Baja la pausa entre teclas del lector a 40 ms o menos.',
+    affixes: 'Quita su prefijo y todo sufijo que no sea Intro o Tab.',
+    other_barcode: 'Escanea el que dice «Scanner test».',
+  },
+  startup: {
+    afresh: 'Apartarla y empezar de nuevo',
+    afreshHelp:
+      'El stock se cargará otra vez del servidor. Los borradores y los eventos sin enviar quedan en la copia dañada, que Enviar diagnóstico lleva a tu administrador.',
+  },
   settings: {
     title: 'Ajustes',
     language: 'Idioma',
-    scanWith: 'Escanear con',
-    camera: 'Cámara',
-    scanner: 'Lector externo',
+    scanning: 'Escaneo',
+    sounds: 'Sonidos',
     support: 'Soporte',
     operator: 'Operario',
     version: 'Versión',

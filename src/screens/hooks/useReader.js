@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createSight } from '../../../core/index.js';
-import { buzz } from '../../device/haptics';
-import { useStock } from '../../store';
+import { buzz, useSettings } from '../../store';
 import { reasonText, subjectText } from '../../utils/scanMessages';
 import { showToast } from '../../utils/toast';
 
@@ -14,12 +13,16 @@ export default function useReader(take) {
   const { t } = useTranslation();
   const [isPresented] = useState(createSight);
 
-  return ({ text, format, source = 'camera' }) => {
-    const reading = useStock.getState().read({ text, format, source });
+  return ({ text, format, source = 'camera' }, picture = []) => {
+    const reading = useSettings.getState().read({ text, format, source });
     if (source === 'camera' && !isPresented(text, Date.now())) {
       return false;
     }
     const reason = reading.ok ? take(reading) : reading.reason;
+    // A label's other barcodes are no fault of the operator's.
+    if (reason && picture.length > 1) {
+      return false;
+    }
     buzz(reason ? 'refused' : 'accepted');
     if (reason) {
       showToast(

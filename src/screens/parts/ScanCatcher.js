@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { buzz } from '../../device/haptics';
 import ScannerInput from '../../device/ScannerInput';
+import { buzz } from '../../store';
 import { showToast } from '../../utils/toast';
 
 /**

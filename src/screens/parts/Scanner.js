@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import CameraPanel from '../../components/CameraPanel';
 import HardwarePanel from '../../components/HardwarePanel';
+import KeepAwake from '../../device/KeepAwake';
 import { useKeyboardOpen } from '../../device/keyboard';
 import ScannerInput from '../../device/ScannerInput';
 import { useSettings } from '../../store';
@@ -18,6 +19,7 @@ export default function Scanner({
   caption,
   fallback,
   behindDialog,
+  keepAwake,
   onRead,
   onFrame,
 }) {
@@ -45,6 +47,7 @@ export default function Scanner({
         <HardwarePanel title={t('scanner.hardwareReady')} caption={caption} />
       )}
       {focused && !behindDialog && <ScannerInput onRead={onRead} />}
+      {focused && keepAwake && <KeepAwake />}
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { default } from '@sayem314/react-native-keep-awake';

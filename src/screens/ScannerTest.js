@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Body from '../components/Body';
+import Card from '../components/Card';
+import EmptyBody from '../components/EmptyBody';
+import Notice from '../components/Notice';
+import Text from '../components/Text';
+import { buzz, useSettings } from '../store';
+import { ScanBarcode } from '../theme/icons';
+import { subjectText } from '../utils/scanMessages';
+import Page from './parts/Page';
+import ScanCatcher from './parts/ScanCatcher';
+
+const TONES = { works: 'success', advice: 'info', fault: 'danger' };
+
+/** Says, from a scan of the test barcode, what works and what to change. */
+export default function ScannerTest() {
+  const { t } = useTranslation();
+  const [result, setResult] = useState();
+
+  function onRead(read) {
+    const findings = useSettings.getState().testScanner(read);
+    const hasFault = findings.some(({ grade }) => grade === 'fault');
+    buzz(hasFault ? 'refused' : 'accepted');
+    setResult({ text: read.text, findings, hasFault });
+  }
+
+  return (
+    <Page compact title={t('scannerTest.title')}>
+      {result ? (
+        <Body>
+          <Card
+            title={
+              result.hasFault ? t('scannerTest.change') : t('scannerTest.ready')
+            }
+          >
+            {result.findings.map(({ finding, grade }) => (
+              <Notice
+                key={finding}
+                tone={TONES[grade]}
+                title={t(`scannerFinding.${finding}`)}
+                text={grade !== 'works' && t(`scannerRemedy.${finding}`)}
+              />
+            ))}
+          </Card>
+          <Card title={t('scannerTest.received')}>
+            <Text>{subjectText(result)}</Text>
+          </Card>
+        </Body>
+      ) : (
+        <EmptyBody
+          icon={ScanBarcode}
+          title={t('scannerTest.scan')}
+          text={t('scannerTest.where')}
+        />
+      )}
+      <ScanCatcher onRead={onRead} />
+    </Page>
+  );
+}
