@@ -10,6 +10,7 @@ import {
 import Toasts from './src/components/Toasts';
 import { useLanguage } from './src/i18n';
 import CodeDetail from './src/screens/CodeDetail';
+import Deliveries from './src/screens/Deliveries';
 import Enrolment from './src/screens/Enrolment';
 import EventDetail from './src/screens/EventDetail';
 import EventList from './src/screens/EventList';
@@ -41,6 +42,7 @@ const SCREENS = {
   locked: { PinUnlock },
   ready: {
     Home,
+    Deliveries,
     Preparation,
     Scan,
     Review,

@@ -22,6 +22,7 @@ export function buzz(outcome) {
 }
 
 export const {
+  useDeliveries,
   useDraft,
   useEvents,
   useReference,
