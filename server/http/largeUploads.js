@@ -7,10 +7,11 @@ import { createUploadRoom } from './uploadRoom.js';
 export const LARGE_BYTES = 2 ** 20;
 
 const RETRY_AFTER_S = 5;
+const DISK_ROOM_BYTES = 4 * 2 ** 30;
 
 // Storing a large upload can hold the event loop, so whatever arrived meanwhile
 // is served before the next one starts. A shorter hold leaves less waiting.
-const breatherAfter = heldMs => Math.min(heldMs / 8, 250);
+export const breatherAfter = heldMs => Math.min(heldMs / 8, 250);
 
 const busy = () =>
   new ApiError(
@@ -20,32 +21,35 @@ const busy = () =>
   );
 
 /**
- * Bounds the memory that large bodies take; small ones never come here. They
- * arrive side by side while there is room, so a slow one holds nobody up. A body
+ * Bounds the memory or disk that large bodies take; small ones never come here.
+ * They arrive side by side while there is room, so a slow one holds nobody up. A body
  * grows many times over when it is read, so whoever has one whole first awaits
  * `app.takeTurn(request)`. The turn and the room last until the reply.
  */
 export default fp(async function largeUploads(app) {
-  const room = createUploadRoom(app.now);
+  const memory = createUploadRoom(app.now);
+  const disk = createUploadRoom(app.now, DISK_ROOM_BYTES);
+  const roomFor = ({ routeOptions }) =>
+    routeOptions.config.bodyGoesToDisk ? disk : memory;
   const claims = new WeakMap();
   const inOrder = createInOrder();
 
   function enter(request, bytes) {
     const { raw, auth } = request;
     const claim = {
-      owner: `${auth.tenantId} ${auth.deviceId}`,
+      owner: `${auth.tenantId} ${auth.deviceId ?? auth.partnerId}`,
       bytes,
       silentSince: app.now(),
       drop: () => raw.destroy(),
     };
     claim.ended = new Promise(resolve => (claim.end = resolve));
-    return room.enter(claim) && claims.set(request, claim);
+    return roomFor(request).enter(claim) && claims.set(request, claim);
   }
 
   function leave(request) {
     const claim = claims.get(request);
     if (claim) {
-      room.leave(claim);
+      roomFor(request).leave(claim);
       claim.end();
     }
   }

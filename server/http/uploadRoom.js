@@ -3,23 +3,22 @@ const MIB = 2 ** 20;
 export const ROOM_BYTES = 128 * MIB;
 export const STALLED_MS = 20000;
 
-// No one device can shut the others out.
-const SHARE_BYTES = ROOM_BYTES / 2;
-
 const bytesOf = claims => claims.reduce((sum, { bytes }) => sum + bytes, 0);
 
 /**
- * The memory that large uploads may hold. A claim has its `owner`, its `bytes`,
+ * The space that large uploads may hold. A claim has its `owner`, its `bytes`,
  * `silentSince` until all of it has arrived, and `drop()` to end its request.
  */
-export function createUploadRoom(now) {
+export function createUploadRoom(now, roomBytes = ROOM_BYTES) {
+  // No one sender can shut the others out.
+  const shareBytes = roomBytes / 2;
   const claims = new Set();
 
   function fits({ owner, bytes }) {
     const held = Array.from(claims);
     const own = held.filter(claim => claim.owner === owner);
     return (
-      bytesOf(held) + bytes <= ROOM_BYTES && bytesOf(own) + bytes <= SHARE_BYTES
+      bytesOf(held) + bytes <= roomBytes && bytesOf(own) + bytes <= shareBytes
     );
   }
 
