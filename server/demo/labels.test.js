@@ -61,6 +61,7 @@ test('each label reads as its section says, by camera and when pasted', async ()
     ['sgtin'],
     ['sscc'],
     ['sscc'],
+    ['sscc', 'sgtin'],
     ['check_digit', 'bad_date', 'sgtin', 'not_gs1', 'product'],
   ]);
   assert.equal(new Set(keys).size, keys.length);
