@@ -63,6 +63,7 @@ test('each label reads as its section says, by camera and when pasted', async ()
     ['sscc'],
     ['sscc', 'sgtin'],
     ['check_digit', 'bad_date', 'sgtin', 'not_gs1', 'product'],
+    ['details'],
   ]);
   assert.equal(new Set(keys).size, keys.length);
 });
