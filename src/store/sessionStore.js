@@ -159,7 +159,7 @@ export function createSessionStore(app) {
           }
           if (get().phase === 'pinSetup') {
             const salt = await app.workspace().randomHex();
-            await keepPin(await protectPin(digits, salt));
+            await keepPin(protectPin(digits, salt));
             show('ready');
           }
         }),
@@ -172,7 +172,7 @@ export function createSessionStore(app) {
           }
           // Counted first, so that killing the app buys no extra guess.
           await keepPin({ ...pin, failures: pin.failures + 1 });
-          const right = await pinMatches(digits, pin);
+          const right = pinMatches(digits, pin);
           if (right) {
             await keepPin({ ...pin, failures: 0 });
             show('ready');

@@ -46,8 +46,11 @@ export default {
     bad_form: 'A detail of this event is missing or wrong',
     refused: 'The server refused this',
     storage: 'The phone’s storage failed',
+    database_damaged: 'This phone’s database is damaged',
   },
   errorHelp: {
+    database_damaged:
+      'It has been kept. Send diagnostics from Settings, and tell your administrator.',
     invitation_expired: 'Ask your administrator for a new one.',
     invitation_invalid:
       'Check the code and the server, or ask your administrator.',

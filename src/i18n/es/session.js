@@ -46,8 +46,11 @@ export default {
     bad_form: 'Falta un dato de este evento o es incorrecto',
     refused: 'El servidor lo rechazó',
     storage: 'Falló el almacenamiento del teléfono',
+    database_damaged: 'La base de datos de este teléfono está dañada',
   },
   errorHelp: {
+    database_damaged:
+      'Se ha conservado. Envía un diagnóstico desde Ajustes y avisa a tu administrador.',
     invitation_expired: 'Pide una nueva a tu administrador.',
     invitation_invalid:
       'Revisa el código y el servidor, o consulta a tu administrador.',
