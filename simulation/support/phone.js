@@ -135,6 +135,7 @@ export function createPhone(options = {}) {
     'Events',
     'Stock',
     'Draft',
+    'Deliveries',
   ]) {
     Object.defineProperty(phone, name.toLowerCase(), {
       get: () => app[`use${name}`].getState(),

@@ -1,3 +1,4 @@
+import { deliveryQueries } from './deliveries.js';
 import { eventsTable } from './events.js';
 import { openLedger } from './ledger.js';
 import { migrate } from './migrations.js';
@@ -17,6 +18,7 @@ export async function openRepository(db, { siteGln, onStockChange }) {
   return {
     events,
     stock,
+    deliveries: deliveryQueries(db),
     pastEvents: pastEvents(db),
     reference: referenceTable(db),
     ledger: await openLedger({

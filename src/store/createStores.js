@@ -1,4 +1,5 @@
 import { failure } from '../../core/index.js';
+import { createDeliveriesStore } from './deliveriesStore.js';
 import { createDraftStore } from './draft/draftStore.js';
 import { createEventsStore } from './eventsStore.js';
 import { createReferenceStore } from './referenceStore.js';
@@ -47,6 +48,7 @@ export function createStores(device) {
   app.useEvents = createEventsStore(app);
   app.useStock = createStockStore(app);
   app.useDraft = createDraftStore(app);
+  app.useDeliveries = createDeliveriesStore(app);
   app.useSync = createSyncStore(app);
   return app;
 }
