@@ -22,3 +22,12 @@ export function sqliteAdapter(database = new Database(':memory:')) {
     close: async () => {},
   };
 }
+
+/** A file with the settings that the app gives its own database. */
+export function openDurable(file) {
+  const database = new Database(file);
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('temp_store = MEMORY');
+  return database;
+}
