@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isSscc } from '../../core/index.js';
 import { radii, sizes, space, themedStyles } from '../theme';
-import { LEVEL_ICONS, STATE_LOOKS } from '../theme/glyphs';
+import { LEVEL_ICONS, STATE_LOOKS, stateOf } from '../theme/glyphs';
 import { TONES } from '../theme/tones';
 import useRoom from '../theme/useRoom';
 import Badge from './Badge';
@@ -40,7 +40,7 @@ export default function CodeCard({
   const { largeText } = useRoom();
   const tone = toneOf(code);
   const { label, icon, ...press } = link ?? {};
-  const state = code.state !== knownState && code.state;
+  const state = stateOf(code) !== knownState && stateOf(code);
   const Main = link ? Touchable : View;
   return (
     <View style={[styles.card, styles[tone]]}>
