@@ -5,7 +5,7 @@ const STEP = 100;
 
 /**
  * `columns` maps each title to a function that draws a row's cell. `onMore`, if
- * given, fetches the rows that follow these.
+ * given, fetches the rows that follow these. `whole` shows every row at once.
  */
 export default function Table({
   rows,
@@ -13,9 +13,10 @@ export default function Table({
   actions,
   empty,
   onMore,
+  whole,
   rowKey = row => row.id,
 }) {
-  const [shown, setShown] = useState(STEP);
+  const [shown, setShown] = useState(whole ? Infinity : STEP);
   if (rows.length === 0) {
     return <p className="card empty">{empty}</p>;
   }
