@@ -59,9 +59,22 @@ export function usePlaceNames() {
   return gln => data.find(place => place.gln === gln)?.name ?? gln;
 }
 
-/** Product names by main or alternate GTIN. */
-export function useProductNames() {
-  const { data } = useQuery('/products');
+// More would make an address longer than proxies take.
+const GTINS_PER_ADDRESS = 400;
+
+function productsPath(gtins) {
+  const wanted = [...new Set(gtins)].filter(Boolean).sort();
+  if (!gtins || wanted.length > GTINS_PER_ADDRESS) {
+    return '/products';
+  }
+  return (
+    wanted.length > 0 && withQuery('/products', { gtins: wanted.join(' ') })
+  );
+}
+
+/** Product names by main or alternate GTIN: those of `gtins`, or else all. */
+export function useProductNames(gtins) {
+  const { data } = useQuery(productsPath(gtins));
   return useMemo(
     () =>
       new Map(

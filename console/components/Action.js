@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { refresh } from '../refresh.js';
 import Button from './Button.js';
 import Dialog from './Dialog.js';
 import Form from './Form.js';
@@ -20,6 +21,7 @@ export default function Action({
 }) {
   const [isOpen, setOpen] = useState(false);
   const [result, setResult] = useState();
+  const wasRefused = useRef(false);
 
   const open = () => {
     setResult(undefined);
@@ -29,6 +31,10 @@ export default function Action({
   const closed = () => {
     setOpen(false);
     onClose?.();
+    // A refusal often means that the page behind was out of date.
+    if (wasRefused.current) {
+      refresh();
+    }
   };
 
   const content = close =>
@@ -47,8 +53,13 @@ export default function Action({
         submitLabel={submitLabel}
         onCancel={close}
         onSubmit={async (...values) => {
-          const reply = await onSubmit(...values);
-          return outcome ? setResult(reply) : close();
+          try {
+            const reply = await onSubmit(...values);
+            return outcome ? setResult(reply) : close();
+          } catch (refusal) {
+            wasRefused.current = true;
+            throw refusal;
+          }
         }}
       >
         {children}

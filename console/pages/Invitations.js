@@ -14,6 +14,7 @@ const TONES = {
   used: 'info',
   expired: 'warning',
   revoked: 'danger',
+  unusable: 'danger',
 };
 
 const COLUMNS = {
@@ -21,7 +22,10 @@ const COLUMNS = {
   Location: invitation => invitation.locationName,
   Expires: invitation => <Time value={invitation.expiresAt} />,
   Status: ({ status }) => (
-    <Chip tone={TONES[status]}>{capitalised(status)}</Chip>
+    <Chip tone={TONES[status]}>
+      {capitalised(status)}
+      {status === 'unusable' && ': user disabled'}
+    </Chip>
   ),
 };
 

@@ -38,9 +38,8 @@ const edit = place => (
     label="Edit"
     title="Edit location"
     submitLabel="Save"
-    onSubmit={({ name, type }) =>
-      send('PUT', `/locations/${place.id}`, { name, type })
-    }
+    onlyEdited
+    onSubmit={values => send('PUT', `/locations/${place.id}`, values)}
   >
     {fields(place)}
   </Action>

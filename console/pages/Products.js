@@ -1,10 +1,12 @@
-import { useState } from 'react';
 import { send } from '../api.js';
 import Action from '../components/Action.js';
 import Field from '../components/Field.js';
-import Listing from '../components/Listing.js';
+import Form from '../components/Form.js';
+import Loaded from '../components/Loaded.js';
 import Section from '../components/Section.js';
 import SpreadsheetImport from '../components/SpreadsheetImport.js';
+import Table from '../components/Table.js';
+import { useFilters, usePages } from '../queries.js';
 
 const COLUMNS = {
   Name: product => <strong>{product.name}</strong>,
@@ -39,9 +41,8 @@ const actions = product => (
       label="Edit"
       title="Edit product"
       submitLabel="Save"
-      onSubmit={({ name, altGtins }) =>
-        send('PUT', `/products/${product.gtin}`, { name, altGtins })
-      }
+      onlyEdited
+      onSubmit={values => send('PUT', `/products/${product.gtin}`, values)}
     >
       {fields(product)}
     </Action>
@@ -58,10 +59,8 @@ const actions = product => (
 );
 
 export default function Products() {
-  const [search, setSearch] = useState('');
-  const wanted = search.trim().toLowerCase();
-  const matches = ({ name, gtin, altGtins }) =>
-    [name.toLowerCase(), gtin, ...altGtins].some(text => text.includes(wanted));
+  const [{ search }, setFilters] = useFilters();
+  const query = usePages('/products/search', { search }, 'products');
 
   return (
     <Section
@@ -84,27 +83,31 @@ export default function Products() {
         </>
       }
     >
-      <div className="filters">
+      <Form inline submitLabel="Search" onSubmit={setFilters}>
         <Field
-          label="Search by name or GTIN"
+          key={search}
+          label="Name or GTIN"
+          name="search"
           type="search"
           optional
-          value={search}
-          onChange={event => setSearch(event.target.value)}
+          defaultValue={search}
         />
-      </div>
-      <Listing
-        path="/products"
-        filter={matches}
-        rowKey={product => product.gtin}
-        columns={COLUMNS}
-        actions={actions}
-        empty={
-          wanted
-            ? 'No product matches. Try fewer letters or digits.'
-            : 'No products yet. Add one, or import a spreadsheet.'
-        }
-      />
+      </Form>
+      <Loaded query={query}>
+        {page => (
+          <Table
+            {...page}
+            rowKey={product => product.gtin}
+            columns={COLUMNS}
+            actions={actions}
+            empty={
+              search
+                ? 'No product matches. Try fewer letters or digits.'
+                : 'No products yet. Add one, or import a spreadsheet.'
+            }
+          />
+        )}
+      </Loaded>
     </Section>
   );
 }

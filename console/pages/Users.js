@@ -30,6 +30,14 @@ function actions({ id, name, disabled }) {
   return (
     <>
       <Action
+        label="Rename"
+        title="Rename user"
+        submitLabel="Save"
+        onSubmit={values => send('PATCH', `/users/${id}`, values)}
+      >
+        <Field label="Name" name="name" defaultValue={name} />
+      </Action>
+      <Action
         label="Reset password"
         onSubmit={values => send('PUT', `/users/${id}/password`, values)}
       >

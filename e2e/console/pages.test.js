@@ -167,7 +167,7 @@ test('the last administrator stays, and signs in again after a new password', as
     { Password: 'a new password' },
     admin.row('Administrator'),
   );
-  await admin.button('Sign in').waitFor();
+  await admin.sees('Your session has ended');
   await admin.signIn({ username: 'admin', password: 'a new password' });
   await admin.button('Sign out').click();
   await admin.button('Sign in').waitFor();

@@ -2,6 +2,7 @@ import { canonicalUsername } from '../company/users.js';
 import { ApiError } from '../errors.js';
 import { deviceRevoked } from './enrolment.js';
 import { usersWithPassword } from './passwords.js';
+import { noteSignIn } from './presence.js';
 import { hashToken } from './secrets.js';
 import {
   accessTokenFor,
@@ -57,6 +58,7 @@ export async function signInOnDevice(app, user, deviceId) {
     throw deviceRevoked(403);
   }
   const session = await startSession(app, user, deviceId);
+  await noteSignIn(app, user, deviceId);
   const { id, name, username, role } = user;
   return {
     accessToken: accessTokenFor(app, {

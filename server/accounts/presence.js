@@ -22,3 +22,17 @@ export async function noteSeen(app, request, device) {
     request.log.warn({ err: error }, 'could not record that a device was seen');
   }
 }
+
+/** Records who uses a device, so that an operator's phone can be found by name. */
+export async function noteSignIn({ db, now }, { id, tenantId }, deviceId) {
+  const signedInAt = now();
+  await db
+    .insertInto('deviceUsers')
+    .values({ tenantId, deviceId, userId: id, signedInAt })
+    .onConflict(conflict =>
+      conflict
+        .columns(['tenantId', 'deviceId', 'userId'])
+        .doUpdateSet({ signedInAt }),
+    )
+    .execute();
+}

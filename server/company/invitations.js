@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '../../core/limits.js';
 import { inGroups, readableSecret } from '../accounts/secrets.js';
-import { invalid } from '../errors.js';
+import { inTransaction } from '../db/transaction.js';
+import { ApiError, invalid } from '../errors.js';
 import { findOwned, revokeOwned } from './rows.js';
 
 const CODE_LENGTH = 12;
@@ -52,6 +53,17 @@ export async function addInvitation(app, tenantId, fields) {
   return invitation;
 }
 
-export async function revokeInvitation(app, tenantId, id) {
-  await revokeOwned(app, 'invitations', { tenantId, id, thing: 'invitation' });
-}
+export const revokeInvitation = ({ db: database, now }, tenantId, id) =>
+  inTransaction(database, async db => {
+    const which = { tenantId, id, thing: 'invitation' };
+    // The write comes first, so that an enrolment cannot slip in after the check.
+    await revokeOwned({ db, now }, 'invitations', which);
+    const { usedAt, deviceId } = await findOwned(db, 'invitations', which);
+    if (usedAt) {
+      throw new ApiError(
+        409,
+        'invitation_used',
+        `Already used: revoke the phone under Devices. Its ID is ${deviceId}.`,
+      );
+    }
+  });

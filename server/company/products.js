@@ -1,4 +1,8 @@
+import { chunksOf } from '../../core/chunks.js';
+import { holdsWordsOf } from '../../core/folded.js';
 import { listOf, objectOf, TEXT } from '../http/schemas.js';
+
+const GTINS_PER_STATEMENT = 1000;
 
 export const PRODUCT_SCHEMA = objectOf({
   gtin: TEXT,
@@ -6,12 +10,53 @@ export const PRODUCT_SCHEMA = objectOf({
   name: TEXT,
 });
 
-export async function listProducts({ db }, tenantId) {
-  const rows = await db
+export const gtinsOf = product => [product.gtin, ...product.altGtins];
+
+/** Each main or alternate GTIN, with the product that it stands for. */
+export const ownersOf = products =>
+  new Map(products.flatMap(p => gtinsOf(p).map(gtin => [gtin, p])));
+
+const owned = (db, tenantId) =>
+  db
     .selectFrom('products')
     .select(['gtin', 'name', 'altGtins'])
     .where('tenantId', '=', tenantId)
-    .orderBy('gtin')
-    .execute();
+    .orderBy('gtin');
+
+async function productsFrom(query) {
+  const rows = await query.execute();
   return rows.map(row => ({ ...row, altGtins: JSON.parse(row.altGtins) }));
+}
+
+export const listProducts = ({ db }, tenantId) =>
+  productsFrom(owned(db, tenantId));
+
+/** Up to `limit` products whose GTIN is past `after`. */
+export const productsAfter = ({ db }, tenantId, after, limit) =>
+  productsFrom(owned(db, tenantId).where('gtin', '>', after).limit(limit));
+
+/** The products whose name and GTINs hold every word of `text`. */
+export async function searchProducts(app, tenantId, text) {
+  const matches = holdsWordsOf(text);
+  const products = await listProducts(app, tenantId);
+  return products.filter(p => matches([p.name, ...gtinsOf(p)].join(' ')));
+}
+
+/** As `ownersOf`, for the products that `gtins` stand for. */
+export async function findOwners({ db }, tenantId, gtins) {
+  const wanted = new Set(gtins);
+  const found = [];
+  for (const batch of chunksOf([...wanted], GTINS_PER_STATEMENT)) {
+    found.push(
+      ...(await productsFrom(owned(db, tenantId).where('gtin', 'in', batch))),
+    );
+  }
+  const others =
+    found.length < wanted.size
+      ? await productsFrom(owned(db, tenantId).where('altGtins', '<>', '[]'))
+      : [];
+  return ownersOf([
+    ...found,
+    ...others.filter(p => p.altGtins.some(gtin => wanted.has(gtin))),
+  ]);
 }

@@ -37,6 +37,14 @@ export async function addUser(app, tenantId, fields) {
   return { ...user, password };
 }
 
+export const setName = ({ db }, tenantId, id, name) =>
+  updateOwned(
+    db,
+    'users',
+    { tenantId, id, thing: 'user' },
+    { name: checkedName(name) },
+  );
+
 async function changeAndSignOut(app, tenantId, id, changes) {
   await inTransaction(app.db, async db => {
     await updateOwned(db, 'users', { tenantId, id, thing: 'user' }, changes);

@@ -2,7 +2,14 @@ import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 
 const ajvWith = options =>
-  addFormats(new Ajv({ useDefaults: true, allowUnionTypes: true, ...options }));
+  addFormats(
+    new Ajv({
+      useDefaults: true,
+      allowUnionTypes: true,
+      verbose: true,
+      ...options,
+    }),
+  );
 
 const exact = ajvWith({ coerceTypes: false });
 // Everything in an address arrives as text.
@@ -36,7 +43,7 @@ const fieldName = path =>
 
 /** The first of Ajv's errors, as a sentence that names the field. */
 export function describeProblem([problem], whole) {
-  const { instancePath, keyword, params, message } = problem;
+  const { instancePath, keyword, params, message, data } = problem;
   const child = name =>
     `"${fieldName(`${instancePath}/${name}`).slice(0, 80)}"`;
   const subject = instancePath ? `"${fieldName(instancePath)}"` : whole;
@@ -49,6 +56,8 @@ export function describeProblem([problem], whole) {
       return `${subject} must be one of: ${params.allowedValues.join(', ')}.`;
     case 'type':
       return `${subject} must be of type ${[params.type].flat().join(' or ')}.`;
+    case 'uniqueItems':
+      return `${JSON.stringify(data[params.i]).slice(0, 80)} is given twice.`;
     default:
       return `${subject} ${message.replace('NOT', 'not')}.`;
   }

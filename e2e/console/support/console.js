@@ -11,7 +11,7 @@ export async function openConsole(server) {
     within.getByRole('button', { name, exact: true });
   const row = text => page.getByRole('row').filter({ hasText: text });
 
-  /** `values` maps labels to text, `{ label }` of an option, `{ file }` or a tick. */
+  /** `values` maps labels to text, `{ label }` of an option, `{ file, name }` or a tick. */
   async function fill(values, within = page) {
     for (const [label, value] of Object.entries(values)) {
       const field = within.getByLabel(label, {
@@ -21,7 +21,7 @@ export async function openConsole(server) {
         await field.setChecked(value);
       } else if (value.file) {
         await field.setInputFiles({
-          name: 'import.csv',
+          name: value.name ?? 'import.csv',
           mimeType: 'text/csv',
           buffer: Buffer.from(value.file),
         });
@@ -66,10 +66,10 @@ export async function openConsole(server) {
       await dialog.waitFor({ state: 'detached' });
     },
 
-    async download() {
+    async download(label = 'Download') {
       const [file] = await Promise.all([
         page.waitForEvent('download'),
-        button('Download').click(),
+        button(label).click(),
       ]);
       return readFile(await file.path());
     },

@@ -1,5 +1,5 @@
 import { chunksOf } from '../../../core/chunks.js';
-import { listProducts } from '../../company/products.js';
+import { gtinsOf, listProducts, ownersOf } from '../../company/products.js';
 import { invalid, notFound } from '../../errors.js';
 import { MAX_ALTERNATE_GTINS, ROWS_PER_STATEMENT } from '../limits.js';
 import { quoted } from '../quoted.js';
@@ -48,11 +48,7 @@ const COLUMNS = {
   },
 };
 
-const gtinsOf = product => [product.gtin, ...product.altGtins];
-
-/** Each main or alternate GTIN, with the product that it stands for. */
-export const ownersOf = products =>
-  new Map(products.flatMap(p => gtinsOf(p).map(gtin => [gtin, p])));
+export { ownersOf };
 
 function readAlternates(text, gtin) {
   const alternates = new Set(readGtins('altGtins', text));
@@ -66,14 +62,14 @@ function readAlternates(text, gtin) {
   return [...alternates];
 }
 
-function readProduct(texts, stored) {
+function readProduct(texts, storedAs) {
   const gtin = readGtin('gtin', texts.gtin);
   return {
     gtin,
     name: readName('name', texts.name),
     altGtins:
       texts.altGtins === undefined
-        ? (stored?.get(gtin)?.altGtins ?? [])
+        ? (storedAs(gtin)?.altGtins ?? [])
         : readAlternates(texts.altGtins, gtin),
   };
 }
@@ -113,14 +109,15 @@ async function write(db, tenantId, products) {
   }
 }
 
-/** With `replacedGtin`, that product is changed. */
+/** With `replacedGtin`, the given fields of that product are changed. */
 export async function saveProduct({ db, tenantId }, texts, replacedGtin) {
   const stored = await listProducts({ db }, tenantId);
-  const others = stored.filter(({ gtin }) => gtin !== replacedGtin);
-  if (replacedGtin !== undefined && others.length === stored.length) {
+  const current = stored.find(({ gtin }) => gtin === replacedGtin);
+  if (replacedGtin !== undefined && !current) {
     throw notFound('product');
   }
-  const product = readProduct(texts);
+  const others = stored.filter(other => other !== current);
+  const product = readProduct({ name: current?.name, ...texts }, () => current);
   claim(ownersOf(others), product);
   await write(db, tenantId, [product]);
   return product;
@@ -150,7 +147,9 @@ async function plan({ db, tenantId }, texts) {
   const stored = new Map(
     (await listProducts({ db }, tenantId)).map(p => [p.gtin, p]),
   );
-  const rows = mapRows(texts, row => readProduct(row, stored));
+  const rows = mapRows(texts, row =>
+    readProduct(row, gtin => stored.get(gtin)),
+  );
   const products = rows.map(row => row.value);
   const changes = products.map(p => changeOf(p, stored.get(p.gtin)));
   products.forEach(({ gtin }) => stored.delete(gtin));

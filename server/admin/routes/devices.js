@@ -4,12 +4,31 @@ import { BY_ID, orNull, TIME_OR_NULL, withIsoTimes } from '../schemas.js';
 
 const DEVICE = objectOf({
   id: TEXT,
+  userNames: {
+    ...listOf(TEXT),
+    description: 'Who has signed in, latest first',
+  },
   locationName: TEXT,
   appVersion: orNull(TEXT),
   enrolledAt: TIME,
   lastSeenAt: TIME_OR_NULL,
   revokedAt: TIME_OR_NULL,
 });
+
+async function userNamesByDevice(db, tenantId) {
+  const rows = await db
+    .selectFrom('deviceUsers')
+    .innerJoin('users', 'users.id', 'deviceUsers.userId')
+    .select(['deviceId', 'name'])
+    .where('deviceUsers.tenantId', '=', tenantId)
+    .orderBy('signedInAt', 'desc')
+    .execute();
+  const names = new Map();
+  for (const { deviceId, name } of rows) {
+    names.set(deviceId, [...(names.get(deviceId) ?? []), name]);
+  }
+  return names;
+}
 
 export default function devices(app, route) {
   route(
@@ -25,7 +44,10 @@ export default function devices(app, route) {
         .where('devices.tenantId', '=', tenantId)
         .orderBy('devices.enrolledAt', 'desc')
         .execute();
-      return rows.map(withIsoTimes);
+      const names = await userNamesByDevice(app.db, tenantId);
+      return rows.map(row =>
+        withIsoTimes({ ...row, userNames: names.get(row.id) ?? [] }),
+      );
     },
   );
 

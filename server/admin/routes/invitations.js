@@ -8,21 +8,24 @@ import { BY_ID, INTEGER, TYPED, withIsoTimes } from '../schemas.js';
 const INVITATION = objectOf({
   id: TEXT,
   code: TEXT,
-  status: { ...TEXT, enum: ['open', 'used', 'revoked', 'expired'] },
+  status: { ...TEXT, enum: ['open', 'used', 'revoked', 'expired', 'unusable'] },
   userName: TEXT,
   username: TEXT,
   locationName: TEXT,
   expiresAt: TIME,
 });
 
-function statusOf({ usedAt, revokedAt, expiresAt }, now) {
+function statusOf({ usedAt, revokedAt, expiresAt, disabled }, now) {
   if (usedAt) {
     return 'used';
   }
   if (revokedAt) {
     return 'revoked';
   }
-  return expiresAt > now ? 'open' : 'expired';
+  if (expiresAt <= now) {
+    return 'expired';
+  }
+  return disabled ? 'unusable' : 'open';
 }
 
 export default function invitations(app, route) {
@@ -35,6 +38,7 @@ export default function invitations(app, route) {
       .select([
         'users.name as userName',
         'users.username',
+        'users.disabled',
         'locations.name as locationName',
       ])
       .where('invitations.tenantId', '=', tenantId);

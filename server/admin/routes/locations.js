@@ -1,10 +1,9 @@
-import { CONFIG_CHANGED } from '../../company/context.js';
 import {
   addLocation,
+  changeLocation,
   listLocations,
   LOCATION_SCHEMA,
 } from '../../company/locations.js';
-import { updateOwned } from '../../company/rows.js';
 import { listOf, objectOf } from '../../http/schemas.js';
 import { BY_ID, TYPED } from '../schemas.js';
 import { readName } from '../values.js';
@@ -39,18 +38,14 @@ export default function locations(app, route) {
     'PUT',
     '/locations/:id',
     {
-      summary: "Change a location's name and type",
+      summary: "Change a location's name or type",
       params: BY_ID,
-      body: objectOf(DETAILS),
+      body: objectOf({}, DETAILS),
     },
-    async (tenantId, { params: { id }, body }) => {
-      await updateOwned(
-        app.db,
-        'locations',
-        { tenantId, id, thing: 'location' },
-        { name: readName('name', body.name), type: body.type },
-      );
-      await app.notify(tenantId, CONFIG_CHANGED);
-    },
+    (tenantId, { params, body: { name, type } }) =>
+      changeLocation(app, tenantId, params.id, {
+        name: name === undefined ? undefined : readName('name', name),
+        type,
+      }),
   );
 }

@@ -1,7 +1,14 @@
-import { listProducts, PRODUCT_SCHEMA } from '../../company/products.js';
+import {
+  findOwners,
+  listProducts,
+  PRODUCT_SCHEMA,
+  productsAfter,
+  searchProducts,
+} from '../../company/products.js';
 import { listOf, objectOf, TEXT } from '../../http/schemas.js';
 import { changeCatalogue, deleteFromCatalogue } from '../catalogue/change.js';
 import { PRODUCT_IMPORT, saveProduct } from '../catalogue/products.js';
+import { PAGE_SIZE } from '../limits.js';
 import { TYPED } from '../schemas.js';
 import { offerImport } from './importing.js';
 
@@ -14,8 +21,48 @@ export default function products(app, route) {
   route(
     'GET',
     '/products',
-    { summary: 'List products', reply: listOf(PRODUCT_SCHEMA) },
-    tenantId => listProducts(app, tenantId),
+    {
+      summary: 'List all products, or those of some GTINs',
+      querystring: objectOf(
+        {},
+        {
+          gtins: {
+            ...TEXT,
+            description: 'GTINs of 14 digits, separated by spaces',
+          },
+        },
+      ),
+      reply: listOf(PRODUCT_SCHEMA),
+    },
+    async (tenantId, { query: { gtins } }) => {
+      if (!gtins) {
+        return listProducts(app, tenantId);
+      }
+      const owners = await findOwners(app, tenantId, gtins.split(' '));
+      return [...new Set(owners.values())];
+    },
+  );
+
+  route(
+    'GET',
+    '/products/search',
+    {
+      summary:
+        'Find products by words of their name or by GTIN, a page at a time',
+      querystring: objectOf({}, { search: TYPED, cursor: TYPED }),
+      reply: objectOf({ products: listOf(PRODUCT_SCHEMA) }, { cursor: TEXT }),
+    },
+    async (tenantId, { query: { search, cursor = '' } }) => {
+      const found = search
+        ? (await searchProducts(app, tenantId, search)).filter(
+            ({ gtin }) => gtin > cursor,
+          )
+        : await productsAfter(app, tenantId, cursor, PAGE_SIZE + 1);
+      return {
+        products: found.slice(0, PAGE_SIZE),
+        cursor: found[PAGE_SIZE] && found[PAGE_SIZE - 1].gtin,
+      };
+    },
   );
 
   route(
@@ -34,9 +81,9 @@ export default function products(app, route) {
     'PUT',
     '/products/:gtin',
     {
-      summary: 'Change a product',
+      summary: "Change a product's name or alternates",
       params: BY_GTIN,
-      body: objectOf({ name: TYPED, ...ALTERNATES }),
+      body: objectOf({}, { name: TYPED, ...ALTERNATES }),
       reply: PRODUCT_SCHEMA,
     },
     (tenantId, { params: { gtin }, body }) =>

@@ -3,6 +3,7 @@ import {
   addUser,
   ROLES,
   setDisabled,
+  setName,
   setPassword,
 } from '../../company/users.js';
 import { ApiError } from '../../errors.js';
@@ -65,20 +66,28 @@ export default function users(app, route) {
     'PATCH',
     '/users/:id',
     {
-      summary: 'Disable or enable a user',
+      summary: 'Rename, disable or enable a user',
       params: BY_ID,
-      body: objectOf({ disabled: BOOLEAN }),
+      body: {
+        ...objectOf({}, { name: TYPED, disabled: BOOLEAN }),
+        anyOf: [{ required: ['disabled'] }, { required: ['name'] }],
+      },
     },
     async (tenantId, { params, body }) => {
       await exclusively(app.db, tenantId, async db => {
-        // Sockets are checked below, once the change is committed.
-        await setDisabled(
-          { db, recheckSockets() {} },
-          tenantId,
-          params.id,
-          body.disabled,
-        );
-        await requireAnAdmin(db, tenantId);
+        if (body.name !== undefined) {
+          await setName({ db }, tenantId, params.id, body.name);
+        }
+        if (body.disabled !== undefined) {
+          // Sockets are checked below, once the change is committed.
+          await setDisabled(
+            { db, recheckSockets() {} },
+            tenantId,
+            params.id,
+            body.disabled,
+          );
+          await requireAnAdmin(db, tenantId);
+        }
       });
       await app.recheckSockets(tenantId);
     },

@@ -17,6 +17,17 @@ export async function asAdmin(server) {
       assert.equal(status, 200, JSON.stringify(body));
       return body;
     },
+    /** The rows in `field` of each page. `path` has a query already. */
+    async everyPage(path, field) {
+      const rows = [];
+      let next = '';
+      do {
+        const page = await this.ok('GET', `${path}${next}`);
+        rows.push(...page[field]);
+        next = page.cursor && `&cursor=${encodeURIComponent(page.cursor)}`;
+      } while (next);
+      return rows;
+    },
     async refused(expected, ...request) {
       const { status, body } = await attempt(...request);
       assert.equal(status, expected, JSON.stringify(body));
