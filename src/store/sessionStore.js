@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { createInOrder, failure } from '../../core/index.js';
-import { readServerAddress } from '../api/address.js';
+import { readServerAddress } from '../../core/serverAddress.js';
 import { enrol, login } from '../api/calls.js';
 import { createClient } from '../api/client.js';
 import { PIN_ATTEMPTS, PIN_PATTERN, pinMatches, protectPin } from './pin.js';
