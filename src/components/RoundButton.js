@@ -1,33 +1,36 @@
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, raised, sizes, space, themedStyles } from '../theme';
+import useRoom from '../theme/useRoom';
 import IconButton from './IconButton';
 
-/** What a scrolling area leaves free at its end, so that the button covers nothing. */
-export const ROUND_BUTTON_ROOM = sizes.roundButton + space.lg;
-
-/** Floats at the bottom centre. */
+/** Sits at the bottom centre on a bar of its own, so that it covers nothing. */
 export default function RoundButton(props) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const size = useRoom().short ? sizes.field : sizes.roundButton;
   return (
-    <IconButton
-      color="onPrimary"
-      size="iconLarge"
-      style={[styles.button, { bottom: bottom + space.md }]}
-      {...props}
-    />
+    <View style={[styles.bar, { paddingBottom: bottom + space.xs }]}>
+      <IconButton
+        color="onPrimary"
+        size="iconLarge"
+        style={[styles.button, { width: size, height: size }]}
+        {...props}
+      />
+    </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
+  bar: {
+    alignItems: 'center',
+    paddingTop: space.xs,
+    borderTopWidth: sizes.line,
+    borderTopColor: colors.line,
+    backgroundColor: colors.card,
+  },
   button: {
-    position: 'absolute',
-    alignSelf: 'center',
-    width: sizes.roundButton,
-    height: sizes.roundButton,
     borderRadius: radii.pill,
-    borderWidth: sizes.stroke,
-    borderColor: colors.page,
     backgroundColor: colors.primary,
     ...raised(colors),
   },

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { OPERATION_NAMES } from '../../core/index.js';
 import Column from '../components/Column';
 import Frame from '../components/Frame';
 import Grid from '../components/Grid';
 import HomeBand from '../components/HomeBand';
 import Notice from '../components/Notice';
-import RoundButton, { ROUND_BUTTON_ROOM } from '../components/RoundButton';
+import RoundButton from '../components/RoundButton';
 import Scroller from '../components/Scroller';
 import Tile from '../components/Tile';
 import { useEvents, useReference, useSession, useSync } from '../store';
@@ -15,8 +14,10 @@ import { Boxes, ListChecks, ScanBarcode } from '../theme/icons';
 import useContentStyle from '../theme/useContentStyle';
 import { formatDateTime } from '../utils/format';
 import { showToast } from '../utils/toast';
+import useDeliveryReader from './deliveries/useDeliveryReader';
 import Counts from './home/Counts';
 import DraftLink from './home/DraftLink';
+import OnTheirWay from './home/OnTheirWay';
 import useAction from './hooks/useAction';
 import useBeginEvent from './hooks/useBeginEvent';
 import useSyncStatus from './hooks/useSyncStatus';
@@ -44,11 +45,12 @@ export default function Home({ navigation }) {
       showToast('warning', t('sync.unreachable'));
     }
   });
+  const onRead = useDeliveryReader(t('home.notScanning'));
   const open = screen => () => navigation.navigate(screen);
 
   return (
     <Frame>
-      <Scroller bounces={false} contentContainerStyle={styles.scroll}>
+      <Scroller bounces={false}>
         <HomeBand
           userName={userName}
           location={location}
@@ -91,6 +93,7 @@ export default function Home({ navigation }) {
               onPress={open('Stock')}
             />
           </Grid>
+          <OnTheirWay />
           <Counts />
           {olderDrafts}
         </Column>
@@ -100,11 +103,7 @@ export default function Home({ navigation }) {
         label={t('lookup.title')}
         onPress={open('Lookup')}
       />
-      <ScanCatcher refusal={t('home.notScanning')} />
+      <ScanCatcher onRead={onRead} />
     </Frame>
   );
 }
-
-const styles = StyleSheet.create({
-  scroll: { paddingBottom: ROUND_BUTTON_ROOM },
-});

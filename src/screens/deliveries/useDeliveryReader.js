@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { createSight } from '../../../core/index.js';
-import { buzz } from '../../device/haptics';
-import { useDeliveries, useStock } from '../../store';
+import { buzz, useDeliveries, useStock } from '../../store';
 import { showError, showToast } from '../../utils/toast';
 import useReceive from './useReceive';
 
