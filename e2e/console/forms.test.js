@@ -45,7 +45,10 @@ test("a dialog does not undo a colleague's change to another field", async () =>
 test('a double click on Issue leaves the token in view', async () => {
   await admin.open('EPCIS');
   await admin.button('Issue token').click();
-  await admin.fill({ Name: 'Twice' });
+  await admin.fill({
+    Name: 'Twice',
+    For: { label: 'The whole company: your own systems only' },
+  });
   await admin.submit();
   await admin.button('Done').hover();
   // The second click lands on whatever the first has put there.

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { closingAfter } from '../support/closing.js';
 import { item, openPhone, operatorOf, say } from '../support/index.js';
 import { startCompany } from './support/company.js';
 import { openConsole } from './support/console.js';
@@ -41,13 +42,7 @@ async function setUp(admin) {
 }
 
 test('a new company goes from `sct tenant add` to its first EPCIS document', async t => {
-  const opened = [];
-  t.after(() => Promise.all(opened.map(each => each.close())));
-  const closedAfter = each => {
-    opened.push(each);
-    return each;
-  };
-
+  const closedAfter = closingAfter(t);
   const server = closedAfter(await startCompany('Harbour Supplies'));
   const admin = closedAfter(await openConsole(server.url));
   await admin.signIn(server.admin);

@@ -23,7 +23,7 @@ const isLocal = url =>
  * Chromium with a profile of its own on disk. `close` rejects if a page threw
  * or asked another host for anything. `options` are Playwright's for a context.
  */
-export async function openBrowser(options = {}) {
+export async function openBrowser({ args = [], ...options } = {}) {
   const executablePath = findBrowser();
   if (!executablePath) {
     throw new Error(
@@ -33,7 +33,7 @@ export async function openBrowser(options = {}) {
   const profile = await mkdtemp(path.join(tmpdir(), 'sct-browser-'));
   const context = await chromium.launchPersistentContext(profile, {
     executablePath,
-    args: ARGS,
+    args: [...ARGS, ...args],
     locale: 'en-GB',
     ...options,
   });

@@ -2,9 +2,10 @@ import { readFile } from 'node:fs/promises';
 import { openBrowser } from '../../support/index.js';
 
 /** An administrator's browser, at the console's sign-in page. */
-export async function openConsole(server) {
+export async function openConsole(server, options) {
   const { page, context, close } = await openBrowser({
     viewport: { width: 1280, height: 800 },
+    ...options,
   });
   const dialog = page.getByRole('dialog');
   const button = (name, within = page) =>
