@@ -105,6 +105,9 @@ export class DeliveryCheck {
         this.outermost.filter(key => !this.arrived.has(key)),
       ),
       unannounced: this.unannounced.map(key => ({ key })),
+      passedOver: Array.from(this.opened)
+        .filter(key => this.scanned.has(key))
+        .flatMap(key => this.passedOver(key)),
       isOpen: this.outermost.length > 0,
     };
   }

@@ -54,7 +54,7 @@ test('of a pallet that is scanned in part, the rest and its own label are missin
 
 test('a pallet scanned after some of its cases names those that were passed over', () => {
   const check = checkOf(FIRST, CASE_B, SECOND);
-  expect(check.report().missing).toEqual([]);
+  expect(check.report()).toMatchObject({ missing: [], passedOver: [CASE_C] });
   expect([FIRST, SECOND].map(key => check.passedOver(key))).toEqual([
     [],
     [CASE_C],

@@ -73,9 +73,11 @@ export default {
     unannouncedCount_one:
       '{{count, number}} code was not announced in this delivery',
     passedOver:
-      'You scanned some of its contents. {{count, number}} others come with it unscanned.',
+      '{{count, number}} labels were skipped, and come in with their container',
     passedOver_one:
-      'You scanned some of its contents. {{count, number}} other comes with it unscanned.',
+      '{{count, number}} label was skipped, and comes in with its container',
+    passedOverHelp:
+      'If something did not come, tap “Part of it is missing” on Review.',
     partMissing: 'Part of it is missing',
     whichMissing: 'What did not come?',
     whichMissingHelp:

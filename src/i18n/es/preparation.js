@@ -73,10 +73,10 @@ export default {
       '{{count, number}} códigos no se anunciaron en esta entrega',
     unannouncedCount_one:
       '{{count, number}} código no se anunció en esta entrega',
-    passedOver:
-      'Has leído parte de su contenido. Otros {{count, number}} entran con él sin leer.',
+    passedOver: '{{count, number}} etiquetas sin leer entran con su contenedor',
     passedOver_one:
-      'Has leído parte de su contenido. {{count, number}} más entra con él sin leer.',
+      '{{count, number}} etiqueta sin leer entra con su contenedor',
+    passedOverHelp: 'Si algo no ha llegado, toca «Falta una parte» al revisar.',
     partMissing: 'Falta una parte',
     whichMissing: '¿Qué no ha llegado?',
     whichMissingHelp:

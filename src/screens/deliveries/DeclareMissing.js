@@ -1,8 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
-import Column from '../../components/Column';
-import Text from '../../components/Text';
 import { useDeliveries, useDraft } from '../../store';
 import useAction from '../hooks/useAction';
 import useQuery from '../hooks/useQuery';
@@ -24,14 +22,8 @@ export default function DeclareMissing({ container }) {
   if (!announced) {
     return null;
   }
-  const count = announced.passedOver.length;
   return (
-    <Column gap="sm">
-      {count > 0 && (
-        <Text variant="label" color="warningText">
-          {t('delivery.passedOver', { count })}
-        </Text>
-      )}
+    <>
       <Button
         kind="outline"
         label={t('delivery.partMissing')}
@@ -45,6 +37,6 @@ export default function DeclareMissing({ container }) {
           onCancel={() => setAsking(false)}
         />
       )}
-    </Column>
+    </>
   );
 }

@@ -4,7 +4,7 @@ import Notice from '../../components/Notice';
 /** How a receipt stands against its delivery. While `scanning`, nothing is missing yet. */
 export default function DeliveryNotices({ comparison, scanning }) {
   const { t } = useTranslation();
-  const { missing, unannounced, isOpen } = comparison;
+  const { missing, unannounced, passedOver, isOpen } = comparison;
   return (
     <>
       {!isOpen && (
@@ -14,7 +14,7 @@ export default function DeliveryNotices({ comparison, scanning }) {
           text={t('delivery.closedHelp')}
         />
       )}
-      {isOpen && missing.length === 0 && (
+      {isOpen && missing.length + passedOver.length === 0 && (
         <Notice tone="success" title={t('delivery.complete')} />
       )}
       {!scanning && missing.length > 0 && (
@@ -22,6 +22,13 @@ export default function DeliveryNotices({ comparison, scanning }) {
           tone="warning"
           title={t('delivery.missingCount', { count: missing.length })}
           text={t('delivery.missingHelp')}
+        />
+      )}
+      {passedOver.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('delivery.passedOver', { count: passedOver.length })}
+          text={t('delivery.passedOverHelp')}
         />
       )}
       {unannounced.length > 0 && (

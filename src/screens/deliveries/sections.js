@@ -18,12 +18,14 @@ export function deliverySections(t, comparison, missingTitle) {
   };
 }
 
-/** Review puts what needs attention first. */
+/** Review has totals of its own, so it needs the lines only when some fall short. */
 export function deliveryReviewSections(t, comparison) {
   const { lines, missing, unannounced } = deliverySections(
     t,
     comparison,
     t('delivery.missing'),
   );
-  return [unannounced, missing, { ...lines, title: t('delivery.lines') }];
+  return missing.data.length > 0
+    ? [unannounced, missing, { ...lines, title: t('delivery.lines') }]
+    : [unannounced];
 }
