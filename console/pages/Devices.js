@@ -1,7 +1,10 @@
-import { download, send } from '../api.js';
+import { useState } from 'react';
+import { holdsWordsOf } from '../../core/folded.js';
+import { send } from '../api.js';
 import Access from '../components/Access.js';
 import Action from '../components/Action.js';
-import Form from '../components/Form.js';
+import Download from '../components/Download.js';
+import Field from '../components/Field.js';
 import Listing from '../components/Listing.js';
 import ScannerTest from '../components/ScannerTest.js';
 import Section from '../components/Section.js';
@@ -9,6 +12,12 @@ import Time from '../components/Time.js';
 
 const DEVICE_COLUMNS = {
   'Device ID': device => <strong>{device.id}</strong>,
+  'Used by': ({ userNames: [latest, ...earlier] }) => (
+    <>
+      {latest}
+      {earlier.length > 0 && <small>Earlier: {earlier.join(', ')}</small>}
+    </>
+  ),
   Location: device => device.locationName,
   Enrolled: device => <Time value={device.enrolledAt} />,
   'Last seen': device => <Time value={device.lastSeenAt} otherwise="Never" />,
@@ -38,23 +47,41 @@ const revoke = ({ id, revokedAt }) =>
   );
 
 const fetchUpload = ({ id }) => (
-  <Form
-    inline
+  <Download
     look="quiet"
-    submitLabel="Download"
-    onSubmit={() => download(`/diagnostics/${id}`, `diagnostics-${id}.zip`)}
+    path={`/diagnostics/${id}`}
+    filename={`diagnostics-${id}.zip`}
   />
 );
 
 export default function Devices() {
+  const [search, setSearch] = useState('');
+  const matches = holdsWordsOf(search);
+
   return (
     <>
       <Section main title="Devices">
+        <div className="filters">
+          <Field
+            label="Operator, location or ID"
+            type="search"
+            optional
+            value={search}
+            onChange={event => setSearch(event.target.value)}
+          />
+        </div>
         <Listing
           path="/devices"
+          filter={({ id, locationName, userNames }) =>
+            matches([id, locationName, ...userNames].join(' '))
+          }
           columns={DEVICE_COLUMNS}
           actions={revoke}
-          empty="No phones yet. One appears here when it enrols with an invitation."
+          empty={
+            search
+              ? 'No phone matches. Try fewer letters.'
+              : 'No phones yet. One appears here when it enrols with an invitation.'
+          }
         />
       </Section>
       <Section

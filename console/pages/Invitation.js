@@ -1,7 +1,8 @@
 import { qrcode } from 'bwip-js/browser';
 import { useState } from 'react';
 import { useParams } from 'react-router';
-import { invitationText, readInvitation } from '../../core/invitation.js';
+import { invitationText } from '../../core/invitation.js';
+import { isLoopback, readServerAddress } from '../../core/serverAddress.js';
 import Button from '../components/Button.js';
 import Field from '../components/Field.js';
 import Loaded from '../components/Loaded.js';
@@ -13,13 +14,31 @@ import { symbolUrl } from '../symbolUrl.js';
 const qrImage = text =>
   symbolUrl(qrcode, { text, backgroundcolor: 'FFFFFF', padding: 16 });
 
+/** The address as a phone reads it, and why a phone might not get there. */
+function readAddress(typed) {
+  const address = typed.trim().replace(/#.*/, '');
+  const { url, host } = readServerAddress(address, { allowHttp: true });
+  if (!url) {
+    return { warnings: [] };
+  }
+  const warnings = [
+    readServerAddress(address, { allowHttp: false }).problem &&
+      'Phones refuse a plain HTTP address. Give one that starts with https://.',
+    isLoopback(host) &&
+      'Only this computer can use this address. For a phone, give the name by which it reaches the server.',
+    /\/(admin|app)\/*$/.test(address) &&
+      `That is the address of a page, not of the server. The code carries ${url} instead.`,
+  ];
+  return { server: url, warnings: warnings.filter(Boolean) };
+}
+
 export default function Invitation() {
   const query = useQuery(`/invitations/${useParams().id}`);
   const { data: me } = useQuery('/me');
   const [address, setAddress] = useState(
     me.publicUrl ?? window.location.origin,
   );
-  const server = address.trim().replace(/\/+$/, '');
+  const { server, warnings } = readAddress(address);
 
   function sheet({
     code,
@@ -32,18 +51,36 @@ export default function Invitation() {
     if (status !== 'open') {
       return (
         <p className="notice info">
-          This invitation is {status}. Make a new one to enrol another phone.
+          This invitation is {status}.{' '}
+          {status === 'unusable'
+            ? `Enable ${userName} under Users first.`
+            : 'Make a new one to enrol another phone.'}
         </p>
       );
     }
     const text = invitationText({ server, invitationCode: code });
     return (
       <div className="stack narrow">
+        <div className="screen-only stack">
+          <Field
+            label="Server address"
+            type="url"
+            maxLength={200}
+            value={address}
+            onChange={event => setAddress(event.target.value)}
+            hint="Change it if phones reach the server by another name."
+          />
+          {warnings.map(warning => (
+            <p key={warning} className="notice warning" role="alert">
+              {warning}
+            </p>
+          ))}
+        </div>
         <div className="card stack invitation">
           <h2>
             {userName} at {locationName}
           </h2>
-          {readInvitation(text) ? (
+          {server ? (
             <img src={qrImage(text)} alt="Invitation QR code" />
           ) : (
             <p className="notice danger">
@@ -60,16 +97,6 @@ export default function Invitation() {
           <small>
             Works once, until <Time value={expiresAt} />.
           </small>
-        </div>
-        <div className="screen-only">
-          <Field
-            label="Server address"
-            type="url"
-            maxLength={200}
-            value={address}
-            onChange={event => setAddress(event.target.value)}
-            hint="Change it if phones reach the server by another name."
-          />
         </div>
       </div>
     );
