@@ -99,6 +99,14 @@ program
   .addOption(data())
   .action(run('backup', 'backup'));
 
+program
+  .command('sessions')
+  .description('manage sessions')
+  .command('end')
+  .description('sign out every phone and administrator')
+  .addOption(data())
+  .action(run('accounts', 'sessionsEnd'));
+
 /** A sentence for what its reader can put right, and a stack for the rest. */
 function explain(error) {
   if (error instanceof SetupError || error instanceof ApiError) {

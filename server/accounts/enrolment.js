@@ -60,6 +60,24 @@ async function registerDevice(trx, { tenantId, locationId }, deviceId, now) {
     .execute();
 }
 
+/** Whether this used invitation is the one that the device was last enrolled with. */
+const isLatestOf = async (db, invitation, id) =>
+  invitation.deviceId === id &&
+  Boolean(
+    await db
+      .selectFrom('devices')
+      .select('id')
+      .where(eb =>
+        eb.and({
+          id,
+          tenantId: invitation.tenantId,
+          locationId: invitation.locationId,
+          enrolledAt: invitation.usedAt,
+        }),
+      )
+      .executeTakeFirst(),
+  );
+
 async function spendInvitation(trx, invitation, deviceId, now) {
   const spent = await trx
     .updateTable('invitations')
@@ -79,8 +97,9 @@ async function spendInvitation(trx, invitation, deviceId, now) {
 }
 
 /**
- * Spends an invitation on a device and returns its user. A repeat, as after a
- * lost reply, changes nothing: it neither moves a device nor lifts a revocation.
+ * Spends an invitation on a device and returns its user. A repeat of the
+ * device's latest enrolment, as after a lost reply, changes nothing: it does not
+ * lift a revocation.
  */
 export async function enrol(app, request) {
   const { invitationCode, username, password, deviceId } = request;
@@ -96,7 +115,9 @@ export async function enrol(app, request) {
     .where('disabled', '=', 0)
     .execute();
   const isUsed = invitation.usedAt !== null;
-  if (isUsed && (invitation.deviceId !== deviceId || invited.length === 0)) {
+  const isRepeat =
+    invited.length > 0 && (await isLatestOf(app.db, invitation, deviceId));
+  if (isUsed && !isRepeat) {
     throw invitationUsed();
   }
   if (!isUsed && invitation.expiresAt <= app.now()) {

@@ -125,7 +125,7 @@ test('a new invitation moves a device, which keeps its earlier sites', async () 
   await enrol(old, 'mover');
   const moved = await enrol(await invite('factory'), 'mover');
   assert.equal(moved.body.location.type, 'factory');
-  assert.equal((await enrol(old, 'mover')).body.location.type, 'factory');
+  assertRefused(await enrol(old, 'mover'), 409, 'invitation_used');
   const sites = await server.app.db
     .selectFrom('deviceSites')
     .select('locationId')

@@ -4,11 +4,13 @@ import { canonicalUsername } from '../company/users.js';
 import { objectOf, TEXT, TIME } from '../http/schemas.js';
 import { enrol } from './enrolment.js';
 import {
+  endSession,
   identifyOperator,
   refreshSession,
   signInOnDevice,
 } from './operatorSessions.js';
 import { noteSeen } from './presence.js';
+import { endSessionsOfDump } from './restores.js';
 import {
   CREDENTIALS,
   DEVICE_ID,
@@ -42,6 +44,10 @@ const call = (summary, fields, reply) => ({
 });
 
 export default async function operatorRoutes(app) {
+  if (app.dialect === 'postgres') {
+    await endSessionsOfDump(app.db);
+  }
+
   const signIn = (identify, targetOf) => async (request, reply) => {
     const { body } = request;
     const user = await app.limitFailures(request, reply, targetOf(body), () =>
@@ -86,5 +92,11 @@ export default async function operatorRoutes(app) {
       objectOf(TOKENS),
     ),
     request => refreshSession(app, request.body.refreshToken),
+  );
+
+  app.post(
+    '/logout',
+    call('End a session', { refreshToken: TEXT }, objectOf({ status: TEXT })),
+    request => endSession(app, request.body.refreshToken),
   );
 }

@@ -1,3 +1,4 @@
+import { endAllSessions } from '../accounts/restores.js';
 import { addTenant } from '../company/tenants.js';
 import {
   canonicalUsername,
@@ -5,7 +6,7 @@ import {
   setPassword,
 } from '../company/users.js';
 import { SetupError } from '../errors.js';
-import { storeOf, withStore, withTenant } from './store.js';
+import { existingStoreOf, storeOf, withStore, withTenant } from './store.js';
 
 const printSignIn = (heading, { username, password }) =>
   console.log(
@@ -42,4 +43,11 @@ export const adminReset = (typed, options) =>
     const password = await setPassword(app, tenant.id, admin.id);
     await setDisabled(app, tenant.id, admin.id, false);
     printSignIn('Reset the password.', { username, password });
+  });
+
+/** For a restore that the server cannot notice, such as one of a disk's snapshot. */
+export const sessionsEnd = options =>
+  withStore(existingStoreOf(options), async app => {
+    const { numDeletedRows } = await endAllSessions(app.db);
+    console.log(`Sessions ended: ${numDeletedRows}. Everyone signs in again.`);
   });

@@ -18,6 +18,16 @@ function copyInto(source, target) {
   }
 }
 
+/** A session that came back with a restore could belong to a phone revoked since. */
+function removeSessions(file) {
+  const copy = new Database(file);
+  try {
+    copy.exec('delete from sessions');
+  } finally {
+    copy.close();
+  }
+}
+
 /** One consistent snapshot, taken while a server keeps writing. */
 export async function backup(file, options) {
   const { dataDir, databaseUrl } = existingStoreOf(options);
@@ -36,6 +46,7 @@ export async function backup(file, options) {
   try {
     await writeFile(partial, '', { mode: 0o600, flag: 'wx' });
     copyInto(sqliteFile(dataDir), partial);
+    removeSessions(partial);
     await rename(partial, target);
   } finally {
     await rm(partial, { force: true });

@@ -15,7 +15,7 @@ const SECURITY_SCHEMES = {
 // The first match names the token that an address takes. A test holds every
 // route's guard to this table.
 const ACCESS = [
-  [/^\/(enrol|login|refresh|health|openapi\.json|admin\/api\/login)$/],
+  [/^\/(enrol|login|logout|refresh|health|openapi\.json|admin\/api\/login)$/],
   [/^\/admin\/api\//, 'admin'],
   [/^\/epcis\//, 'epcis'],
   [/^\/ws$/, 'operatorSocket'],

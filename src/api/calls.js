@@ -15,6 +15,13 @@ export const enrol = (client, body) =>
 export const login = (client, body) =>
   client.post('/login', body, { expects: isSession });
 
+export const logout = (client, refreshToken) =>
+  client.post(
+    '/logout',
+    { refreshToken },
+    { expects: reply => reply.status === 'signed_out' },
+  );
+
 /** The calls that need a session, over `request` from `withSession`. */
 export function sessionCalls(request) {
   // Each takes its copy's ETag, and gives `{ data, tag }`, or null if that copy stands.

@@ -5,6 +5,7 @@ import { enrol, login } from '../api/calls.js';
 import { createClient } from '../api/client.js';
 import { PIN_ATTEMPTS, PIN_PATTERN, pinMatches, protectPin } from './pin.js';
 import { saved } from './saved.js';
+import { createSignOuts } from './signOuts.js';
 import { openWorkspace } from './workspace.js';
 
 const LOCK_AFTER_MS = 5 * 60 * 1000;
@@ -19,6 +20,7 @@ export function createSessionStore(app) {
   const { device } = app;
   const savedSession = saved(device.storage, 'session');
   const savedPin = saved(device.storage, 'pin');
+  const signOuts = createSignOuts(device);
   const inOrder = createInOrder();
   // Without its `user` and `tokens`, a session is just the device's enrolment.
   let session = null;
@@ -44,6 +46,15 @@ export function createSessionStore(app) {
       session = next;
     }
 
+    /** Ends the present session, on the server too. */
+    async function replaceSession(next) {
+      if (session?.tokens) {
+        await signOuts.add(session);
+      }
+      await keepSession(next);
+      signOuts.send();
+    }
+
     async function keepPin(next) {
       await savedPin.write(next);
       pin = next;
@@ -62,7 +73,7 @@ export function createSessionStore(app) {
 
     async function signOut(notice) {
       await keepPin(null);
-      await keepSession({ ...session, user: null, tokens: null });
+      await replaceSession({ ...session, user: null, tokens: null });
       show(notice === 'device_revoked' ? 'enrolment' : 'signIn', notice);
       await app.leave();
     }
@@ -80,7 +91,7 @@ export function createSessionStore(app) {
         await app.leave();
         await keepPin(null);
         const tokens = { accessToken, refreshToken };
-        await keepSession({ ...who, server, tokens });
+        await replaceSession({ ...who, server, tokens });
         await enter('pinSetup');
       });
     }
@@ -88,6 +99,7 @@ export function createSessionStore(app) {
     async function restore() {
       session = await savedSession.read();
       pin = await savedPin.read();
+      signOuts.send();
       if (!session) {
         show('enrolment');
       } else if (!session.tokens || !pin) {
@@ -128,7 +140,7 @@ export function createSessionStore(app) {
 
       start: () =>
         inOrder(restore).catch(error =>
-          show('broken', error.code ?? 'storage'),
+          show('broken', error.code ?? 'unknown'),
         ),
 
       /** `{ url, host }` or `{ problem }`. */

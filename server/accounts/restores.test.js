@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { test } from 'node:test';
+import { revokeDevice } from '../company/devices.js';
+import { sqliteFile } from '../db/sqlite.js';
+import { runSct } from '../testing/commandLine.js';
+import {
+  assertRefused,
+  call,
+  createTestStore,
+  enrolOperator,
+  isPostgres,
+  signInAdmin,
+  startPeer,
+  startTestServer,
+} from '../testing/index.js';
+
+/** Backs one store up and restores it into another, as the manual says. */
+async function restoreInto(target, source) {
+  if (isPostgres) {
+    const input = execFileSync('pg_dump', [
+      '--format=custom',
+      source.databaseUrl,
+    ]);
+    execFileSync(
+      'pg_restore',
+      ['--no-owner', '--single-transaction', '--dbname', target.databaseUrl],
+      { input },
+    );
+  } else {
+    await runSct(source, 'backup', sqliteFile(target.dataDir));
+  }
+}
+
+const refresh = (server, { refreshToken }) =>
+  call(server, 'POST', '/refresh', { body: { refreshToken } });
+
+test('a restart keeps every session, and a restore none', async t => {
+  const server = await startTestServer();
+  const phone = await enrolOperator(server, 0, 'lost');
+  const token = await signInAdmin(server);
+  const store = await createTestStore();
+  await restoreInto(store, server.store);
+  const restarted = await startPeer(server);
+  const restored = await startPeer({ ...server, store });
+  t.after(async () => {
+    await Promise.all([restarted.close(), restored.close()]);
+    await Promise.all([server.close(), store.remove()]);
+  });
+  assert.equal((await refresh(restarted, phone)).status, 200);
+  await revokeDevice(server.app, server.demo.tenantId, 'lost');
+
+  assertRefused(await refresh(restored, phone), 401, 'session_expired');
+  const get = (url, options) => call(restored, 'GET', url, options);
+  assertRefused(
+    await get('/config', { token: phone.accessToken }),
+    401,
+    'token_invalid',
+  );
+  assertRefused(await get('/admin/api/me', { token }), 401, 'token_invalid');
+
+  const next = await enrolOperator(restored, 1);
+  const again = await startPeer(restored);
+  const { status } = await refresh(again, next);
+  await again.close();
+  assert.equal(status, 200);
+});
+
+test('"sct sessions end" signs everyone out', async t => {
+  const server = await startTestServer();
+  t.after(server.close);
+  const phone = await enrolOperator(server, 0);
+  const { output } = await runSct(server.store, 'sessions', 'end');
+  assert.match(output, /Sessions ended: 1\./);
+  assertRefused(await refresh(server, phone), 401, 'session_expired');
+});
