@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import axios from 'axios';
-import { zipSync, strToU8 } from 'fflate';
 import { WebSocket } from 'ws';
+import { packArchive } from '../../src/device/archive.web.js';
 import { createStores } from '../../src/store/createStores.js';
 import { sqliteAdapter } from './sqlite.js';
 
@@ -97,13 +97,7 @@ export function createPhone(options = {}) {
           close: async () => {},
         });
       },
-      packArchive: async ({ snapshot, logs }) => ({
-        part: new File(
-          [zipSync({ 'database.sqlite': snapshot, 'log.txt': strToU8(logs) })],
-          'diagnostics.zip',
-        ),
-        discard() {},
-      }),
+      packArchive,
       ...whileAlive({
         adapter: async config => {
           if (!phone.online) {
@@ -119,7 +113,7 @@ export function createPhone(options = {}) {
         return live ? new WebSocket(url) : { close() {} };
       },
       after(ms, task) {
-        const timer = live && setTimeout(task, ms);
+        const timer = live && setTimeout(() => life === mine && task(), ms);
         return () => clearTimeout(timer);
       },
     });

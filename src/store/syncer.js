@@ -2,10 +2,11 @@ import { backoffMs } from '../api/backoff.js';
 import { TIMEOUT_MS } from '../api/client.js';
 import { keepSocket } from '../api/socket.js';
 import { coalesce } from './coalesce.js';
+import { sendDiagnostics } from './diagnostics.js';
 import { KINDS_BEFORE_EVENT, REFERENCE_KINDS } from './referenceStore.js';
 import { saved } from './saved.js';
 import { createStockPull } from './stockPull.js';
-import { isRejection, sendDiagnostics, sendEvent } from './uploads.js';
+import { isRejection, sendEvent } from './uploads.js';
 
 /** Keeps one workspace and the server in step, and tells `show` how it goes. */
 export async function startSyncer(app, workspace, show) {
@@ -74,7 +75,7 @@ export async function startSyncer(app, workspace, show) {
   }
 
   const sendWaitingDiagnostics = coalesce(async () => {
-    if (queue.diagnostics) {
+    if (queue.diagnostics && workspace.isOpen) {
       try {
         await sendDiagnostics(workspace, device);
       } catch (error) {
@@ -85,8 +86,28 @@ export async function startSyncer(app, workspace, show) {
     }
   });
 
+  let diagnosticsFailures = 0;
+  let cancelDiagnosticsRetry;
+
+  /** Beside the sync, so that no event waits behind a slow upload. */
+  async function sendDiagnosticsAside() {
+    try {
+      await sendWaitingDiagnostics();
+      diagnosticsFailures = 0;
+    } catch (error) {
+      log.write(`diagnostics: ${error.code} ${error.message}`);
+      cancelDiagnosticsRetry?.();
+      if (workspace.isOpen) {
+        cancelDiagnosticsRetry = device.after(
+          backoffMs(diagnosticsFailures++),
+          sync,
+        );
+      }
+    }
+  }
+
   /** Both run to their end, and the first error is thrown. */
-  async function both(first, second) {
+  async function runBoth(first, second) {
     const results = await Promise.allSettled([first(), second()]);
     const failed = results.find(({ status }) => status === 'rejected');
     if (failed) {
@@ -102,8 +123,8 @@ export async function startSyncer(app, workspace, show) {
     show({ syncing: true });
     let failures = 0;
     try {
-      await both(() => sendQueue().finally(pullStock), refreshReference);
-      await sendWaitingDiagnostics();
+      await runBoth(() => sendQueue().finally(pullStock), refreshReference);
+      sendDiagnosticsAside();
     } catch (error) {
       log.write(`sync: ${error.code} ${error.message}`);
       if (workspace.isOpen) {
@@ -160,6 +181,7 @@ export async function startSyncer(app, workspace, show) {
   workspace.onClose(device.watchForeground(isActive => isActive && resume()));
   workspace.onClose(() => {
     cancelRetry?.();
+    cancelDiagnosticsRetry?.();
     socket.close();
   });
 

@@ -42,15 +42,3 @@ export async function sendEvent(workspace, event, prefixes) {
   }
   log.write(`event ${event.id} ${fields.status} ${fields.error ?? ''}`);
 }
-
-export async function sendDiagnostics(workspace, { packArchive }) {
-  const { part, discard } = await packArchive({
-    snapshot: await workspace.snapshot(),
-    logs: workspace.log.text(),
-  });
-  try {
-    await workspace.api.sendDiagnostics(part);
-  } finally {
-    await discard();
-  }
-}

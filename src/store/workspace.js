@@ -1,8 +1,10 @@
 import { sessionCalls } from '../api/calls.js';
 import { createClient, withSession } from '../api/client.js';
 import { openRepository } from '../db/repository.js';
+import { watchShownErrors } from '../utils/shownErrors.js';
 import { openClock } from './clock.js';
 import { openLog } from './log.js';
+import { namingStorageErrors } from './storageErrors.js';
 
 /**
  * All that belongs to one sign-in. Work that is under way holds on to its own
@@ -12,15 +14,22 @@ export async function openWorkspace(device, session, listeners) {
   const { server, location, tokens } = session;
   const { tenantId } = session.device;
   const log = await openLog(device, tenantId);
-  const db = await device.openDatabase(`tenant-${tenantId.replace(/\W/g, '')}`);
+  const logError = ({ code = 'error', message, stack }) =>
+    log.write(`${code}: ${stack?.includes(message) ? stack : message}`);
   const stockListeners = [];
-  const repository = await openRepository(db, {
-    siteGln: location.gln,
-    onStockChange: changes => stockListeners.forEach(tell => tell(changes)),
-  }).catch(async error => {
-    await db.close();
+  let db;
+  let repository;
+  try {
+    db = await device.openDatabase(`tenant-${tenantId.replace(/\W/g, '')}`);
+    repository = await openRepository(namingStorageErrors(db), {
+      siteGln: location.gln,
+      onStockChange: changes => stockListeners.forEach(tell => tell(changes)),
+    });
+  } catch (error) {
+    logError(error);
+    await db?.close();
     throw error;
-  });
+  }
 
   const timeListeners = [];
   const clock = await openClock({
@@ -31,7 +40,10 @@ export async function openWorkspace(device, session, listeners) {
   });
   const { now, nextTime } = clock;
 
-  const cleanUps = [device.watchForeground(clock.setForeground)];
+  const cleanUps = [
+    device.watchForeground(clock.setForeground),
+    watchShownErrors(logError),
+  ];
   const { request, accessToken } = withSession(
     createClient({ ...device, server }),
     {

@@ -1,6 +1,6 @@
 import { MAX_NESTING } from '../../core/index.js';
 
-/** `{ title, text }` for a store's error. One that names no known cause came from storage. */
+/** `{ title, text }` for a store's error. */
 export function errorMessage(t, { code, status, message }) {
   const text = t(`errorHelp.${code}`, { defaultValue: '' });
   const title = t([`error.${code}`, `reason.${code}`], {
@@ -12,7 +12,7 @@ export function errorMessage(t, { code, status, message }) {
   }
   return status
     ? { title: t('error.refused'), text: message }
-    : { title: t('error.storage'), text: t('errorHelp.storage') };
+    : { title: t('error.unknown'), text: t('errorHelp.unknown') };
 }
 
 /** `{ title, text }` for a failed event. One stored by an older version has no `errorCode`. */

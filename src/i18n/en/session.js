@@ -45,10 +45,15 @@ export default {
     pick_incomplete: 'Strict picking: every line must be exact',
     bad_form: 'A detail of this event is missing or wrong',
     refused: 'The server refused this',
+    unknown: 'Something went wrong',
+    newer_format: 'A newer version of the app saved this phone’s data',
     storage: 'The phone’s storage failed',
     database_damaged: 'This phone’s database is damaged',
   },
   errorHelp: {
+    unknown:
+      'Try again. If it keeps happening, send diagnostics from Settings.',
+    newer_format: 'Update the app. Nothing is lost.',
     database_damaged:
       'It has been kept. Send diagnostics from Settings, and tell your administrator.',
     invitation_expired: 'Ask your administrator for a new one.',

@@ -45,10 +45,16 @@ export default {
     pick_incomplete: 'Picking estricto: cada línea debe ser exacta',
     bad_form: 'Falta un dato de este evento o es incorrecto',
     refused: 'El servidor lo rechazó',
+    unknown: 'Algo ha fallado',
+    newer_format:
+      'Los datos de este teléfono son de una versión más reciente de la app',
     storage: 'Falló el almacenamiento del teléfono',
     database_damaged: 'La base de datos de este teléfono está dañada',
   },
   errorHelp: {
+    unknown:
+      'Inténtalo de nuevo. Si se repite, envía un diagnóstico desde Ajustes.',
+    newer_format: 'Actualiza la app. No se ha perdido nada.',
     database_damaged:
       'Se ha conservado. Envía un diagnóstico desde Ajustes y avisa a tu administrador.',
     invitation_expired: 'Pide una nueva a tu administrador.',

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorMessage } from '../../utils/errorMessage';
+import { noteShownError } from '../../utils/shownErrors';
 import { showError } from '../../utils/toast';
 
 /**
@@ -23,7 +24,12 @@ export default function useAction(task, { inline = false } = {}) {
     try {
       await task(...args);
     } catch (thrown) {
-      (inline ? setError : showError)(thrown);
+      if (inline) {
+        noteShownError(thrown);
+        setError(thrown);
+      } else {
+        showError(thrown);
+      }
     } finally {
       running.current = false;
       setBusy(false);
