@@ -4,7 +4,6 @@ import { canonicalUsername } from '../company/users.js';
 import { objectOf, TEXT, TIME } from '../http/schemas.js';
 import { enrol } from './enrolment.js';
 import {
-  endSession,
   identifyOperator,
   refreshSession,
   signInOnDevice,
@@ -17,6 +16,7 @@ import {
   SIGN_IN_BODY_LIMIT,
   TYPED,
 } from './schemas.js';
+import { endDeviceSession } from './sessions.js';
 
 const TOKENS = { accessToken: TEXT, refreshToken: TEXT };
 
@@ -97,6 +97,6 @@ export default async function operatorRoutes(app) {
   app.post(
     '/logout',
     call('End a session', { refreshToken: TEXT }, objectOf({ status: TEXT })),
-    request => endSession(app, request.body.refreshToken),
+    request => endDeviceSession(app, request.body.refreshToken),
   );
 }

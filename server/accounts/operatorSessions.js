@@ -101,17 +101,3 @@ export async function refreshSession(app, refreshToken) {
     .execute();
   return { accessToken: accessTokenFor(app, session), refreshToken };
 }
-
-/** A token that opens nothing is no error, so that a repeat does no harm. */
-export async function endSession(app, refreshToken) {
-  const ended = await app.db
-    .deleteFrom('sessions')
-    .where('tokenHash', '=', hashToken(refreshToken))
-    .where('deviceId', 'is not', null)
-    .returning('tenantId')
-    .executeTakeFirst();
-  if (ended) {
-    await app.recheckSockets(ended.tenantId);
-  }
-  return { status: 'signed_out' };
-}

@@ -91,3 +91,17 @@ export const deviceSessions = app =>
       'devices.appVersion',
       'locations.gln as siteGln',
     ]);
+
+/** A token that opens nothing is no error, so that a repeat does no harm. */
+export async function endDeviceSession(app, refreshToken) {
+  const ended = await app.db
+    .deleteFrom('sessions')
+    .where('tokenHash', '=', hashToken(refreshToken))
+    .where('deviceId', 'is not', null)
+    .returning('tenantId')
+    .executeTakeFirst();
+  if (ended) {
+    await app.recheckSockets(ended.tenantId);
+  }
+  return { status: 'signed_out' };
+}
