@@ -11,6 +11,16 @@ import { drained } from './support/crew.js';
 import { BOUNDED, openDock } from './support/dock.js';
 import { passOn } from './support/proxy.js';
 
+/** No session outlives a restore. A phone that was offline still sends nothing else. */
+async function signInAgain(phone, credentials) {
+  const { online, intercept } = phone;
+  phone.online = true;
+  phone.intercept = (config, send) =>
+    config.url === '/login' ? send(config) : Promise.reject(new Error('cut'));
+  await phone.session.signIn(credentials);
+  Object.assign(phone, { online, intercept });
+}
+
 /** Two phones that have synced some work, and a backup taken then. */
 async function backedUpDock(t, beforeBackup) {
   const dock = await openDock(t);
@@ -33,6 +43,9 @@ async function backedUpDock(t, beforeBackup) {
     }
     await copyFile(backup, sqliteFile(dataDir));
     proxy.target = (await deployment.serve()).url;
+    for (const phone of crew.phones) {
+      await signInAgain(phone, await deployment.enrolment());
+    }
   }
   return { ...dock, restore };
 }
