@@ -11,7 +11,7 @@ const SURPLUS_SEPARATORS = new RegExp(`${GS}+(?=\\(\\d{2,4}\\)|$)`, 'g');
  * Text as printed under a barcode. Brackets are legal in a text value, so
  * there only a real AI starts a new one, and `\(` never does.
  */
-export function readBracketed(text, thisYear) {
+export function readBracketed(text, today) {
   const pieces = text.replace(SURPLUS_SEPARATORS, '').split(BRACKETED_AI);
   if (pieces[0] !== '') {
     return refusal('not_gs1');
@@ -32,7 +32,7 @@ export function readBracketed(text, thisYear) {
   }
   return readingOf(
     ais.map(([ai, value]) => [ai, value.replace(/\\\(/g, '(')]),
-    thisYear,
+    today,
   );
 }
 

@@ -1,25 +1,40 @@
-const ZERO = 48;
+/* eslint-disable no-bitwise */
 
-/** GS1's modulo 10 check of the first `length` digits, as a number. */
-function checkOf(digits, length) {
-  let sum = 0;
-  let at = length - 1;
-  for (; at > 0; at -= 2) {
-    sum += 3 * digits.charCodeAt(at) + digits.charCodeAt(at - 1) - 4 * ZERO;
-  }
-  if (at === 0) {
-    sum += 3 * (digits.charCodeAt(0) - ZERO);
-  }
-  return (10 - (sum % 10)) % 10;
+// An even number, and few enough for a Number to hold exactly.
+const DIGITS_AT_ONCE = 14;
+
+/** The weighted sum of each number below 10,000. */
+const SUMS = [];
+for (let number = 0; number < 10000; number++) {
+  SUMS[number] =
+    number < 100
+      ? 3 * Math.floor(number / 10) + (number % 10)
+      : SUMS[Math.floor(number / 100)] + SUMS[number % 100];
 }
 
-export const checkDigit = digits => String(checkOf(digits, digits.length));
+/**
+ * GS1's sum of digits, weighted 1 and 3 in turn from the right. It is taken by
+ * arithmetic, which costs Hermes far less than a call for each character.
+ */
+function weightedSum(digits) {
+  let sum = 0;
+  for (let end = digits.length; end > 0; end -= DIGITS_AT_ONCE) {
+    const all = parseInt(digits.substring(end - DIGITS_AT_ONCE, end), 10);
+    const high = (all / 1e8) | 0;
+    const low = all - high * 1e8;
+    const first = (high / 1e4) | 0;
+    const third = (low / 1e4) | 0;
+    sum += SUMS[first] + SUMS[high - first * 1e4];
+    sum += SUMS[third] + SUMS[low - third * 1e4];
+  }
+  return sum;
+}
+
+export const checkDigit = digits =>
+  String((10 - (weightedSum(digits + '0') % 10)) % 10);
 
 /** For text that is already known to be all digits. */
-export function endsInCheckDigit(digits) {
-  const last = digits.length - 1;
-  return checkOf(digits, last) === digits.charCodeAt(last) - ZERO;
-}
+export const endsInCheckDigit = digits => weightedSum(digits) % 10 === 0;
 
 export const hasCheckDigit = text =>
   typeof text === 'string' && /^\d{2,}$/.test(text) && endsInCheckDigit(text);

@@ -2,24 +2,24 @@ import { RULES } from './identifiers.js';
 import { refusal } from './refusal.js';
 
 /** The reason for which an AI's value is refused, or undefined. */
-export function valueFault(rule, value, thisYear) {
+export function valueFault(rule, value, today) {
   const { length } = value;
   if (length < rule.min || length > rule.max) {
     return 'bad_length';
   }
-  const { components } = rule;
-  for (let index = 0, at = 0; at < length; index++) {
-    const { min, max, charset, checks } = components[index];
-    const part = at === 0 && length <= max ? value : value.slice(at, at + max);
-    if (part.length < min) {
+  let at = 0;
+  for (let part = rule.component; at < length; part = part.next) {
+    const max = part.max;
+    if (length - at < part.min) {
       return 'bad_length';
     }
-    if (!charset.test(part)) {
+    const text = at === 0 && length <= max ? value : value.slice(at, at + max);
+    if (part.outside.test(text)) {
       return 'bad_character';
     }
-    for (let next = 0; next < checks.length; next++) {
-      if (!checks[next].passes(part, thisYear)) {
-        return checks[next].reason;
+    for (let check = part.check; check; check = check.next) {
+      if (!check.passes(text, today)) {
+        return check.reason;
       }
     }
     at += max;
@@ -43,7 +43,7 @@ export function pairRefusal(ais) {
   }
   for (let one = 0; one < names.length; one++) {
     const { excludes } = RULES.get(names[one]);
-    for (let two = 0; excludes && two < names.length; two++) {
+    for (let two = 0; two < names.length; two++) {
       if (two !== one && excludes.has(names[two])) {
         return refusal('bad_pair', names[two]);
       }

@@ -1,5 +1,6 @@
 import { RELEASE_YEAR } from './aiTable.js';
 
+const COMMON_YEAR = 2001;
 const MONTH_DAYS = [0, 31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
 const pairAt = (digits, at) =>
@@ -12,8 +13,8 @@ const daysIn = (year, month) =>
   month === 2 && isLeap(year) ? 29 : MONTH_DAYS[month];
 
 /** A two-digit year lies from 49 years back to 50 ahead. */
-function fullYear(yymmdd, thisYear) {
-  const earliest = thisYear - 49;
+function fullYear(yymmdd, today) {
+  const earliest = yearOf(today) - 49;
   return earliest + ((pairAt(yymmdd, 0) - (earliest % 100) + 100) % 100);
 }
 
@@ -23,22 +24,23 @@ function hasDay(digits, at, year) {
 }
 
 /** The reader has no clock: with no date, it counts from its table's year. */
-export const yearOf = today =>
+const yearOf = today =>
   (today instanceof Date && today.getUTCFullYear()) || RELEASE_YEAR;
 
 /** Day 00 passes. */
-export const isDateOrMonth = (yymmdd, thisYear) =>
-  hasDay(yymmdd, 2, fullYear(yymmdd, thisYear));
+export const isDateOrMonth = (yymmdd, today) =>
+  // Only 29 February depends on the century, which is slow to work out.
+  hasDay(yymmdd, 2, COMMON_YEAR) || hasDay(yymmdd, 2, fullYear(yymmdd, today));
 
-export const isDate = (yymmdd, thisYear) =>
-  !yymmdd.endsWith('00') && isDateOrMonth(yymmdd, thisYear);
+export const isDate = (yymmdd, today) =>
+  !yymmdd.endsWith('00') && isDateOrMonth(yymmdd, today);
 
 export const isFullDate = yyyymmdd =>
   !yyyymmdd.endsWith('00') && hasDay(yyyymmdd, 4, Number(yyyymmdd.slice(0, 4)));
 
 /** YYYY-MM-DD. Day 00 is the month's last day. */
-export function isoDate(yymmdd, thisYear) {
-  const year = fullYear(yymmdd, thisYear);
+export function isoDate(yymmdd, today) {
+  const year = fullYear(yymmdd, today);
   const day = yymmdd.slice(4);
   const month = yymmdd.slice(2, 4);
   return (

@@ -41,7 +41,7 @@ function misplaced([[primary], ...qualifiers], attributes) {
 }
 
 /** A GS1 Digital Link URL on any domain. */
-export function readDigitalLink(text, thisYear) {
+export function readDigitalLink(text, today) {
   const [, path = '', query] = LINK.exec(text) ?? [];
   const inPath =
     pathAis(path.replace(/\/$/, '').split('/')) ?? pathAis(path.split('/'));
@@ -49,7 +49,7 @@ export function readDigitalLink(text, thisYear) {
     return refusal('not_gs1');
   }
   const inQuery = query ? queryAis(query) : [];
-  const reading = readingOf([...inPath, ...inQuery], thisYear);
+  const reading = readingOf([...inPath, ...inQuery], today);
   const wrong = reading.ok && misplaced(inPath, inQuery);
   return wrong ? refusal('bad_pair', wrong[0]) : reading;
 }

@@ -1,24 +1,31 @@
-import { aiAt, RULES } from './identifiers.js';
-import { readingOf } from './reading.js';
+/* eslint-disable no-bitwise */
+import { pairRefusal } from './checks.js';
+import { ruleAt } from './identifiers.js';
+import { blankReading, identified, takeValue } from './reading.js';
 import { refusal } from './refusal.js';
 
 export const GS = '\x1d';
 
-function splitRefusal(ais, rest, thisYear) {
-  if (ais.length === 0) {
+function splitRefusal(ais, rest) {
+  if (!ais) {
     return refusal(/^\d\d/.test(rest) ? 'unknown_ai' : 'not_gs1');
   }
-  // A fault in an earlier value is the likelier cause.
-  const before = readingOf(ais, thisYear);
-  return before.ok ? refusal('unknown_ai') : before;
+  // A fault among the earlier AIs is the likelier cause.
+  return pairRefusal(ais) ?? refusal('unknown_ai');
 }
 
 /** AIs and values run together, with GS after each value of open length. */
-export function readElementString(text, thisYear) {
-  const ais = [];
+export function readElementString(text, today) {
+  const reading = blankReading();
   const { length } = text;
+  let ais;
+  let count = 0;
   let at = 0;
   let separator = -1;
+  // Few labels have AIs of families that can clash, and only those are searched.
+  let families = 0;
+  let excluded = 0;
+  let clashes = 0;
   while (at < length) {
     if (separator < at) {
       separator = text.indexOf(GS, at);
@@ -28,19 +35,33 @@ export function readElementString(text, thisYear) {
       at++;
       continue;
     }
-    const ai = aiAt(text, at);
-    if (ai === undefined) {
-      return splitRefusal(ais, text.slice(at), thisYear);
+    const rule = ruleAt(text, at);
+    if (rule === undefined) {
+      return splitRefusal(ais, text.slice(at));
     }
-    const { predefinedLength, max } = RULES.get(ai);
-    const start = at + ai.length;
+    const { ai, aiLength, predefinedLength, max, family } = rule;
+    const start = at + aiLength;
     const overruns = separator > start + max;
     at = overruns && predefinedLength ? start + max : separator;
-    ais.push([ai, text.slice(start, at)]);
-    if (overruns && !predefinedLength) {
-      const refused = readingOf(ais, thisYear);
-      return refused.ai === ai ? { ...refused, hint: 'separator' } : refused;
+    const value = text.slice(start, at);
+    const fault = takeValue(reading, rule, value, today);
+    if (fault) {
+      const hint = overruns && !predefinedLength && { hint: 'separator' };
+      return { ...refusal(fault, ai), ...hint };
     }
+    if (ais) {
+      ais[count] = [ai, value];
+    } else {
+      ais = [[ai, value]];
+    }
+    count++;
+    clashes |= (family & excluded) | (rule.excludedFamilies & families);
+    families |= family;
+    excluded |= family | rule.excludedFamilies;
   }
-  return ais.length > 0 ? readingOf(ais, thisYear) : refusal('not_gs1');
+  if (!ais) {
+    return refusal('not_gs1');
+  }
+  reading.ais = ais;
+  return (clashes && pairRefusal(ais)) || identified(reading);
 }

@@ -1,5 +1,5 @@
 import { AI_TABLE } from './aiTable.js';
-import { CHARSETS, LINTERS } from './linters.js';
+import { LINTERS, OUTSIDE_CHARSET } from './linters.js';
 
 const sum = numbers => numbers.reduce((total, number) => total + number, 0);
 
@@ -13,21 +13,35 @@ function aisBetween(first, last = first) {
 const aisMatching = pattern =>
   aisBetween(pattern.replace(/n/g, '0'), pattern.replace(/n/g, '9'));
 
+const FAMILIES = [...new Set(AI_TABLE.map(({ first }) => first.slice(0, 2)))];
+
+/** One bit for the AIs that start with the same two digits. Some families share one. */
+const familyBit = ai => 2 ** (FAMILIES.indexOf(ai.slice(0, 2)) % 30);
+
+/** The first item, each with its `next`: Hermes follows these faster than it loops over an array. */
+const linked = items =>
+  items.reduceRight((next, item) => ({ ...item, next }), undefined);
+
 function ruleOf(entry) {
-  const { components, excludes } = entry;
+  const { components } = entry;
+  const excludes = (entry.excludes ?? []).flatMap(aisMatching);
   const required = components.filter(component => !component.optional);
   return {
     min: sum(required.map(component => component.min)),
     max: sum(components.map(component => component.max)),
     predefinedLength: entry.predefinedLength === true,
     isText: components[components.length - 1].charset !== 'N',
-    components: components.map(({ charset, min, max, linters = [] }) => ({
-      min,
-      max,
-      charset: CHARSETS[charset],
-      checks: linters.flatMap(name => LINTERS[name]),
-    })),
-    excludes: excludes && new Set(excludes.flatMap(aisMatching)),
+    component: linked(
+      components.map(({ charset, min, max, linters = [] }) => ({
+        min,
+        max,
+        outside: OUTSIDE_CHARSET[charset],
+        check: linked(linters.flatMap(name => LINTERS[name])),
+      })),
+    ),
+    excludes: new Set(excludes),
+    family: familyBit(entry.first),
+    excludedFamilies: sum([...new Set(excludes.map(familyBit))]),
     linkAttribute: entry.linkAttribute === true,
     linkQualifiers: entry.linkQualifiers,
   };
@@ -37,17 +51,29 @@ function ruleOf(entry) {
 export const RULES = new Map(
   AI_TABLE.flatMap(entry => {
     const rule = ruleOf(entry);
-    return aisBetween(entry.first, entry.last).map(ai => [ai, rule]);
+    return aisBetween(entry.first, entry.last).map(ai => [
+      ai,
+      { ...rule, ai, number: Number(ai), aiLength: ai.length },
+    ]);
   }),
 );
 
-/** The AI that starts at `at`. No AI is the start of another. */
-export function aiAt(text, at) {
-  for (let end = at + 2; end <= at + 4; end++) {
-    const ai = text.slice(at, end);
-    if (RULES.has(ai)) {
-      return ai;
-    }
-  }
-  return undefined;
+const ZERO = 48;
+
+/** Nested arrays, indexed by one digit after another, with a rule at each leaf. */
+const BY_DIGIT = [];
+for (const [ai, rule] of RULES) {
+  const digits = [...ai];
+  const last = digits.pop();
+  digits.reduce((branch, digit) => (branch[digit] ??= []), BY_DIGIT)[last] =
+    rule;
+}
+
+/** The rule of the AI that starts at `at`. No AI is the start of another. */
+export function ruleAt(text, at) {
+  let found = BY_DIGIT[text.charCodeAt(at) - ZERO];
+  do {
+    found = found?.[text.charCodeAt(++at) - ZERO];
+  } while (found !== undefined && found.ai === undefined);
+  return found;
 }

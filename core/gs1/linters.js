@@ -10,11 +10,12 @@ const atMost = (limit, reason) => check(reason, text => Number(text) <= limit);
 const isPartOfTotal = (part, total) =>
   Number(part) > 0 && Number(part) <= Number(total);
 
-export const CHARSETS = {
-  N: /^\d*$/,
-  X: /^[!"%-?A-Z_a-z]*$/,
-  Y: /^[#\-/0-9A-Z]*$/,
-  Z: /^[\w-]*={0,2}$/,
+/** What each character set lacks. Hermes finds that much faster than it matches a whole text. */
+export const OUTSIDE_CHARSET = {
+  N: /\D/,
+  X: /[^!"%-?A-Z_a-z]/,
+  Y: /[^#\-/0-9A-Z]/,
+  Z: /[^\w=-]|=[^=]|={3}/,
 };
 
 /**
@@ -60,8 +61,8 @@ export const LINTERS = {
   yesno: [shape(/^[01]$/)],
   zero: [shape(/^0+$/)],
 
-  couponcode: [shape(CHARSETS.N)],
-  couponposoffer: [shape(CHARSETS.N)],
+  couponcode: [shape(/^\d*$/)],
+  couponposoffer: [shape(/^\d*$/)],
   iso3166alpha2: [shape(/^[A-Z]{2}$/)],
   iso3166: [],
   iso3166999: [],

@@ -1,4 +1,3 @@
-import { yearOf } from './dates.js';
 import { GS } from './elementString.js';
 import { showsWrongLayout } from './keyboardLayout.js';
 import { ssccKey } from './keys.js';
@@ -9,7 +8,9 @@ export const MAX_SCAN_LENGTH = 4096;
 
 /** Keyboards have no GS key, so `~` and `|` stand in, except within a URL. */
 export const withSeparators = text =>
-  /^(\]..)?https?:/i.test(text) ? text : text.replace(/[~|]/g, GS);
+  (text.includes('~') || text.includes('|')) && !/^(\]..)?https?:/i.test(text)
+    ? text.replace(/[~|]/g, GS)
+    : text;
 
 function asPrinted(typed) {
   const text = typed.replace(/\s/g, '');
@@ -29,12 +30,12 @@ export function readScan(text, options) {
     return refusal('bad_length');
   }
   const source = options?.source;
-  const thisYear = yearOf(options?.today);
+  const today = options?.today;
   if (source !== 'scanner' && source !== 'typed') {
-    return readSymbol(text.trim(), options?.format, thisYear);
+    return readSymbol(text.trim(), options?.format, today);
   }
   const keyed = source === 'typed' ? asPrinted(text) : text.trim();
-  const reading = readSymbol(withSeparators(keyed), options.format, thisYear);
+  const reading = readSymbol(withSeparators(keyed), options.format, today);
   return reading.ok || !showsWrongLayout(keyed)
     ? reading
     : refusal('keyboard_layout');

@@ -4,40 +4,67 @@ import { RULES } from './identifiers.js';
 import { sgtinKey, ssccKey } from './keys.js';
 import { refusal } from './refusal.js';
 
+const [SSCC, GTIN, LOT, EXPIRY, SERIAL] = ['00', '01', '10', '17', '21'].map(
+  ai => RULES.get(ai),
+);
+
+/** A reading of `ais`, before `takeValue` has seen each and `identified` the whole. */
+export const blankReading = ais => ({
+  ok: true,
+  kind: 'details',
+  ais,
+  key: undefined,
+  gtin: undefined,
+  serial: undefined,
+  lot: undefined,
+  expiry: undefined,
+});
+
+/** Checks one AI's value and notes what it says. Gives the fault, if it has one. */
+export function takeValue(reading, rule, value, today) {
+  const fault = valueFault(rule, value, today);
+  if (fault) {
+    return fault;
+  }
+  if (rule === GTIN) {
+    reading.gtin = value;
+  } else if (rule === SERIAL) {
+    reading.serial = value;
+  } else if (rule === SSCC) {
+    reading.key = ssccKey(value);
+  } else if (rule === LOT) {
+    reading.lot = value;
+  } else if (rule === EXPIRY) {
+    reading.expiry = isoDate(value, today);
+  }
+  return undefined;
+}
+
+export function identified(reading) {
+  const { key, gtin, serial } = reading;
+  if (key) {
+    reading.kind = 'sscc';
+  } else if (gtin && serial) {
+    reading.kind = 'sgtin';
+    reading.key = sgtinKey(gtin, serial);
+  } else if (gtin) {
+    reading.kind = 'product';
+  }
+  return reading;
+}
+
 /** Checks `[ai, value]` pairs, from any form, and says what they identify. */
-export function readingOf(ais, thisYear) {
-  let sscc, gtin, serial, lot, expiry;
+export function readingOf(ais, today) {
+  const reading = blankReading(ais);
   for (let index = 0; index < ais.length; index++) {
     const ai = ais[index][0];
-    const value = ais[index][1];
     const rule = RULES.get(ai);
-    const fault = rule ? valueFault(rule, value, thisYear) : 'unknown_ai';
+    const fault = rule
+      ? takeValue(reading, rule, ais[index][1], today)
+      : 'unknown_ai';
     if (fault) {
       return refusal(fault, ai);
     }
-    if (ai === '01') {
-      gtin = value;
-    } else if (ai === '21') {
-      serial = value;
-    } else if (ai === '10') {
-      lot = value;
-    } else if (ai === '17') {
-      expiry = isoDate(value, thisYear);
-    } else if (ai === '00') {
-      sscc = value;
-    }
   }
-
-  let kind = gtin ? 'product' : 'details';
-  let key;
-  if (sscc) {
-    kind = 'sscc';
-    key = ssccKey(sscc);
-  } else if (gtin && serial) {
-    kind = 'sgtin';
-    key = sgtinKey(gtin, serial);
-  }
-  return (
-    pairRefusal(ais) ?? { ok: true, kind, ais, key, gtin, serial, lot, expiry }
-  );
+  return pairRefusal(ais) ?? identified(reading);
 }

@@ -14,19 +14,21 @@ import {
 } from './retail.js';
 import { readUrn } from './urn.js';
 
+const LONGEST_RETAIL = Math.max(...GTIN_LENGTHS);
+
 /** The content of a symbol that can hold any text. */
-function readText(text, thisYear) {
+function readText(text, today) {
   switch (text[0]) {
     case '(':
-      return readBracketed(text, thisYear);
+      return readBracketed(text, today);
     case 'h':
     case 'H':
-      return readDigitalLink(text, thisYear);
+      return readDigitalLink(text, today);
     case 'u':
     case 'U':
       return readUrn(text);
     default:
-      return readElementString(text, thisYear);
+      return readElementString(text, today);
   }
 }
 
@@ -34,9 +36,9 @@ function readText(text, thisYear) {
  * With no symbology known, a number of a GTIN's length is a GTIN. If it then
  * fails, it is refused: reading it as a lot or serial would hide the fault.
  */
-function readUnknown(text, thisYear) {
+function readUnknown(text, today) {
   if (!GTIN_LENGTHS.includes(text.length) || !/^\d+$/.test(text)) {
-    return readText(text, thisYear);
+    return readText(text, today);
   }
   const isCutShort =
     text.length === 14 && text.startsWith('01') && !endsInCheckDigit(text);
@@ -79,17 +81,25 @@ const BY_IDENTIFIER = new Map(
 );
 
 /** Reads text in the way that its identifier, or else its format, calls for. */
-export function readSymbol(text, format, thisYear) {
+export function readSymbol(text, format, today) {
   const first = text[0];
+  // Most labels start with a key's AI, and are spared the tests below.
+  if (
+    first === '0' &&
+    text.length > LONGEST_RETAIL &&
+    (!format || BY_FORMAT.get(format) === readText)
+  ) {
+    return readElementString(text, today);
+  }
   if (first === ']') {
     const read = BY_IDENTIFIER.get(text.slice(0, 3)) ?? readForeign;
-    return read(text.slice(3), thisYear);
+    return read(text.slice(3), today);
   }
   if (first === 'C' && text[1] === '1') {
-    return readElementString(text.slice(2), thisYear);
+    return readElementString(text.slice(2), today);
   }
   if (first === GS) {
-    return readElementString(text, thisYear);
+    return readElementString(text, today);
   }
-  return (BY_FORMAT.get(format) ?? readUnknown)(text, thisYear);
+  return (BY_FORMAT.get(format) ?? readUnknown)(text, today);
 }

@@ -1,5 +1,4 @@
 import { checkDigit, endsInCheckDigit } from './checkDigit.js';
-import { yearOf } from './dates.js';
 import { readDigitalLink } from './digitalLink.js';
 import { isSscc, sgtinKey } from './keys.js';
 import { escapeForLink, escapeForUrn } from './percent.js';
@@ -71,7 +70,6 @@ export function keyFromUri(uri) {
     return undefined;
   }
   return (
-    plainKey(uri) ??
-    (/^u/i.test(uri) ? readUrn(uri) : readDigitalLink(uri, yearOf())).key
+    plainKey(uri) ?? (/^u/i.test(uri) ? readUrn(uri) : readDigitalLink(uri)).key
   );
 }

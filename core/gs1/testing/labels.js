@@ -40,12 +40,18 @@ const labelOf = values =>
     .tuple(...values.map(([, value]) => value))
     .map(drawn => values.map(([ai], at) => [ai, drawn[at]]));
 
+const bareItems = labelOf([
+  ['01', gtins],
+  ['21', texts],
+]);
+const barePallets = labelOf([['00', ssccs]]);
+
+/** Labels that hold a unit's key and nothing else. */
+export const shortLabels = fc.oneof(bareItems, barePallets);
+
 /** The AIs of the labels that a warehouse meets. */
 export const labels = fc.oneof(
-  labelOf([
-    ['01', gtins],
-    ['21', texts],
-  ]),
+  bareItems,
   labelOf([
     ['01', gtins],
     ['17', dates],
@@ -64,7 +70,7 @@ export const labels = fc.oneof(
     ['13', dates],
     ['21', texts],
   ]),
-  labelOf([['00', ssccs]]),
+  barePallets,
   labelOf([
     ['00', ssccs],
     ['02', gtins],
