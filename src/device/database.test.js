@@ -103,7 +103,10 @@ describe('the database', () => {
     const snapshot = await database.snapshot();
     await database.batch([insert('after')]);
 
-    const { part, discard } = await packArchive({ snapshot, logs: 'señal' });
+    const { part, discard } = await packArchive({
+      snapshot,
+      texts: { 'log.txt': 'señal' },
+    });
     expect(part.type).toBe('application/zip');
     const zip = unzipped({ part });
     expect(Object.keys(zip)).toEqual(['database.sqlite', 'log.txt']);
@@ -118,6 +121,13 @@ describe('the database', () => {
     await discard();
     expect(existsSync(snapshot.folder)).toBe(false);
   });
+});
+
+test('texts are packed without a database too', async () => {
+  const packed = await packArchive({ texts: { 'events.json': '[]' } });
+  expect(strFromU8(unzipped(packed)['events.json'])).toBe('[]');
+  expect(packed.size).toBeGreaterThan(100);
+  await packed.discard();
 });
 
 test('closing waits for writes, and later calls are refused', async () => {
@@ -159,7 +169,7 @@ test.each([
     await expect(read()).rejects.toThrow('no such table');
 
     const snapshot = await database.snapshot();
-    const zip = unzipped(await packArchive({ snapshot, logs: '' }));
+    const zip = unzipped(await packArchive({ snapshot, texts: {} }));
     const kept = Object.keys(zip).find(entry =>
       /^damaged.*sqlite$/.test(entry),
     );

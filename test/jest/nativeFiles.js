@@ -6,6 +6,7 @@ import {
   readFile,
   rename,
   rm,
+  stat,
   writeFile,
 } from 'node:fs/promises';
 import path from 'node:path';
@@ -34,6 +35,7 @@ export const nativeFiles = folders => ({
   mkdir: folder => mkdir(folder, { recursive: true }),
   exists: async file => existsSync(file),
   readDir: async folder => (await readdir(folder)).map(name => ({ name })),
+  stat: file => stat(file),
   moveFile: (from, to) => rename(from, to),
   copyFile: (from, to) => copyFile(from, to),
   writeFile: (file, base64) => writeFile(file, base64, 'base64'),
