@@ -8,9 +8,10 @@ import {
   FACTORY,
   item,
   openCompany,
+  PIN,
   say,
 } from '../support/index.js';
-import { setClockAhead } from './clock.js';
+import { beAwayFor } from './clock.js';
 
 test('an event from Preparation to the Event list', async t => {
   const company = await openCompany(t);
@@ -115,7 +116,8 @@ test('an event from Preparation to the Event list', async t => {
 
   await t.test('the sequence starts again the next day', async () => {
     const tomorrow = today.clone().add(1, 'day');
-    await setClockAhead(phone, tomorrow - today);
+    await beAwayFor(phone, tomorrow - today);
+    await operator.tryPin(PIN);
     await operator.start('receipt', { from: FACTORY });
     await operator.type(item('DRAFT'));
     await operator.openEvent('receipt', 'draft');

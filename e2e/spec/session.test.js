@@ -9,7 +9,7 @@ import {
   say,
   WAREHOUSE,
 } from '../support/index.js';
-import { setClockAhead } from './clock.js';
+import { beAwayFor, setClockAhead } from './clock.js';
 
 test('from an invitation to a revoked phone', async t => {
   const company = await openCompany(t);
@@ -65,18 +65,7 @@ test('from an invitation to a revoked phone', async t => {
       await operator.useHardwareScanner();
       await operator.pullTrigger(item('BEFORE'));
       await operator.seesCount(1);
-      const become = state =>
-        phone.page.evaluate(value => {
-          const { document } = globalThis;
-          Object.defineProperty(document, 'visibilityState', {
-            value,
-            configurable: true,
-          });
-          document.dispatchEvent(new Event('visibilitychange'));
-        }, state);
-      await become('hidden');
-      await setClockAhead(phone, 5 * 60 * 1000);
-      await become('visible');
+      await beAwayFor(phone, 5 * 60 * 1000);
       await operator.sees(say('pin.enter'));
       await setClockAhead(phone, 0);
       assert.equal(await phone.page.getByTestId('scanner-input').count(), 0);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../../core/index.js';
 import { begin, perform, scan } from '../support/operator.js';
+import { seededRandom } from '../support/seededRandom.js';
 import {
   A,
   B,
@@ -216,4 +217,62 @@ test('a reset clock that the network puts right in sleep dates nothing decades a
   assert.deepEqual(await secondsAfter(start, phone, event), [0, 0]);
   await syncAll(phone);
   assert.deepEqual(await secondsAfter(start, phone, event), [60, 60]);
+});
+
+test('a receipt 4 minutes ahead and its shipment 6 end as shipped, with the scans moved too', async t => {
+  const { phone, wait, start } = await offlinePhone(t);
+  // Both clocks run fast together, so that the phone cannot notice.
+  const gain = ms => Object.assign(phone, { skew: ms, slept: -ms });
+  gain(4 * MINUTE_MS);
+  await perform(phone, 'receipt', [A]);
+  gain(6 * MINUTE_MS);
+  await begin(phone, 'shipment');
+  await scan(phone, A);
+  wait(10000);
+  const shipment = await phone.draft.confirm();
+  await syncAll(phone);
+
+  assert.deepEqual(await statesOf(phone, A), ['shipped']);
+  assert.deepEqual(await flagsOf(phone, shipment), ['future_time']);
+  const [scanned, confirmed] = await secondsAfter(start, phone, shipment);
+  assert.ok(confirmed >= 240 && confirmed <= 250, `${confirmed}`);
+  assert.equal(confirmed - scanned, 10);
+});
+
+test('whatever the clock does, times keep their order and the last is true', async t => {
+  const { phone, sleep, wait, now } = await offlinePhone(t);
+  const random = seededRandom(t.name);
+  const setClock = () =>
+    (phone.skew = random.pick([0, HOUR_MS, -HOUR_MS, DAY_MS, -now()]));
+  const pause = () => random.pick([5000, MINUTE_MS, 2 * HOUR_MS]);
+  const mishaps = [
+    setClock,
+    () => sleep(pause()),
+    () => sleep(pause(), setClock),
+    () => {
+      phone.kill();
+      wait(pause());
+      setClock();
+      return phone.restart();
+    },
+  ];
+  for (let shift = 0; shift < 15; shift += 1) {
+    const start = now();
+    const events = [];
+    phone.setOnline(false);
+    while (events.length < 4) {
+      await random.pick(mishaps)();
+      wait(5000);
+      events.push(await perform(phone, 'receipt', [A]));
+    }
+    await syncAll(phone);
+    const times = (
+      await Promise.all(events.map(event => secondsAfter(start, phone, event)))
+    ).flat();
+    assert.deepEqual(
+      [0, ...times],
+      [0, ...times].sort((a, b) => a - b),
+    );
+    assert.equal(times.at(-1), (now() - start) / 1000);
+  }
 });

@@ -115,7 +115,9 @@ export async function openLedger(parts) {
         const by = eventTime - event.eventTime;
         await write([
           updateEvent(event.id, fields),
-          ...(by === 0 ? [] : shiftTimes(event, { by })),
+          ...(by === 0
+            ? []
+            : shiftTimes(event, [{ since: Number.MIN_SAFE_INTEGER, by }])),
         ]);
         if (by !== 0 || destroyed.length > 0) {
           await applyAgain([], { destroyed });
@@ -123,11 +125,11 @@ export async function openLedger(parts) {
       }),
 
     /** Moves the times of drafts and unsent events, and stores the clock's `values`. */
-    correctTimes: (shift, values) =>
+    correctTimes: (shifts, values) =>
       inOrder(async () => {
-        const unsent = await events.unsent();
+        const unsent = shifts.length > 0 ? await events.unsent() : [];
         await write(
-          unsent.flatMap(event => shiftTimes(event, shift)),
+          unsent.flatMap(event => shiftTimes(event, shifts)),
           values,
         );
       }),

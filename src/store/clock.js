@@ -1,39 +1,13 @@
 import { createInOrder, DAY_MS } from '../../core/index.js';
+import { BEFORE_FIRST_CONTACT, shiftsFor, TOLERANCE_MS } from './clockGaps.js';
 
 // Leaves room for what is dated just before a scan.
 const SPACING_MS = 2;
-
-// Clocks that differ by less than this agree.
-const TOLERANCE_MS = 1000;
 
 // A clock that gains more than this out of sight was set, not left in a drawer.
 const MAX_ABSENCE_MS = 365 * DAY_MS;
 
 const MAX_GAPS = 500;
-
-// A gap is a point since the last contact at which the clock may have gone wrong.
-//
-// since   every time given out after it is later than this
-// length  how long it lasted, going by the phone's clock alone
-// wasSet  the phone's clock was set during it, so its length is unknown
-
-const BEFORE_FIRST_CONTACT = {
-  since: -1,
-  length: Number.MAX_SAFE_INTEGER,
-  wasSet: true,
-};
-
-/** The gap at which the clock most likely fell behind by `error`, or got ahead. */
-function gapToBlame(gaps, error) {
-  const latestFirst = [...gaps].reverse();
-  if (error > 0) {
-    return latestFirst.find(gap => gap.wasSet) ?? latestFirst[0];
-  }
-  return (
-    latestFirst.find(gap => gap.length + TOLERANCE_MS >= -error) ??
-    latestFirst.sort((a, b) => b.length - a.length)[0]
-  );
-}
 
 /**
  * How far the clock is behind the server's. The server read its own at some
@@ -103,19 +77,16 @@ export async function openClock({ device, events, ledger, log, onCorrected }) {
 
   async function correctBy(error) {
     const settled = gaps;
-    const gap = Math.abs(error) > TOLERANCE_MS && gapToBlame(gaps, error);
-    const values = { clockOffset: offset + error, clockGaps: [] };
-    await (gap
-      ? ledger.correctTimes(
-          { since: gap.since, by: Math.max(error, -gap.length) },
-          values,
-        )
-      : ledger.setMeta(values));
+    const shifts = shiftsFor(gaps, error);
+    await ledger.correctTimes(shifts, {
+      clockOffset: offset + error,
+      clockGaps: [],
+    });
     offset += error;
     previous.time += error;
     gaps = gaps.filter(other => !settled.includes(other));
     revision += 1;
-    if (gap) {
+    if (shifts.length > 0) {
       log.write(`unsent times were corrected by ${error} ms`);
       await reload();
       onCorrected();
