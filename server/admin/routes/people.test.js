@@ -194,3 +194,36 @@ test("another company's administrator reaches none of these people", async () =>
     );
   }
 });
+
+test('revoking an invitation that has been used names the phone to revoke', async () => {
+  const { path, enrol } = await invite('quick');
+  await enrol('just-enrolled');
+  const { error } = await admin.refused(409, 'DELETE', path);
+  assert.match(error, /^Already used: revoke the phone.*just-enrolled/);
+  // The phone's repeat of its enrolment shows that nothing was revoked.
+  assert.equal((await enrol('just-enrolled')).status, 200);
+});
+
+test("a disabled user's invitation is unusable until they are enabled", async () => {
+  const { user, path } = await invite('away');
+  await admin.ok('PATCH', `/users/${user.id}`, { disabled: true });
+  assert.equal(await statusAt(path), 'unusable');
+  await admin.ok('PATCH', `/users/${user.id}`, { name: 'Still away' });
+  assert.equal(await statusAt(path), 'unusable');
+  await admin.ok('PATCH', `/users/${user.id}`, { disabled: false });
+  assert.equal(await statusAt(path), 'open');
+});
+
+test('a device names who has used it, also after a new name and password', async () => {
+  const { user } = await invite('borrower');
+  await enrolOperator(server, 2, 'lost');
+  await post('/login', { username: 'borrower', password, deviceId: 'lost' });
+  await admin.refused(422, 'PATCH', `/users/${user.id}`, { name: ' ' });
+  await admin.ok('PATCH', `/users/${user.id}`, { name: 'Night shift' });
+  await admin.ok('PUT', `/users/${user.id}/password`, { password });
+  const devices = await admin.ok('GET', '/devices');
+  assert.deepEqual(devices.find(({ id }) => id === 'lost').userNames, [
+    'Night shift',
+    'Factory operator',
+  ]);
+});
