@@ -1,6 +1,7 @@
-import accepted from '../assets/sounds/accepted.wav?inline';
-import refused from '../assets/sounds/refused.wav?inline';
-import warning from '../assets/sounds/warning.wav?inline';
+// The server's content security policy refuses inlined media.
+import accepted from '../assets/sounds/accepted.wav?no-inline';
+import refused from '../assets/sounds/refused.wav?no-inline';
+import warning from '../assets/sounds/warning.wav?no-inline';
 
 const SOUNDS = {
   accepted: new Audio(accepted),
