@@ -12,7 +12,7 @@ import { Search, Truck } from '../theme/icons';
 import DeliveryCard from './deliveries/DeliveryCard';
 import useDeliveryReader from './deliveries/useDeliveryReader';
 import useReceive from './deliveries/useReceive';
-import useScanModeAction from './hooks/useScanModeAction';
+import useCameraAction from './hooks/useCameraAction';
 import Page from './parts/Page';
 import Scanner from './parts/Scanner';
 
@@ -25,7 +25,7 @@ export default function Deliveries() {
   const onRead = useDeliveryReader(t('delivery.notOfAny'));
   const matches = holdsWordsOf(search);
   return (
-    <Page compact title={t('delivery.title')} action={useScanModeAction()}>
+    <Page compact title={t('delivery.title')} action={useCameraAction()}>
       <Scanner
         caption={t('delivery.aim')}
         fallback={t('delivery.chooseInstead')}
