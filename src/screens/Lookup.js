@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import EmptyBody from '../components/EmptyBody';
 import ManualEntry from '../components/ManualEntry';
 import Strip from '../components/Strip';
-import { useSettings } from '../store';
 import { ScanBarcode } from '../theme/icons';
+import useCameraAction from './hooks/useCameraAction';
 import useReader from './hooks/useReader';
-import useScanModeAction from './hooks/useScanModeAction';
 import CodeTree from './parts/CodeTree';
 import Page from './parts/Page';
 import Scanner from './parts/Scanner';
@@ -14,27 +13,24 @@ export default function Lookup({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   // In the route, so that it outlasts a lock.
   const { scanned } = params;
-  const usesCamera = useSettings(settings => settings.scanMode === 'camera');
-  const modeAction = useScanModeAction();
   const onRead = useReader(({ key, kind }) =>
     key ? navigation.setParams({ scanned: key }) : kind,
   );
 
   return (
-    <Page compact title={t('lookup.title')} action={modeAction}>
+    <Page compact title={t('lookup.title')} action={useCameraAction()}>
       <Scanner
         caption={t('scanner.aim')}
         fallback={t('scanner.typeInstead')}
         onRead={onRead}
       />
-      {usesCamera && (
-        <Strip>
-          <ManualEntry
-            submitLabel={t('lookup.submit')}
-            onSubmit={text => onRead({ text, source: 'typed' })}
-          />
-        </Strip>
-      )}
+      <Strip>
+        <ManualEntry
+          submitLabel={t('lookup.submit')}
+          onSubmit={text => onRead({ text, source: 'typed' })}
+          onRead={onRead}
+        />
+      </Strip>
       {scanned ? (
         <CodeTree key={scanned} code={scanned} />
       ) : (
