@@ -25,7 +25,6 @@ export default function ScannerInput({ onRead }) {
   return (
     <TextInput
       ref={field}
-      // The native projects know the field by this name.
       testID="scanner-input"
       style={styles.hidden}
       aria-hidden

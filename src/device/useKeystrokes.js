@@ -18,6 +18,8 @@ export default function useKeystrokes(onRead, clearField) {
   return [
     keystrokes,
     {
+      // Android's ScannerKeys.kt finds the field by this name.
+      nativeID: 'takes-scans',
       onChange: event =>
         keystrokes.change(event.nativeEvent.text, event.timeStamp),
       // In a browser. On phones the native projects turn Tab into text.

@@ -99,11 +99,14 @@ test('Xcode compiles each Swift file', () => {
   );
 });
 
-test("Android knows the scanner's field by its testID", () => {
-  const [name] = captured(read('src/device/ScannerInput.js'), /testID=(".+")/g);
+test("Android knows the scanner's field by its nativeID", () => {
+  const [name] = captured(
+    read('src/device/useKeystrokes.js'),
+    /nativeID: '(.+)'/g,
+  );
   assertHolds(
     android('java/org/supplychaintracking/scanner/ScannerKeys.kt'),
-    name,
+    `"${name}"`,
   );
 });
 
