@@ -46,13 +46,12 @@ export async function openCompany(t, config = {}) {
   }
 
   let signedIn;
+  const adminToken = async () =>
+    (await (signedIn ??= post('/admin/api/login', server.demo.admin))).token;
 
   /** The Response to an administrator's request. */
   async function asAdmin(method, path) {
-    const { token } = await (signedIn ??= post(
-      '/admin/api/login',
-      server.demo.admin,
-    ));
+    const token = await adminToken();
     const reply = await fetch(new URL(`/admin/api${path}`, server.url), {
       method,
       headers: { authorization: `Bearer ${token}` },
@@ -70,6 +69,8 @@ export async function openCompany(t, config = {}) {
     account,
     install,
     adminGet,
+    adminPost: async (path, body) =>
+      post(`/admin/api${path}`, body, await adminToken()),
     adminDelete: path => asAdmin('DELETE', path),
 
     async enrol(username, options) {
