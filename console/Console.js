@@ -11,6 +11,8 @@ import EventDetail from './pages/EventDetail.js';
 import Events from './pages/Events.js';
 import Invitation from './pages/Invitation.js';
 import Invitations from './pages/Invitations.js';
+import LabelBatch from './pages/LabelBatch.js';
+import Labels from './pages/Labels.js';
 import Locations from './pages/Locations.js';
 import PickLists from './pages/PickLists.js';
 import Products from './pages/Products.js';
@@ -25,6 +27,8 @@ const PAGES = [
   { path: '/stock', title: 'Stock', Component: Stock },
   { path: '/history', title: 'Code history', Component: CodeHistory },
   { path: '/picking', title: 'Picking lists', Component: PickLists },
+  { path: '/labels', title: 'Labels', Component: Labels },
+  { path: '/labels/:id', Component: LabelBatch },
   { path: '/products', title: 'Products', Component: Products },
   { path: '/locations', title: 'Locations', Component: Locations },
   { path: '/users', title: 'Users', Component: Users },

@@ -1,10 +1,12 @@
 import { objectOf } from '../http/schemas.js';
-import { MAX_CSV_BYTES } from './limits.js';
+import labels from '../labels/routes.js';
 import devices from './routes/devices.js';
 import diagnostics from './routes/diagnostics.js';
 import epcisTokens from './routes/epcisTokens.js';
+import { acceptSpreadsheets } from './routes/importing.js';
 import invitations from './routes/invitations.js';
 import locations from './routes/locations.js';
+import partners from './routes/partners.js';
 import pickLists from './routes/pickLists.js';
 import products from './routes/products.js';
 import records from './routes/records.js';
@@ -17,26 +19,30 @@ const GROUPS = [
   devices,
   diagnostics,
   locations,
+  partners,
   settings,
   products,
   pickLists,
   records,
   epcisTokens,
+  labels,
 ];
 
 export default async function adminRoutes(app) {
-  app.addContentTypeParser(
-    'text/csv',
-    { parseAs: 'buffer', bodyLimit: MAX_CSV_BYTES },
-    async (request, bytes) => bytes,
-  );
+  acceptSpreadsheets(app);
 
   // The only way that a group declares a route, so none can lack the guard.
   // `handle` takes the tenant's id, the request and the reply.
-  const route = (method, path, { reply = objectOf({}), ...schema }, handle) =>
+  const route = (
+    method,
+    path,
+    { reply = objectOf({}), bodyLimit, ...schema },
+    handle,
+  ) =>
     app.route({
       method,
       url: `/admin/api${path}`,
+      bodyLimit,
       onRequest: app.requireAdmin,
       schema: { ...schema, response: { 200: reply } },
       handler: async (request, response) => {

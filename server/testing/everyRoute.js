@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { OPERATION_NAMES, OPERATIONS } from '../../core/operations.js';
-import { LOCATIONS, PRODUCTS } from '../demo/sample.js';
+import { addPartner } from '../company/partners.js';
+import { COMPANY_PREFIX, LOCATIONS, PRODUCTS } from '../demo/sample.js';
 import { eventBody, item, sscc, uriOf } from '../ledger/testing/events.js';
 import { call, enrolOperator, signInAdmin, startTestServer } from './index.js';
 import { uploadDiagnostics, zipOfSize } from './upload.js';
@@ -21,14 +22,18 @@ export async function startWithRoutes(options) {
   return { ...server, routes };
 }
 
+const LABELS = { prefix: COMPANY_PREFIX, count: 2 };
+
 const TABLES_WITH_IDS = [
   'users',
   'devices',
   'locations',
+  'partners',
   'invitations',
   'epcisTokens',
   'pickLists',
   'diagnostics',
+  'labelBatches',
   'events',
 ];
 
@@ -53,6 +58,7 @@ function examplesFor({ demo, phone, ids, serial }) {
   const { gtin } = PRODUCTS[0];
   const signIn = { ...demo.operators[1], deviceId: phone.device.id };
   const place = { gln: '9521141000045', name: 'Annex', type: 'factory' };
+  const partner = { gln: '0614141000005', name: 'A', address: { city: 'B' } };
   const product = { gtin: '96385074', name: 'Tape', altGtins: '' };
   const pickList = {
     name: 'Rush',
@@ -81,8 +87,11 @@ function examplesFor({ demo, phone, ids, serial }) {
     'POST /admin/api/invitations': [
       { userId: ids.users, locationId: ids.locations, days: 1 },
     ],
+    'POST /admin/api/labels': [LABELS],
     'POST /admin/api/locations': [place],
     'PUT /admin/api/locations/:id': [place],
+    'POST /admin/api/partners': [partner],
+    'PUT /admin/api/partners/:id': [partner],
     'PATCH /admin/api/config': [{ docNumberPattern: '{date}/{seq}' }],
     'POST /admin/api/products': [product],
     'PUT /admin/api/products/:gtin': [product],
@@ -104,17 +113,26 @@ export async function furnish(company, mark) {
   await enrolOperator(company, 2, `spare-${mark}`);
   const token = phone.accessToken;
   const body = eventBody(phone, 'receipt', [item(mark)], { docNumber: mark });
+  const admin = (await signInAdmin(company)).token;
   const replies = [
     await call(company, 'POST', '/events', { token, body }),
     await uploadDiagnostics(company, token, zipOfSize(100)),
+    await call(company, 'POST', '/admin/api/labels', {
+      token: admin,
+      body: LABELS,
+    }),
   ];
   replies.forEach(reply => assert.equal(reply.status, 200));
+  await addPartner(company.app, demo.tenantId, {
+    gln: '4012345000009',
+    name: mark,
+  });
   const ids = await idsOf(company);
   return {
     ids,
     tokens: {
       operator: token,
-      admin: (await signInAdmin(company)).token,
+      admin,
       epcis: demo.epcisToken,
     },
     examples: examplesFor({ demo, phone, ids, serial: mark }),
