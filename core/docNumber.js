@@ -24,6 +24,22 @@ export const dayOf = now => formatDate(now, 'YYYY-MM-DD');
 export const formatDocNumber = (pattern, facts) =>
   pattern.replace(TOKEN, (_, name, format) => TOKENS.get(name)(facts, format));
 
+const TOKEN_SHAPES = {
+  op: '[A-Z]{3}',
+  date: '.+',
+  seq: '\\d{4,}',
+  device: '\\w{0,4}',
+};
+
+/** Whether a phone could have drawn this number from the pattern. */
+export function fitsDocNumberPattern(pattern, docNumber) {
+  const shape = pattern.replace(
+    new RegExp(`${TOKEN.source}|\\W`, 'g'),
+    (literal, name) => TOKEN_SHAPES[name] ?? `\\${literal}`,
+  );
+  return new RegExp(`^${shape}$`).test(docNumber);
+}
+
 // Two common years, so that a pattern needs the year as well as the day.
 const DAYS_TRIED = 730;
 
@@ -41,6 +57,9 @@ export function docNumberPatternProblem(pattern) {
   const unknown = names.find(name => !TOKENS.has(name));
   if (unknown) {
     return `{${unknown}} is not a token: use {op}, {date}, {seq} or {device}`;
+  }
+  if (/[{}]/.test(pattern.replace(TOKEN, ''))) {
+    return 'it has a brace that is not part of a token';
   }
   if (!names.includes('date') || !names.includes('seq')) {
     return 'it needs {date} and {seq}, since the sequence restarts each day';

@@ -42,6 +42,8 @@ test('a pattern may format the date and name the device', () => {
 test.each([
   ['{date}-{seq}-{site}', '{site} is not a token'],
   ['{date}-{seq}-{constructor}', '{constructor} is not a token'],
+  ['{op-{date}-{seq}', 'a brace that is not part of a token'],
+  ['{date}-{seq}}', 'a brace that is not part of a token'],
   ['{op}-{seq}', 'needs {date} and {seq}'],
   ['{op}-{date}', 'needs {date} and {seq}'],
   ['{date:YYYYMM}-{seq}', 'must tell every day apart'],
