@@ -18,6 +18,7 @@ const OPEN_TO_ALL = [
   '/enrol',
   '/health',
   '/login',
+  '/logout',
   '/openapi.json',
   '/refresh',
 ];
