@@ -7,6 +7,7 @@ const UNCOMPILED = [
   '@react-navigation',
   'standard-navigation',
   '@noble',
+  '@sayem314',
 ];
 
 const phone = platform => ({

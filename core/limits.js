@@ -13,5 +13,8 @@ export const MAX_CLOCK_LEAD_MS = 5 * 60 * 1000;
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
+/** GS1 lets an SSCC be issued again after a year. */
+export const SSCC_REISSUE_MS = 365 * DAY_MS;
+
 /** How long a phone keeps codes that have left its location. */
 export const SHIPPED_RETENTION_MS = 90 * DAY_MS;

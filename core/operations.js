@@ -1,11 +1,17 @@
 /**
  * All that differs among the seven operations.
  *
- * counterpart  which of the event's two GLNs is the other party's
- * fields       Preparation's template: each control is required or optional
- * effect       what the stock function does with the scanned codes
- * hasParent    the first scan is a container, and the rest are its children
- * offersEmpty  Review asks whether a container really holds its recorded contents
+ * counterpart       which of the event's two GLNs is the other party's
+ * fields            Preparation's template: each control is required or optional
+ * effect            which step functions act on the scanned codes
+ * bringsIntoStock   the codes are in stock here afterwards
+ * wereShipped       the goods are ones that the company has sent out
+ * isFinal           only a void undoes it
+ * onlyCounts        it changes no stock
+ * refusesDestroyed  the phone does not take a destroyed code
+ * hasParent         the first scan is a container, and the rest are its children
+ * packs, unpacks    the children go into that container, or come out of it
+ * offersEmpty       when Review asks whether a container holds its recorded contents
  */
 export const OPERATIONS = {
   receipt: {
@@ -13,6 +19,9 @@ export const OPERATIONS = {
     counterpart: 'sourceGln',
     fields: { counterpart: 'required', pickList: 'optional' },
     effect: 'receive',
+    bringsIntoStock: true,
+    refusesDestroyed: true,
+    offersEmpty: 'unlessInbound',
     epcis: {
       type: 'ObjectEvent',
       action: 'OBSERVE',
@@ -25,7 +34,11 @@ export const OPERATIONS = {
   shipment: {
     prefix: 'SHP',
     counterpart: 'destGln',
-    fields: { counterpart: 'required', pickList: 'optional' },
+    fields: {
+      counterpart: 'required',
+      orderNumber: 'optional',
+      pickList: 'optional',
+    },
     effect: 'ship',
     epcis: {
       type: 'ObjectEvent',
@@ -40,7 +53,10 @@ export const OPERATIONS = {
     prefix: 'AGG',
     fields: { pickList: 'optional' },
     effect: 'pack',
+    bringsIntoStock: true,
+    refusesDestroyed: true,
     hasParent: true,
+    packs: true,
     epcis: {
       type: 'AggregationEvent',
       action: 'ADD',
@@ -54,6 +70,8 @@ export const OPERATIONS = {
     fields: {},
     effect: 'unpack',
     hasParent: true,
+    unpacks: true,
+    refusesDestroyed: true,
     epcis: {
       type: 'AggregationEvent',
       action: 'DELETE',
@@ -72,7 +90,10 @@ export const OPERATIONS = {
     },
     reasons: ['damaged', 'wrong_goods', 'not_needed', 'recall'],
     effect: 'receive',
-    offersEmpty: true,
+    bringsIntoStock: true,
+    refusesDestroyed: true,
+    wereShipped: true,
+    offersEmpty: 'always',
     epcis: {
       type: 'ObjectEvent',
       action: 'OBSERVE',
@@ -87,7 +108,9 @@ export const OPERATIONS = {
     fields: { reason: 'optional' },
     reasons: ['damaged', 'expired', 'recall'],
     effect: 'destroy',
-    offersEmpty: true,
+    isFinal: true,
+    refusesDestroyed: true,
+    offersEmpty: 'always',
     epcis: {
       type: 'ObjectEvent',
       action: 'DELETE',
@@ -100,6 +123,7 @@ export const OPERATIONS = {
     prefix: 'INV',
     fields: {},
     effect: 'count',
+    onlyCounts: true,
     epcis: {
       type: 'ObjectEvent',
       action: 'OBSERVE',

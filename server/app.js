@@ -21,6 +21,7 @@ import pages from './http/pages.js';
 import shutdown from './http/shutdown.js';
 import storableText from './http/text.js';
 import { schemaErrorFormatter, validatorCompiler } from './http/validation.js';
+import ledger from './ledger/ledger.js';
 import ledgerRoutes from './ledger/routes.js';
 import realtimeRoutes from './realtime/routes.js';
 import { createSockets } from './realtime/sockets.js';
@@ -84,6 +85,7 @@ export function buildServer({
     .register(openApi)
     .register(guards)
     .register(attempts)
+    .register(ledger)
     .register(realtimeRoutes, { sockets, channel })
     .register(operatorRoutes)
     .register(adminSessionRoutes)

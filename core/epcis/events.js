@@ -2,11 +2,11 @@ import { v5 as nameBasedUuid } from 'uuid';
 import { epcUri, glnUri } from '../gs1/index.js';
 import { OPERATIONS, routeOf } from '../operations.js';
 
-/** How long before its cause an implied unpacking is dated. */
-export const UNPACKING_LEAD_MS = 1;
-
 // Partners hold ids made from this, so it must never change.
-const UNPACKING_IDS = '8f1d6c0e-5b0b-4a57-9f3e-2d7c41a9b6e4';
+const NAMESPACE = '8f1d6c0e-5b0b-4a57-9f3e-2d7c41a9b6e4';
+
+/** The same UUID for the same name, on any server. */
+export const uuidFor = name => nameBasedUuid(name, NAMESPACE);
 
 const isoTime = ms => new Date(ms).toISOString();
 
@@ -14,68 +14,47 @@ const isoTime = ms => new Date(ms).toISOString();
 const percentEncode = text =>
   encodeURIComponent(text.replace(/[\ud800-\udfff]/gu, '\ufffd'));
 
-/** What, when, where and why: the part that every event has. */
-function eventOf(record, prefixes, { id, time, terms, parentKey, keys }) {
-  const here = { id: glnUri(record.siteGln, prefixes) };
-  const epcs = keys.map(key => epcUri(key, prefixes));
-  return {
-    type: terms.type,
-    eventID: `urn:uuid:${id}`,
-    eventTime: isoTime(time),
-    eventTimeZoneOffset: record.tzOffset,
-    recordTime: isoTime(record.recordTime),
-    ...(terms.type === 'AggregationEvent'
-      ? { parentID: epcUri(parentKey, prefixes), childEPCs: epcs }
-      : { epcList: epcs }),
-    action: terms.action,
-    bizStep: terms.bizStep,
-    ...(terms.disposition && { disposition: terms.disposition }),
-    readPoint: here,
-    ...(terms.staysHere && { bizLocation: here }),
-  };
-}
+const { aggregation, disaggregation } = OPERATIONS;
 
-function unpackingOf(record, prefixes, { parentKey, keys }) {
-  const { epcis } = OPERATIONS.disaggregation;
-  // A container that is packed anew loses contents that nobody saw here.
-  const wereSeen = parentKey !== record.parentKey;
-  return {
-    ...eventOf(record, prefixes, {
-      id: nameBasedUuid(`${record.id}/${parentKey}`, UNPACKING_IDS),
-      time: record.eventTime - UNPACKING_LEAD_MS,
-      terms: wereSeen
-        ? epcis
-        : { ...epcis, disposition: undefined, staysHere: false },
-      parentKey,
-      keys,
-    }),
-    'sct:impliedBy': `urn:uuid:${record.id}`,
-  };
-}
+/** For each kind of record but an operation's own. */
+const IMPLIED_TERMS = {
+  unpacking: disaggregation.epcis,
+  emptying: {
+    ...disaggregation.epcis,
+    disposition: undefined,
+    staysHere: false,
+  },
+  presence: { ...aggregation.epcis, type: 'ObjectEvent', action: 'OBSERVE' },
+};
 
-function listedKeys({ op, effect }, codes) {
-  const keys = codes.map(code => code.key);
-  switch (OPERATIONS[op].effect) {
-    case 'destroy':
-      return keys.concat(effect.contents);
-    case 'count':
-      return keys;
-    default: {
-      const nested = new Set(effect.nested);
-      return keys.filter(key => !nested.has(key));
-    }
+/** An id for a record that no other record of its event has had. */
+export function recordIdOf(eventId, { kind, parentKey, digest }, usedIds) {
+  let id = kind === 'own' ? eventId : uuidFor(`${eventId}/${parentKey}`);
+  for (let attempt = 0; usedIds.has(id); attempt += 1) {
+    id = uuidFor(`${eventId}/${digest}/${attempt}`);
   }
+  return id;
 }
 
-function transferOf(record, prefixes) {
-  const { sourceGln, destGln } = routeOf(record);
-  const number = percentEncode(record.docNumber);
+const transaction = (type, gln, number) => ({
+  type,
+  bizTransaction: `urn:epcglobal:cbv:bt:${gln}:${percentEncode(number)}`,
+});
+
+/** Two phones can draw the same number, so a drawn one gets a suffix. */
+export const publishedNumberOf = ({ id, docNumber, docNumberDrawn }) =>
+  docNumberDrawn ? `${docNumber}-${uuidFor(id).slice(0, 8)}` : docNumber;
+
+/** The documents and the route of an event that has a counterpart. */
+export function transferOf(event, prefixes) {
+  const { op, siteGln, orderNumber } = event;
+  const { sourceGln, destGln } = routeOf(event);
+  const { documentType } = OPERATIONS[op].epcis;
   return {
     bizTransactionList: [
-      {
-        type: OPERATIONS[record.op].epcis.documentType,
-        bizTransaction: `urn:epcglobal:cbv:bt:${record.siteGln}:${number}`,
-      },
+      transaction(documentType, siteGln, publishedNumberOf(event)),
+      // An order is numbered by whoever gets the goods.
+      ...(orderNumber ? [transaction('po', destGln, orderNumber)] : []),
     ],
     sourceList: [{ type: 'location', source: glnUri(sourceGln, prefixes) }],
     destinationList: [
@@ -89,43 +68,58 @@ function scanOf({ key, scannedAt, manual, lot, expiry }, prefixes) {
     'sct:epc': epcUri(key, prefixes),
     'sct:scannedAt': isoTime(scannedAt),
     'sct:manual': Boolean(manual),
-    ...(lot && { 'sct:lot': lot }),
-    ...(expiry && { 'sct:expiry': expiry }),
+    'sct:lot': lot ?? undefined,
+    'sct:expiry': expiry ?? undefined,
   };
 }
 
-/** Undefined for a record that had no effect. */
-function ownEventOf(record, prefixes) {
-  const { id, op, parentKey, allChildren, reason } = record;
-  const { epcis: terms, counterpart } = OPERATIONS[op];
-  const skipped = new Set(record.effect.skipped);
-  const codes = record.codes.filter(code => !skipped.has(code.key));
-  // To EPCIS an empty list of children means all of them.
-  const keys = allChildren ? [] : listedKeys(record, codes);
-  if (skipped.has(parentKey) || (keys.length === 0 && !allChildren)) {
-    return undefined;
-  }
-  const time = record.eventTime;
+function ownFieldsOf(event, { id, scans }, prefixes) {
   return {
-    ...eventOf(record, prefixes, { id, time, terms, parentKey, keys }),
-    ...(counterpart && transferOf(record, prefixes)),
-    'sct:docNumber': record.docNumber,
-    ...(reason && { 'sct:reason': reason }),
-    'sct:scans': codes.map(code => scanOf(code, prefixes)),
+    ...(OPERATIONS[event.op].counterpart && transferOf(event, prefixes)),
+    'sct:docNumber': event.docNumber,
+    ...(event.reason && { 'sct:reason': event.reason }),
+    ...(id !== event.id && { 'sct:partOf': `urn:uuid:${event.id}` }),
+    'sct:scans': scans.map(code => scanOf(code, prefixes)),
   };
 }
 
-/**
- * The EPCIS 2.0 events of one accepted event: an unpacking for each container
- * that codes left on the way, in order of eventID, and then its own.
- */
-export function epcisEventsOf(record, prefixes) {
-  const unpackings = record.effect.unpacked
-    .filter(({ keys }) => keys.length > 0)
-    .map(left => unpackingOf(record, prefixes, left))
-    .sort((a, b) => (a.eventID < b.eventID ? -1 : 1));
-  const own = ownEventOf(record, prefixes);
-  return own ? [...unpackings, own] : unpackings;
+/** One of an event's records, with its `id` and `recordTime`, as an EPCIS 2.0 event. */
+export function epcisEventOf(event, record, prefixes) {
+  const { id, kind, time, recordTime, parentKey, keys } = record;
+  const terms = IMPLIED_TERMS[kind] ?? OPERATIONS[event.op].epcis;
+  const here = { id: glnUri(event.siteGln, prefixes) };
+  const epcs = keys.map(key => epcUri(key, prefixes));
+  return {
+    type: terms.type,
+    eventID: `urn:uuid:${id}`,
+    eventTime: isoTime(time),
+    eventTimeZoneOffset: event.tzOffset,
+    recordTime: isoTime(recordTime),
+    ...(terms.type === 'AggregationEvent'
+      ? { parentID: epcUri(parentKey, prefixes), childEPCs: epcs }
+      : { epcList: epcs }),
+    action: terms.action,
+    bizStep: terms.bizStep,
+    ...(terms.disposition && { disposition: terms.disposition }),
+    readPoint: here,
+    ...(terms.staysHere && { bizLocation: here }),
+    ...(kind === 'own'
+      ? ownFieldsOf(event, record, prefixes)
+      : { 'sct:impliedBy': `urn:uuid:${event.id}` }),
+  };
 }
 
-export const isImplied = event => 'sct:impliedBy' in event;
+/** An EPCIS event once more, with the word that it is untrue. */
+export const declaredInError = (epcisEvent, recordTime, correctiveIds) => ({
+  ...epcisEvent,
+  recordTime: isoTime(recordTime),
+  errorDeclaration: {
+    declarationTime: isoTime(recordTime),
+    ...(correctiveIds.length > 0
+      ? {
+          reason: 'incorrect_data',
+          correctiveEventIDs: correctiveIds.map(id => `urn:uuid:${id}`),
+        }
+      : { reason: 'did_not_occur' }),
+  },
+});

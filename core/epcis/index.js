@@ -1,2 +1,3 @@
 export { epcisDocument, epcisQueryDocument } from './documents.js';
-export { epcisEventsOf, isImplied, UNPACKING_LEAD_MS } from './events.js';
+export * from './events.js';
+export * from './records.js';

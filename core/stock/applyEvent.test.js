@@ -19,6 +19,7 @@ const events = fc
   .map(list =>
     list.map(({ keys, parentKey, ...event }, at) => ({
       ...event,
+      id: String(at),
       parentKey: OPERATIONS[event.op].hasParent ? parentKey : null,
       codes: keys.map(key => ({ key })),
       eventTime: at + 1,

@@ -1,11 +1,9 @@
 import { MAX_NESTING } from '../limits.js';
 import { OPERATIONS } from '../operations.js';
 
-// The verdict on a scan and the stock function ask the same questions of a
+// The verdict on a scan and the step functions ask the same questions of a
 // code, so that what the operator was told is what the record says. `event` is
 // `{ op, siteGln, siteType, counterpartGln, parentKey }`.
-
-const effectOf = event => OPERATIONS[event.op].effect;
 
 /** From the child down to the parent, if packing the child would close a loop. */
 export function cyclePath(key, parentKey, view) {
@@ -16,8 +14,8 @@ export function cyclePath(key, parentKey, view) {
 
 /** 'cycle' or 'too_deep', if a child cannot go into the event's parent. */
 export function nestingObstacle(key, event, view) {
-  const { parentKey, siteGln } = event;
-  if (effectOf(event) !== 'pack' || !parentKey) {
+  const { op, parentKey, siteGln } = event;
+  if (!OPERATIONS[op].packs || !parentKey) {
     return undefined;
   }
   const above = view.ancestorsOf(parentKey);
@@ -26,98 +24,95 @@ export function nestingObstacle(key, event, view) {
   }
   // A parent that was elsewhere leaves its own containers behind.
   const depth = 1 + (view.isInStock(parentKey, siteGln) ? above.length : 0);
-  return depth + view.heightOf(key) > MAX_NESTING ? 'too_deep' : undefined;
+  return view.isTallerThan(key, MAX_NESTING - depth) ? 'too_deep' : undefined;
 }
+
+export const isDestroyed = (key, view) => view.get(key)?.state === 'destroyed';
 
 /** Destroyed is final: such a code is never brought back into stock. */
-export function revivesDestroyed(key, event, view) {
-  const effect = effectOf(event);
-  return (
-    (effect === 'receive' || effect === 'pack') &&
-    view.get(key)?.state === 'destroyed'
-  );
-}
+export const revivesDestroyed = (key, event, view) =>
+  Boolean(OPERATIONS[event.op].bringsIntoStock) && isDestroyed(key, view);
 
-/** The shipment was confirmed after its goods had arrived. */
-const isAtDestination = (key, event, view) =>
-  effectOf(event) === 'ship' &&
-  event.counterpartGln !== event.siteGln &&
-  view.isInStock(key, event.counterpartGln);
+/** The goods of a shipment have arrived before it was confirmed. */
+export const isAtDestination = (key, { siteGln, counterpartGln }, view) =>
+  Boolean(counterpartGln) &&
+  counterpartGln !== siteGln &&
+  view.isInStock(key, counterpartGln);
 
-export function isMoved(key, event, view) {
-  const effect = effectOf(event);
-  return (
-    effect !== 'count' &&
-    effect !== 'unpack' &&
-    view.get(key)?.state !== 'destroyed' &&
-    !isAtDestination(key, event, view)
-  );
-}
+const absence = (key, event, view) =>
+  !view.isInStock(key, event.siteGln) && 'not_in_stock';
 
-function presenceWarning(key, event, view) {
-  const effect = effectOf(event);
-  const entry = view.get(key);
-  const here = view.isInStock(key, event.siteGln);
-  const isParent = key === event.parentKey;
-  if (effect === 'receive') {
-    return here ? 'already_in_stock' : undefined;
-  }
-  if (effect === 'unpack' && !isParent) {
+/** For each effect, what is amiss with where stock has a scanned code. */
+const PLACE_WARNINGS = {
+  receive(key, { op, siteGln, counterpartGln }, view) {
+    const entry = view.get(key);
+    if (entry?.state !== 'inStock') {
+      const isUnheardOf = !entry && view.isWholeCompany;
+      return isUnheardOf && OPERATIONS[op].wereShipped && 'never_shipped';
+    }
+    return entry.siteGln === siteGln
+      ? 'already_in_stock'
+      : entry.siteGln !== counterpartGln && 'other_source';
+  },
+
+  pack(key, event, view) {
+    const mayBeNew = key === event.parentKey || event.siteType === 'factory';
+    return !(mayBeNew && !view.get(key)) && absence(key, event, view);
+  },
+
+  unpack(key, event, view) {
+    const { parentKey } = event;
+    if (key === parentKey) {
+      return absence(key, event, view);
+    }
+    const above = view.ancestorsOf(key);
     // Nothing can be said against a pallet whose contents are unknown.
-    const elsewhere = entry?.parentKey
-      ? entry.parentKey !== event.parentKey
-      : view.hasChildren(event.parentKey);
-    return elsewhere ? 'not_in_parent' : undefined;
-  }
-  if (here) {
-    return undefined;
-  }
-  if (
-    effect === 'pack' &&
-    !entry &&
-    (isParent || event.siteType === 'factory')
-  ) {
-    return undefined;
-  }
-  return isAtDestination(key, event, view) ? 'at_destination' : 'not_in_stock';
-}
+    const isElsewhere =
+      above.length > 0
+        ? !above.includes(parentKey)
+        : view.knowsContentsOf(parentKey);
+    return isElsewhere && 'not_in_parent';
+  },
 
-function leavesParent(key, event, view) {
-  const parentKey = view.get(key)?.parentKey;
-  if (!parentKey || !isMoved(key, event, view)) {
-    return false;
-  }
-  return key === event.parentKey
-    ? !view.isInStock(key, event.siteGln)
-    : parentKey !== event.parentKey;
-}
-
-const isPast = (expiry, day) => Boolean(expiry) && expiry < day;
+  ship: (key, event, view) =>
+    isAtDestination(key, event, view)
+      ? 'at_destination'
+      : absence(key, event, view),
+  destroy: absence,
+  count: absence,
+};
 
 /** A container answers for the goods that go with it. An event's parent goes nowhere. */
 export const expiredInside = (key, event, view, day) =>
-  view.hasChildren(key) && key !== event.parentKey
-    ? view.descendantsOf(key).find(inner => isPast(view.get(inner).expiry, day))
-    : undefined;
+  key === event.parentKey ? undefined : view.expiredInside(key, day);
+
+const isPast = (expiry, day) => Boolean(expiry) && expiry < day;
+
+const disagree = (scanned, recorded) =>
+  Boolean(scanned && recorded) && scanned !== recorded;
 
 /**
- * What is worth a warning about a scanned code, the parent included. `nested`
- * says that a container above it was scanned too; `day` is YYYY-MM-DD.
+ * What is worth a warning about a scanned code, the parent included. `day` is
+ * the scan's, as YYYY-MM-DD. With `anywhere`, its place is not questioned.
  */
-export function warningsFor({ key, expiry }, event, view, { nested, day }) {
+export function warningsFor(code, event, view, { day, anywhere }) {
+  const { key, lot, expiry } = code;
+  const entry = view.get(key);
   const warnings = [];
-  const presence = presenceWarning(key, event, view);
-  if (presence) {
-    warnings.push(presence);
+  const misplaced =
+    !anywhere && PLACE_WARNINGS[OPERATIONS[event.op].effect](key, event, view);
+  if (misplaced) {
+    warnings.push(misplaced);
   }
   if (
-    isPast(expiry ?? view.get(key)?.expiry, day) ||
+    isPast(expiry, day) ||
+    isPast(entry?.expiry, day) ||
     expiredInside(key, event, view, day)
   ) {
     warnings.push('expired');
   }
-  if (!nested && leavesParent(key, event, view)) {
-    warnings.push('left_parent');
+  if (disagree(lot, entry?.lot) || disagree(expiry, entry?.expiry)) {
+    warnings.push('label_differs');
   }
   return warnings;
 }

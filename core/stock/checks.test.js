@@ -26,19 +26,19 @@ test.each([
   ['receipt', 'a code in transit', GONE, 'accept'],
   ['receipt', 'a code in stock elsewhere', ARRIVED, 'accept'],
   ['receipt', 'a code in stock', LOOSE, 'already_in_stock'],
-  ['receipt', 'a code without its container', TOTE, 'left_parent'],
+  ['receipt', 'a code without its container', TOTE, 'accept'],
   ['return', 'a shipped code', GONE, 'accept'],
   ['shipment', 'a code in stock', LOOSE, 'accept'],
   ['shipment', 'an unknown code', NEW, 'not_in_stock'],
   ['shipment', 'a shipped code', GONE, 'not_in_stock'],
   ['shipment', 'a code at its destination', ARRIVED, 'at_destination'],
-  ['shipment', 'a code without its container', PACKED, 'left_parent'],
+  ['shipment', 'a code without its container', PACKED, 'accept'],
   ['destruction', 'an unknown code', NEW, 'not_in_stock'],
-  ['destruction', 'a code without its container', PACKED, 'left_parent'],
+  ['destruction', 'a code without its container', PACKED, 'accept'],
   ['inventory', 'a code without its container', PACKED, 'accept'],
   ['inventory', 'a shipped code', GONE, 'not_in_stock'],
   ['aggregation', 'a new parent', NEW_CASE, 'accept'],
-  ['aggregation', 'a returned parent', TOTE, 'not_in_stock left_parent'],
+  ['aggregation', 'a returned parent', TOTE, 'not_in_stock'],
 ])('%s of %s', (op, _, key, result) => {
   expect(resultOf(op, key)).toBe(result);
 });
@@ -47,7 +47,7 @@ test.each([
   ['a new code', 'factory', NEW, 'accept'],
   ['a new code', 'warehouse', NEW, 'not_in_stock'],
   ['a shipped code', 'factory', GONE, 'not_in_stock'],
-  ["another case's code", 'warehouse', PACKED, 'left_parent'],
+  ["another case's code", 'warehouse', PACKED, 'accept'],
 ])('packing %s at a %s', (_, siteType, key, result) => {
   expect(resultOf('aggregation', key, { parentKey: NEW_CASE, siteType })).toBe(
     result,

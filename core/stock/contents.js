@@ -1,25 +1,34 @@
 import { isSscc } from '../gs1/index.js';
 
-const isContainer = (key, view) => view.hasChildren(key) || isSscc(key);
+export const isContainer = (key, view) =>
+  isSscc(key) || view.knowsContentsOf(key);
 
-/** Level follows contents. `declared` is the operator's word on a bare SSCC. */
+/** Known to hold nothing, unlike a container that nobody has looked into. */
+export const isEmpty = (key, view) =>
+  view.knowsContentsOf(key) && !view.hasChildren(key);
+
+/**
+ * Level follows contents. With none it is `declared`: the level that the
+ * container had when it was full, or the operator's word on a bare SSCC.
+ */
 export function levelFrom({ key, holdsAny, holdsContainers, declared }) {
   if (holdsAny) {
     return holdsContainers ? 'pallet' : 'case';
   }
-  if (!isSscc(key)) {
-    return 'item';
+  if (declared === 'case' || declared === 'pallet') {
+    return declared;
   }
-  return declared === 'case' ? 'case' : 'pallet';
+  return isSscc(key) ? 'pallet' : 'item';
 }
 
-export function levelOf(key, view, declared = view.get(key)?.level) {
+export function levelOf(key, view, declared) {
   const children = view.childrenOf(key);
+  const isBare = isSscc(key) && !view.knowsContentsOf(key);
   return levelFrom({
     key,
     holdsAny: children.length > 0,
     holdsContainers: children.some(child => isContainer(child, view)),
-    declared,
+    declared: (isBare && declared) || view.get(key)?.level,
   });
 }
 

@@ -13,6 +13,7 @@ import { eventOf } from '../testing/scanning.js';
 
 const [A, B, C] = ['A', 'B', 'C'].map(serial => item(serial));
 const [PALLET, CASE, TOTE] = [1, 2, 3].map(sscc);
+const ON_ITS_WAY_THERE = { ...SHIPPED, ...ELSEWHERE };
 const LOADED = [PALLET, [CASE, A, B], C];
 
 /** Expects an event to turn the entries `from` into the entries `to`. */
@@ -32,8 +33,8 @@ test.each([
   ['receipt', SHIPPED, {}],
   ['receipt', ELSEWHERE, {}],
   ['return', SHIPPED, {}],
-  ['shipment', {}, SHIPPED],
-  ['destruction', {}, DESTROYED],
+  ['shipment', {}, ON_ITS_WAY_THERE],
+  ['destruction', {}, { ...DESTROYED, siteGln: HERE }],
 ])('%s of %j moves all descendants and keeps their links', (op, was, now) => {
   for (const keys of [[PALLET], [A, CASE, PALLET]]) {
     expectMove({
@@ -61,7 +62,7 @@ test('a code moved without its containers leaves them, and its siblings stay', (
     op: 'shipment',
     keys: [A],
     from: stocked(LOADED),
-    to: [...stocked([PALLET, [CASE, B], C]), ...stocked(A, SHIPPED)],
+    to: [...stocked([PALLET, [CASE, B], C]), ...stocked(A, ON_ITS_WAY_THERE)],
   });
 });
 

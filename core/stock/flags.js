@@ -12,3 +12,20 @@ export function addFlag(flags, flag, key) {
     found.keys.push(key);
   }
 }
+
+/** An event's `{ flag, count, keys }`, from the outcomes of its steps. */
+export function flagsOf(steps, outcomes) {
+  const flags = [];
+  for (const { key, position } of steps) {
+    outcomes[position].flags?.forEach(flag => addFlag(flags, flag, key));
+  }
+  return flags;
+}
+
+/** The codes whose steps were impossible. A destroyed parent answers for its children. */
+export function skippedKeysOf(steps, outcomes) {
+  const skipped = steps.filter(step => outcomes[step.position].skipped);
+  return (skipped[0]?.kind === 'parent' ? [skipped[0]] : skipped).map(
+    step => step.key,
+  );
+}

@@ -1,5 +1,7 @@
-export { applyEvent, keysOf } from './applyEvent.js';
-export { contentsOf, levelFrom, levelOf } from './contents.js';
-export { addFlag } from './flags.js';
+export { applyEvent, applyEvents } from './applyEvent.js';
+export { contentsOf, isEmpty, levelFrom, levelOf } from './contents.js';
+export { copyOf, inside } from './entry.js';
+export { addFlag, flagsOf, skippedKeysOf } from './flags.js';
 export { compareInventory } from './inventory.js';
+export { byStepOrder, decideStep, keysOf, stepsOf } from './steps.js';
 export { sameEntry, StockView } from './view.js';

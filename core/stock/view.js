@@ -1,9 +1,8 @@
 const NONE = Object.freeze([]);
 
 /**
- * The part of stock that some codes can touch, in memory. An entry is
- * `{ key, state, siteGln, parentKey, level, lot, expiry, updatedAt }`, with
- * null for what it lacks, and is replaced, never changed.
+ * The part of stock that some codes can touch, in memory. `copyOf` describes
+ * an entry.
  */
 export class StockView {
   constructor(entries = NONE) {
@@ -11,6 +10,8 @@ export class StockView {
     this.entries = new Map();
     this.children = new Map();
     this.expanded = new Set();
+    // A phone knows its own site alone, so a missing entry proves nothing.
+    this.isWholeCompany = false;
     for (const entry of entries) {
       this.set(entry.key, entry);
     }
@@ -46,30 +47,51 @@ export class StockView {
 
   /** Nearest first. */
   ancestorsOf(key) {
-    const parentKey = this.entries.get(key)?.parentKey;
+    const parentKey = this.get(key)?.parentKey;
     return parentKey ? [parentKey, ...this.ancestorsOf(parentKey)] : NONE;
   }
 
   descendantsOf(key, found = []) {
-    this.children.get(key)?.forEach(child => {
+    this.childrenOf(key).forEach(child => {
       found.push(child);
       this.descendantsOf(child, found);
     });
     return found;
   }
 
-  /** The longest chain from a code down, the code included. */
-  heightOf(key) {
-    let below = 0;
-    this.children.get(key)?.forEach(child => {
-      below = Math.max(below, this.heightOf(child));
-    });
-    return below + 1;
+  knowsContentsOf(key) {
+    return Boolean(this.get(key)?.contentsKnown) || this.hasChildren(key);
+  }
+
+  /** Whether a chain from a code down, the code included, is longer than this. */
+  isTallerThan(key, levels) {
+    return (
+      levels < 1 ||
+      this.childrenOf(key).some(child => this.isTallerThan(child, levels - 1))
+    );
+  }
+
+  /** A code inside this one whose expiry is before `day`. */
+  expiredInside(key, day) {
+    return this.descendantsOf(key).find(
+      inner => (this.get(inner).expiry ?? day) < day,
+    );
   }
 
   isInStock(key, siteGln) {
-    const entry = this.entries.get(key);
+    const entry = this.get(key);
     return entry?.state === 'inStock' && entry.siteGln === siteGln;
+  }
+
+  /** On its way to the site. */
+  isInbound(key, siteGln) {
+    const entry = this.get(key);
+    return entry?.state === 'shipped' && entry.siteGln === siteGln;
+  }
+
+  /** Only the server knows this of a GLN. */
+  isOutsideCompany() {
+    return false;
   }
 
   /**
@@ -106,6 +128,7 @@ export class StockView {
   }
 }
 
+/** Whether two entries look the same to a site. */
 export const sameEntry = (a, b) =>
   a === b ||
   (a !== undefined &&
@@ -116,4 +139,7 @@ export const sameEntry = (a, b) =>
     a.parentKey === b.parentKey &&
     a.level === b.level &&
     a.lot === b.lot &&
-    a.expiry === b.expiry);
+    a.expiry === b.expiry &&
+    a.contentsKnown === b.contentsKnown &&
+    a.contentGtin === b.contentGtin &&
+    a.contentCount === b.contentCount);

@@ -1,4 +1,5 @@
 import { CamelCasePlugin, Kysely } from 'kysely';
+import { upgradeLedger } from '../ledger/upgrade.js';
 import { migrate } from './migrate.js';
 import { connectPostgres } from './postgres.js';
 import { connectSqlite } from './sqlite.js';
@@ -22,6 +23,10 @@ export async function openDatabase({ dataDir, databaseUrl }) {
   const ownDb = migrationDialect && new Kysely({ dialect: migrationDialect });
   try {
     await migrate(ownDb ?? db.withoutPlugins(), dialect);
+    await upgradeLedger(
+      ownDb?.withPlugin(new CamelCasePlugin()) ?? db,
+      dialect,
+    );
   } catch (error) {
     await db.destroy();
     throw error;

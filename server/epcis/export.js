@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { epcisDocument } from '../../core/epcis/index.js';
-import { walkEvents } from './walk.js';
+import { walkRecords } from './walk.js';
 
 async function* documentText(app, tenantId, filter) {
   const [head, tail] = JSON.stringify(epcisDocument([], app.now())).split('[]');
@@ -8,8 +8,8 @@ async function* documentText(app, tenantId, filter) {
   // still answered as an error and not as a broken download.
   let lead = `${head}[`;
   let isEmpty = true;
-  for await (const { event } of walkEvents(app, tenantId, filter)) {
-    yield `${lead}\n${JSON.stringify(event)}`;
+  for await (const { body } of walkRecords(app, tenantId, filter)) {
+    yield `${lead}\n${body}`;
     lead = ',';
     isEmpty = false;
   }

@@ -11,7 +11,7 @@ export const requireLastEvent =
       await app.db
         .selectFrom('events')
         .select('version')
-        .where(eb => eb.and({ tenantId, id }))
+        .where(eb => eb.and({ tenantId, id: id.toLowerCase() }))
         .executeTakeFirstOrThrow(
           () =>
             new ApiError(

@@ -1,49 +1,101 @@
 import { sql } from 'kysely';
 
-// Turning a JSON array into rows, each with a column `value`, and rows into the
-// text of an array are all that SQLite and PostgreSQL spell differently.
+// Sets of rows travel to and from the database as one JSON text, which is
+// quicker than parameters and than the objects that a driver builds. This is
+// all that SQLite and PostgreSQL spell differently.
+//
+// elements, texts  a JSON array as rows with a column `value`
+// gathered         rows as the text of an array of arrays
+// nested           the same, from a subquery, as a value inside another array
+// amongIds         follows a column: it is one of these ids
+// lookUp           follows `cross join`: one look into an index for each row
+//                  before it. Left to choose, PostgreSQL would hash the whole
+//                  table; `offset 0` keeps it from making the lookup that join
 const SPELLINGS = {
   sqlite: {
     elements: json => sql`json_each(${json})`,
     texts: json => sql`json_each(${json})`,
     gathered: columns => sql`json_group_array(json_array(${columns}))`,
+    nested: (columns, rest) =>
+      sql`json((select json_group_array(json_array(${columns})) ${rest}))`,
+    amongIds: ids =>
+      sql`in (select value from json_each(${JSON.stringify(ids)}))`,
+    lookUp: (table, alias, test) =>
+      sql`${sql.raw(`${table} ${alias}`)} on ${test}`,
   },
   postgres: {
     elements: json => sql`jsonb_array_elements(cast(${json} as jsonb))`,
     texts: json => sql`jsonb_array_elements_text(cast(${json} as jsonb))`,
     gathered: columns =>
       sql`coalesce(cast(json_agg(json_build_array(${columns})) as text), '[]')`,
+    nested: (columns, rest) =>
+      sql`(select coalesce(json_agg(json_build_array(${columns})), '[]') ${rest})`,
+    amongIds: ids => sql`= any(cast(${`{${ids}}`} as bigint[]))`,
+    lookUp: (table, alias, test, rest = sql``) =>
+      sql`lateral (select * from ${sql.raw(`${table} ${alias}`)}
+        where ${test} ${rest} offset 0) as ${sql.raw(alias)}`,
   },
 };
 
 export const jsonRows = dialect => SPELLINGS[dialect];
 
-/**
- * Folds neighbouring rows that agree on `fields` into `[...values, keys]`. The
- * codes of one event mostly agree, so this is far smaller than a row for each.
- */
-export function toRuns(rows, fields) {
-  const runs = [];
-  let last;
-  let keys;
-  for (const row of rows) {
-    if (!last || fields.some(field => row[field] !== last[field])) {
-      last = row;
-      keys = [];
-      runs.push([...fields.map(field => row[field] ?? null), keys]);
-    }
-    keys.push(row.key);
-  }
-  return runs;
+/** The rows of `select columns rest`, each as an array. */
+export async function selectArrays({ db, dialect }, columns, rest) {
+  const { rows } = await sql`
+    select ${jsonRows(dialect).gathered(columns)} as found ${rest}
+  `.execute(db);
+  return JSON.parse(rows[0].found);
 }
 
-export function fromRuns(runs, fields) {
-  const rows = [];
-  for (const run of runs) {
-    const shared = Object.fromEntries(
-      fields.map((field, at) => [field, run[at]]),
-    );
-    run[fields.length].forEach(key => rows.push({ key, ...shared }));
+const NUMBER =
+  /_(id|at|time|count|known)$|^(id|time|until|position|version|levels_inside)$/;
+const UUID = /^(event|shipment|tenant)_id$/;
+
+const unpacked = (from, columns) =>
+  columns.map((column, at) =>
+    NUMBER.test(column) && !UUID.test(column)
+      ? `cast(${from} ->> ${at} as bigint) as ${column}`
+      : `${from} ->> ${at} as ${column}`,
+  );
+
+/**
+ * Rows for one insert. The codes of an event mostly agree on the `shared`
+ * columns, so neighbours that do are sent as one run, with their `own` values.
+ */
+export class Rows {
+  constructor(table, shared, own) {
+    Object.assign(this, { table, shared, own, runs: [] });
   }
-  return rows;
+
+  add(sharedValues, ownValues) {
+    const last = this.runs.at(-1);
+    if (last && sharedValues.every((value, at) => value === last[at])) {
+      last.at(-1).push(ownValues);
+    } else {
+      this.runs.push([...sharedValues, [ownValues]]);
+    }
+  }
+
+  /** Where a row with the same `key` columns exists, it takes the `updated` ones. */
+  async insert({ db, dialect }, { key = [], updated = [] } = {}) {
+    const { table, shared, own, runs } = this;
+    if (runs.length === 0) {
+      return;
+    }
+    const { elements } = jsonRows(dialect);
+    const onConflict =
+      updated.length > 0
+        ? `(${key}) do update set ${updated.map(name => `${name} = excluded.${name}`)}`
+        : 'do nothing';
+    await sql`
+      with runs as materialized (
+        select ${sql.raw(`${unpacked('value', shared)}, value -> ${shared.length}`)} as members
+        from ${elements(JSON.stringify(runs))}
+      )
+      insert into ${sql.raw(`${table} (${shared}, ${own})`)}
+      select ${sql.raw(`${shared.map(name => `runs.${name}`)}, ${unpacked('member.value', own)}`)}
+      from runs cross join ${elements(sql`runs.members`)} as member
+      where true on conflict ${sql.raw(onConflict)}
+    `.execute(db);
+  }
 }

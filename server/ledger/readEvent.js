@@ -1,4 +1,5 @@
 import {
+  hasCheckDigit,
   isGln,
   isSscc,
   keyFromUri,
@@ -48,6 +49,14 @@ function glnOf(body, field) {
   return gln;
 }
 
+function gtinOf(fields, field) {
+  const gtin = fields[field] ?? null;
+  if (gtin && !hasCheckDigit(gtin)) {
+    throw malformed(`"${field}" ${quoted(gtin)} is not a valid GTIN.`);
+  }
+  return gtin;
+}
+
 /** A client that sends only the spec's fields leaves lot and expiry in `raw`. */
 function labelFacts(code, key, eventTime) {
   if (code.lot !== undefined || code.expiry !== undefined || !code.raw) {
@@ -75,12 +84,14 @@ function readCodes(body, eventTime) {
       manual: code.manual ?? false,
       lot: lot ?? null,
       expiry: expiry ?? null,
+      contentGtin: gtinOf(code, 'contentGtin'),
+      contentCount: code.contentCount ?? null,
     };
   });
 }
 
-function readParent(body) {
-  const { hasParent, effect } = OPERATIONS[body.op];
+function readParent(body, eventTime) {
+  const { hasParent, packs, unpacks } = OPERATIONS[body.op];
   if (!hasParent) {
     return { parentKey: null, allChildren: false };
   }
@@ -89,15 +100,22 @@ function readParent(body) {
   }
   return {
     parentKey: keyOf(body.parentCode),
-    parent: { lot: body.parentLot, expiry: body.parentExpiry },
-    allChildren: effect === 'unpack' && body.allChildren === true,
+    parent: {
+      lot: body.parentLot,
+      expiry: body.parentExpiry,
+      scannedAt: body.parentScannedAt
+        ? timeOf(body.parentScannedAt, 'parentScannedAt')
+        : eventTime,
+    },
+    allChildren: Boolean(unpacks && body.allChildren),
+    keepContents: packs ? (body.keepContents ?? null) : null,
   };
 }
 
-/** An uploaded body, already of the right shape, as the stock function takes it. */
+/** An uploaded body, already of the right shape, as the ledger takes it. */
 export function readEvent(body, auth) {
   const { op, docNumber, tzOffset } = body;
-  const { counterpart, effect } = OPERATIONS[op];
+  const { counterpart, onlyCounts } = OPERATIONS[op];
   const claimedTime = timeOf(body.eventTime, 'eventTime');
   return {
     id: body.id.toLowerCase(),
@@ -110,11 +128,21 @@ export function readEvent(body, auth) {
     siteGln: body[siteField(op)] ? glnOf(body, siteField(op)) : auth.siteGln,
     counterpartGln: counterpart ? glnOf(body, counterpart) : null,
     reason: body.reason || null,
-    ...readParent(body),
+    ...readParent(body, claimedTime),
     codes: readCodes(body, claimedTime),
     userId: body.userId,
-    pickListId: body.pickListId,
+    uploadedBy: auth.userId,
+    docNumberDrawn: body.docNumberDrawn,
+    movesAtConfirm: Boolean(body.movesAtConfirm),
+    orderNumber: body.orderNumber || null,
+    pickListId: body.pickListId ?? null,
+    closesList: Boolean(body.closesList),
+    deliveryId: body.deliveryId ?? null,
     resent: body.resent,
-    report: effect === 'count' ? body.report : null,
+    ...(onlyCounts && {
+      report: body.report,
+      countId: (body.countId ?? body.id).toLowerCase(),
+      countGtin: gtinOf(body, 'countGtin'),
+    }),
   };
 }

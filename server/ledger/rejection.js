@@ -1,4 +1,9 @@
-import { epcUri, labelOf, MAX_NESTING } from '../../core/index.js';
+import {
+  epcUri,
+  labelOf,
+  MAX_NESTING,
+  skippedKeysOf,
+} from '../../core/index.js';
 import { ApiError } from '../errors.js';
 
 const MAX_KEYS_NAMED = 1000;
@@ -13,17 +18,25 @@ const CAUSES = {
 };
 
 /** The 422 for an event with an impossible step. `keys` lets the app mark the rows. */
-export function rejectionOf(event, { flags, effect }, prefixes) {
-  const { flag, keys } = flags.find(found => found.flag in CAUSES);
+export function rejectionOf({ event, steps, outcomes }, prefixes) {
+  const causes = new Map(
+    steps
+      .map(({ key, position }) => [key, outcomes[position].skipped])
+      .filter(([, skipped]) => skipped),
+  );
+  const skipped = skippedKeysOf(steps, outcomes);
+  const keys = skipped.slice(0, MAX_KEYS_NAMED);
   const [key] = keys;
-  const others = effect.skipped.length - 1;
+  const cause = causes.get(key);
+  const others = skipped.length - 1;
   return new ApiError(
     422,
-    flag === 'destroyed' ? 'code_destroyed' : flag,
-    `${labelOf(key)} ${CAUSES[flag](key, event)} (${epcUri(key, prefixes)}).` +
+    cause === 'destroyed' ? 'code_destroyed' : cause,
+    `${labelOf(key)} ${CAUSES[cause](key, event)} (${epcUri(key, prefixes)}).` +
       (others > 0 ? ` ${others} more cannot be accepted either.` : ''),
     {
-      keys: effect.skipped.slice(0, MAX_KEYS_NAMED),
+      keys,
+      destroyed: keys.filter(other => causes.get(other) === 'destroyed'),
       eventTime: new Date(event.eventTime).toISOString(),
     },
   );

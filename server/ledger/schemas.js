@@ -5,7 +5,7 @@ import {
   OPERATION_NAMES,
 } from '../../core/index.js';
 import { listOf, objectOf, TEXT, textUpTo, TIME } from '../http/schemas.js';
-import { CURSOR } from './changes.js';
+import { CURSOR } from './pull.js';
 
 const orNull = schema => ({ ...schema, type: [schema.type, 'null'] });
 const matching = pattern => ({ ...TEXT, pattern: pattern.source });
@@ -19,17 +19,31 @@ const URI = {
 };
 const KEY = matching(/^(00\d{18}|01\d{14}21[!-z]{1,20})$/);
 const LOT = orNull(matching(/^[!-z]{1,20}$/));
-const DAY = orNull(matching(/^\d{4}-\d\d-\d\d$/));
+const DAY = orNull({ ...TEXT, format: 'date' });
+const GTIN = orNull(matching(/^\d{14}$/));
+const ID = orNull(textUpTo(64));
+const INSTANT = { ...TEXT, description: 'An ISO 8601 instant' };
+const FLAGS = listOf(
+  objectOf({ flag: TEXT, count: COUNT, keys: listOf(TEXT) }),
+);
+
+const saying = description => ({ ...orNull(BOOLEAN), description });
 
 const SCANNED_CODE = objectOf(
   { code: URI },
   {
     raw: orNull({ ...TEXT, description: 'The text that was read' }),
     level: { enum: ['item', 'case', 'pallet'] },
-    scannedAt: { ...TEXT, description: 'An ISO 8601 instant' },
+    scannedAt: INSTANT,
     manual: BOOLEAN,
     lot: { ...LOT, description: 'Read from `raw` when absent' },
     expiry: DAY,
+    contentGtin: { ...GTIN, description: "AI 02 of a pallet's label" },
+    contentCount: orNull({
+      ...COUNT,
+      maximum: 99999999,
+      description: 'Its AI 37',
+    }),
   },
 );
 
@@ -51,15 +65,30 @@ export const EVENT = objectOf(
     codes: bounded(SCANNED_CODE),
   },
   {
-    userId: orNull(textUpTo(64)),
+    userId: ID,
     sourceGln: orNull(TEXT),
     destGln: orNull(TEXT),
     parentCode: orNull(URI),
     parentLot: LOT,
     parentExpiry: DAY,
+    parentScannedAt: orNull(INSTANT),
     allChildren: orNull(BOOLEAN),
+    keepContents: saying(
+      'A parent that was elsewhere still holds its contents. Null if none were shown',
+    ),
+    docNumberDrawn: saying(
+      'The number came from the pattern. When absent, whether it fits the pattern',
+    ),
+    movesAtConfirm: saying(
+      'Every step is at eventTime, whatever the scan times',
+    ),
+    orderNumber: orNull({ ...TEXT, maxLength: MAX_DOC_NUMBER_LENGTH }),
     reason: orNull({ ...TEXT, maxLength: MAX_REASON_LENGTH }),
-    pickListId: orNull(textUpTo(64)),
+    pickListId: ID,
+    closesList: saying('What is left of the list will not be picked'),
+    deliveryId: ID,
+    countId: ID,
+    countGtin: GTIN,
     createdAt: TIME,
     report: orNull(REPORT),
     resent: {
@@ -74,7 +103,7 @@ export const EVENT_REPLY = objectOf({
   status: { ...TEXT, enum: ['synced'] },
   version: COUNT,
   eventTime: TIME,
-  flags: listOf(objectOf({ flag: TEXT, count: COUNT, keys: listOf(TEXT) })),
+  flags: FLAGS,
 });
 
 export const STOCK_QUERY = objectOf(
@@ -91,7 +120,25 @@ export const STOCK_PAGE = objectOf({
         state: { ...TEXT, enum: ['inStock', 'shipped', 'destroyed'] },
         updatedAt: TIME,
       },
-      { gtin: TEXT, parentCode: URI, level: TEXT, lot: TEXT, expiry: TEXT },
+      {
+        gtin: TEXT,
+        parentCode: URI,
+        level: TEXT,
+        lot: TEXT,
+        expiry: TEXT,
+        inbound: BOOLEAN,
+        deliveryId: TEXT,
+        contentsKnown: BOOLEAN,
+        contentGtin: TEXT,
+        contentCount: COUNT,
+        removed: BOOLEAN,
+      },
+    ),
+  ),
+  events: listOf(
+    objectOf(
+      { id: TEXT, flags: FLAGS },
+      { voided: objectOf({ by: TEXT, reason: TEXT, at: TIME }) },
     ),
   ),
   cursor: TEXT,

@@ -1,91 +1,81 @@
 import { sql } from 'kysely';
-import { jsonRows, toRuns } from './json.js';
+import { jsonRows, selectArrays } from './json.js';
 
-// A row is a stock entry and its bookkeeping. Its state is null if events have
-// named the code but none has placed it.
-//
-// trail      the versions of the events that touched it, with a minus where it
-//            was only a container above a scanned code
-// touchedAt  no event in the trail is later
-// seenBy     the GLNs of the sites whose view holds it
-// version    when it last changed for those sites
-const COLUMNS = {
-  state: 'state',
-  siteGln: 'site_gln',
-  parentKey: 'parent_key',
-  level: 'level',
-  lot: 'lot',
-  expiry: 'expiry',
-  updatedAt: 'updated_at',
-  touchedAt: 'touched_at',
-  trail: 'trail',
-  seenBy: 'seen_by',
-  version: 'version',
-};
-const FIELDS = Object.keys(COLUMNS);
-const NUMBERS = ['updatedAt', 'touchedAt', 'version'];
+export const LABEL_COLUMNS = [
+  'level',
+  'contents_known',
+  'lot',
+  'expiry',
+  'content_gtin',
+  'content_count',
+];
 
-export const ENTRY_FIELDS = FIELDS.slice(0, FIELDS.indexOf('touchedAt'));
+export const labelValuesOf = entry => [
+  entry.level,
+  Number(entry.contentsKnown),
+  entry.lot,
+  entry.expiry,
+  entry.contentGtin,
+  entry.contentCount,
+];
 
-const list = spell => sql.raw(FIELDS.map(spell).join(', '));
-const SELECTED = list(field => `s.${COLUMNS[field]}`);
-const NAMES = list(field => COLUMNS[field]);
-const ASSIGNED = list(
-  field => `${COLUMNS[field]} = excluded.${COLUMNS[field]}`,
-);
-const UNPACKED = list((field, at) =>
-  NUMBERS.includes(field)
-    ? `cast(value ->> ${at} as bigint) as ${COLUMNS[field]}`
-    : `value ->> ${at} as ${COLUMNS[field]}`,
-);
+/** What the API tells of a row of `stock`. */
+export const ENTRY_FIELDS = [
+  'key',
+  'state',
+  'siteGln',
+  'shipmentId',
+  'parentKey',
+  'level',
+  'contentsKnown',
+  'lot',
+  'expiry',
+  'contentGtin',
+  'contentCount',
+  'updatedAt',
+];
 
-// Rows come as one JSON text, which parses faster than a driver builds objects.
-function toRow(values) {
-  const row = { key: values[0] };
-  FIELDS.forEach((field, at) => (row[field] = values[at + 1]));
-  return row;
+/** A `from` clause that gives the tenant's rows for some keys as `s`. */
+export function stockByKeys({ dialect, tenantId }, keys) {
+  const { lookUp, texts } = jsonRows(dialect);
+  return sql`from ${texts(JSON.stringify(keys))} as wanted cross join
+    ${lookUp('stock', 's', sql`s.tenant_id = ${tenantId} and s.key = wanted.value`)}`;
 }
 
-// One look into an index for each key. Left to choose, SQLite would walk the
-// tenant's whole stock for each parent, and PostgreSQL would hash all of it for
-// each event; `offset 0` keeps it from turning the lookup into that join.
-const LOOKUPS = {
-  sqlite: (isWanted, index) => sql`stock s ${sql.raw(index)} where ${isWanted}`,
-  postgres: isWanted =>
-    sql`lateral (select * from stock s where ${isWanted} offset 0) as s`,
-};
+const columnOf = field =>
+  `s.${field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`)}`;
 
-export const wordsOf = text => (text ? text.split(' ') : []);
+/** Some fields of the present rows for any number of keys. */
+export async function readStock(scope, keys, fields = ENTRY_FIELDS) {
+  const found = await selectArrays(
+    scope,
+    sql.raw(fields.map(columnOf).join()),
+    stockByKeys(scope, keys),
+  );
+  return found.map(values => {
+    const row = {};
+    fields.forEach((field, at) => (row[field] = values[at]));
+    return row;
+  });
+}
 
-/** One tenant's stock rows, read and written a set at a time. */
-export function stockTable({ db, dialect, tenantId }) {
-  const { elements, gathered, texts } = jsonRows(dialect);
+// A pallet that nobody has looked into counts as its label says.
+const BY_LABEL = 'contents_known = 0 and content_gtin is not null';
 
-  const matching = (column, index) => async keys => {
-    const isWanted = sql`s.tenant_id = ${tenantId} and ${sql.ref(`s.${column}`)} = wanted.value`;
-    const { rows } = await sql`
-      select ${gathered(sql`s.key, ${SELECTED}`)} as found
-      from ${texts(JSON.stringify(keys))} as wanted
-      cross join ${LOOKUPS[dialect](isWanted, index)}
-    `.execute(db);
-    return JSON.parse(rows[0].found).map(toRow);
-  };
-
-  return {
-    byKeys: matching('key', ''),
-    byParents: matching('parent_key', 'indexed by stock_by_parent'),
-
-    write: rows =>
-      sql`
-        with runs as materialized (
-          select ${UNPACKED}, value -> ${sql.lit(FIELDS.length)} as keys
-          from ${elements(JSON.stringify(toRuns(rows, FIELDS)))}
-        )
-        insert into stock (tenant_id, key, ${NAMES})
-        select ${tenantId}, member.value, ${NAMES}
-        from runs cross join ${texts(sql`runs.keys`)} as member
-        where true
-        on conflict (tenant_id, key) do update set ${ASSIGNED}
-      `.execute(db),
-  };
+/** Adds rows to the totals, or with a `sign` of -1 takes them out before they change. */
+export async function countInTotals({ db, dialect, tenantId }, ids, sign) {
+  if (ids.length === 0) {
+    return;
+  }
+  await sql`
+    insert into stock_totals (tenant_id, site_gln, state, gtin, lot, expiry, units)
+    select ${tenantId}, site_gln, state,
+      case when ${sql.raw(BY_LABEL)} then content_gtin else coalesce(gtin, '') end,
+      coalesce(lot, ''), coalesce(expiry, ''),
+      ${sql.lit(sign)} * sum(case when ${sql.raw(BY_LABEL)} then coalesce(content_count, 0) else 1 end)
+    from stock where id ${jsonRows(dialect).amongIds(ids)} and state is not null
+    group by 2, 3, 4, 5, 6
+    on conflict (tenant_id, site_gln, state, gtin, lot, expiry)
+    do update set units = stock_totals.units + excluded.units
+  `.execute(db);
 }

@@ -2,12 +2,8 @@ import { MAX_SCAN_LENGTH, readScan } from '../../../core/gs1/index.js';
 import { OPERATION_NAMES } from '../../../core/operations.js';
 import { invalid, notFound } from '../../errors.js';
 import { listOf, objectOf, TEXT, textUpTo } from '../../http/schemas.js';
-import {
-  codeHistory,
-  getEvent,
-  listEvents,
-  listStock,
-} from '../../ledger/queries.js';
+import { getEvent } from '../../ledger/eventTable.js';
+import { codeHistory, listEvents, listStock } from '../../ledger/queries.js';
 import { BOOLEAN, BY_ID, TYPED, withIsoTimes } from '../schemas.js';
 
 const PAGE_SIZE = 100;
@@ -79,7 +75,9 @@ export default function records(app, route) {
     '/events/:id',
     { summary: 'One event with its codes', params: BY_ID, reply: RECORD },
     async (tenantId, { params }) => {
-      const event = await getEvent(app, tenantId, params.id);
+      const event = await getEvent({ db: app.db, tenantId }, params.id, [
+        'report',
+      ]);
       if (!event) {
         throw notFound('event');
       }
@@ -139,7 +137,9 @@ export default function records(app, route) {
           'code',
         );
       }
-      const { entry, events } = await codeHistory(app, tenantId, key);
+      const { entry, events } = await app.ledger.read(tenantId, scope =>
+        codeHistory(scope, key),
+      );
       return {
         key,
         entry: entry ? withIsoTimes(entry) : undefined,

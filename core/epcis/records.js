@@ -1,0 +1,135 @@
+import { OPERATIONS } from '../operations.js';
+
+// Each takes a decided event: `{ event, steps, outcomes }`.
+
+/** How long before its cause an implied unpacking is dated. */
+export const UNPACKING_LEAD_MS = 1;
+
+/** The steps that change something: `moved` codes, and the containers that they `used`. */
+function movesOf({ event, steps, outcomes }) {
+  const moves = [];
+  for (const { time, scannedAt, position } of steps) {
+    const outcome = outcomes[position];
+    const { listed, left = [], containers = [], broughtParent } = outcome;
+    const moved = left
+      .flatMap(({ keys }) => keys)
+      .concat(listed ?? [], broughtParent ? event.parentKey : []);
+    if (moved.length > 0) {
+      const used = containers.concat(event.parentKey ?? []);
+      moves.push({ time: 'leftAt' in outcome ? scannedAt : time, moved, used });
+    }
+  }
+  return moves.sort((a, b) => a.time - b.time);
+}
+
+/**
+ * The times at which `other` acted on goods that `decided` had moved, while
+ * that still had steps to come. One record across such a time would put the
+ * two in the wrong order.
+ */
+export function interruptionsOf(decided, other) {
+  const own = movesOf(decided);
+  const moved = new Set();
+  const used = new Set();
+  const times = [];
+  let next = 0;
+  for (const move of movesOf(other)) {
+    for (; own[next]?.time <= move.time; next += 1) {
+      own[next].moved.forEach(key => moved.add(key));
+      own[next].used.forEach(key => used.add(key));
+    }
+    const meets =
+      move.moved.some(key => moved.has(key) || used.has(key)) ||
+      move.used.some(key => moved.has(key));
+    if (meets && next < own.length) {
+      times.push(move.time);
+      moved.clear();
+      used.clear();
+    }
+  }
+  return times;
+}
+
+/** Numbers the stretches between interruptions. The very time of one is a stretch too. */
+const stretchOf = (time, interruptions) =>
+  interruptions.reduce((sum, at) => sum + Math.sign(time - at), 0);
+
+/**
+ * What a decided event has to publish, oldest first. A record is
+ * `{ kind, time, parentKey, keys, scans }`, and is dated at its last step.
+ *
+ * own        the operation itself
+ * unpacking  codes left a container without a disaggregation
+ * emptying   a container turned up without contents, which nobody saw here
+ * presence   an aggregation's parent was here before anything went into it
+ */
+export function recordsOf({ event, steps, outcomes }, interruptions) {
+  const { unpacks } = OPERATIONS[event.op];
+  const records = new Map();
+  function add(kind, stretch, parentKey, time, keys) {
+    const name = `${kind} ${stretch} ${parentKey}`;
+    if (!records.has(name)) {
+      records.set(name, { kind, time, parentKey, keys: [], scans: [] });
+    }
+    const record = records.get(name);
+    record.time = Math.max(record.time, time);
+    keys.forEach(key => record.keys.push(key));
+    return record;
+  }
+
+  // Each code's scan goes with the record of its last step.
+  const lastKind = steps[steps.length - 1]?.kind;
+  const scans = event.allChildren ? event.codes.map(code => ({ code })) : [];
+  for (const step of steps) {
+    const { listed, left, leftAt, broughtParent } = outcomes[step.position];
+    const time = leftAt ?? step.time;
+    const stretch = stretchOf(time, interruptions);
+    let own;
+    for (const { parentKey, keys } of left ?? []) {
+      if (!unpacks) {
+        const kind = parentKey === step.key ? 'emptying' : 'unpacking';
+        add(kind, stretch, parentKey, time, keys);
+      } else if (parentKey !== event.parentKey) {
+        own = add('own', stretch, parentKey, time, keys);
+      }
+    }
+    if (listed && leftAt !== undefined) {
+      const when = leftAt === step.scannedAt ? stretch : `at ${leftAt}`;
+      own = add('own', `left ${when}`, null, time, [listed]);
+    } else if (listed) {
+      // To EPCIS an empty list of children means all of them.
+      const keys = event.allChildren ? [] : [listed];
+      own = add('own', stretch, event.parentKey, time, keys);
+      records.delete(`presence ${stretch} null`);
+    } else if (broughtParent) {
+      add('presence', stretch, null, time, [step.key]);
+    }
+    const isScan = step.kind === lastKind && step.kind !== 'parent';
+    if (isScan && !outcomes[step.position].skipped) {
+      scans.push({ code: step.code, own, position: step.position });
+    }
+  }
+
+  const list = Array.from(records.values());
+  const ownRecords = list.filter(record => record.kind === 'own');
+  for (const { code, own = ownRecords[ownRecords.length - 1] } of scans) {
+    own?.scans.push(code);
+  }
+  for (const { own, position } of scans) {
+    outcomes[position]?.contents?.forEach(key => own.keys.push(key));
+  }
+  const ownTimes = new Set(
+    list
+      .filter(({ kind }) => kind === 'own' || kind === 'presence')
+      .map(record => record.time),
+  );
+  for (const record of list) {
+    if (record.kind === 'unpacking' || record.kind === 'emptying') {
+      record.keys.sort();
+      record.time -= ownTimes.has(record.time) ? UNPACKING_LEAD_MS : 0;
+    }
+    // A container is listed by its own step, and by that of a code inside it.
+    record.keys = Array.from(new Set(record.keys));
+  }
+  return list.sort((a, b) => a.time - b.time);
+}

@@ -1,0 +1,101 @@
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+import fp from 'fastify-plugin';
+import { createInOrder } from '../../core/index.js';
+import { moveSomeContents } from './moveContents.js';
+import { readingScope, writingScope } from './scope.js';
+
+/**
+ * `app.ledger.read` and `app.ledger.write` each take a tenant's id and run
+ * `work(scope)` in a transaction.
+ */
+export default fp(async function ledger(app) {
+  const { dialect, now } = app;
+
+  /** Runs each tenant's work one at a time. */
+  function queued(begin, scopeOf) {
+    const queues = new Map();
+    return (tenantId, work) => {
+      if (!queues.has(tenantId)) {
+        queues.set(tenantId, createInOrder());
+      }
+      return queues.get(tenantId)(() =>
+        begin().execute(async db =>
+          work(await scopeOf({ db, dialect, now }, tenantId)),
+        ),
+      );
+    };
+  }
+
+  // A tenant's writers wait here, not on its lock with a pooled connection each.
+  const locked = queued(() => app.db.transaction(), writingScope);
+
+  // Pages are built on this thread. Side by side they would come no sooner, and
+  // each statement of the writer that holds the lock would wait for them all.
+  const read = queued(
+    () =>
+      app.db
+        .transaction()
+        .setAccessMode('read only')
+        .setIsolationLevel('repeatable read'),
+    readingScope,
+  );
+
+  const tell = (tenantId, news) =>
+    news.forEach((sites, type) => app.notify(tenantId, type, sites));
+
+  /** A transaction for each chunk, so that other requests are served in between. */
+  async function moveContents(tenantId, version) {
+    const news = new Map();
+    for (let more = true; more;) {
+      await nextLoopTurn();
+      more = await locked(tenantId, scope =>
+        moveSomeContents({ ...scope, news }, version),
+      );
+    }
+    tell(tenantId, news);
+  }
+
+  const underWay = new Map();
+
+  /** Resolves when all contents have followed the containers that a version moved. */
+  function finishMove(tenantId, version) {
+    const name = `${tenantId} ${version}`;
+    if (!underWay.has(name)) {
+      underWay.set(
+        name,
+        moveContents(tenantId, version).finally(() => underWay.delete(name)),
+      );
+    }
+    return underWay.get(name);
+  }
+
+  /** For a move that a process may have left when it died. */
+  const resumeMove = (tenantId, version) =>
+    finishMove(tenantId, version).catch(error =>
+      app.log.warn({ err: error }, 'could not finish moving stock'),
+    );
+
+  async function write(tenantId, work) {
+    const { scope, result } = await locked(tenantId, async opened => ({
+      scope: opened,
+      result: await work(opened),
+    }));
+    if (scope.unfinishedMove) {
+      await finishMove(tenantId, scope.unfinishedMove);
+    }
+    tell(tenantId, scope.news);
+    return result;
+  }
+
+  app.decorate('ledger', { read, write, resumeMove });
+
+  app.addHook('onReady', async () => {
+    const moves = await app.db
+      .selectFrom('stockMoves')
+      .select(['tenantId', 'version'])
+      .distinct()
+      .execute();
+    moves.forEach(({ tenantId, version }) => resumeMove(tenantId, version));
+  });
+  app.addHook('onClose', () => Promise.allSettled(underWay.values()));
+});

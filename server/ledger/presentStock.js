@@ -1,0 +1,148 @@
+import { copyOf, OPERATIONS, partsOf } from '../../core/index.js';
+import { entryBefore, PRESENT, samePlace } from './history.js';
+import { Rows } from './json.js';
+import { moveSomeContents, queueContents } from './moveContents.js';
+import { addToSite, logChanges, showToSite } from './siteViews.js';
+import {
+  countInTotals,
+  LABEL_COLUMNS,
+  labelValuesOf,
+  readStock,
+} from './stockTable.js';
+
+const SHARED = [
+  'parent_key',
+  'state',
+  'site_gln',
+  'shipment_id',
+  ...LABEL_COLUMNS,
+  'levels_inside',
+  'earliest_inside',
+  'version',
+];
+const TIMES = ['moved_at', 'updated_at'];
+
+const idsOf = codes => codes.map(code => code.id);
+
+/** The codes whose history ends differently, with their containers read. */
+export async function changedCodesOf(history) {
+  const codes = Array.from(history.codes.values()).filter(
+    code => code.heldMore || code.differsAt(PRESENT),
+  );
+  await history.read(
+    codes.map(code => code.key),
+    PRESENT,
+  );
+  return codes;
+}
+
+function rowsOf({ tenantId, version }, history, codes, own) {
+  const rows = new Rows('stock', [...SHARED, 'tenant_id', 'gtin'], own);
+  for (const code of codes) {
+    const { key } = code;
+    const entry = history.entryAt(key, PRESENT) ?? copyOf({ key });
+    const movedAt = entryBefore(code.rows, PRESENT)?.updatedAt ?? 0;
+    rows.add(
+      [
+        entry.parentKey,
+        entry.state,
+        entry.siteGln,
+        entry.state === 'shipped' ? entry.placedBy : null,
+        ...labelValuesOf(entry),
+        code.levelsInside,
+        code.earliestInside,
+        version,
+        tenantId,
+        partsOf(key).gtin ?? null,
+      ],
+      code.id
+        ? [movedAt, entry.updatedAt, key, code.id]
+        : [movedAt, entry.updatedAt, key],
+    );
+  }
+  return rows;
+}
+
+/** Writes the rows of changed codes, and of new ones, which get their ids. */
+export async function writeStock(scope, history, changed) {
+  const stored = changed.filter(code => code.id);
+  await countInTotals(scope, idsOf(stored), -1);
+  await rowsOf(scope, history, stored, [...TIMES, 'key', 'id']).insert(scope, {
+    key: ['id'],
+    updated: [...SHARED, ...TIMES],
+  });
+
+  const fresh = Array.from(history.codes.values()).filter(code => !code.id);
+  if (fresh.length > 0) {
+    await rowsOf(scope, history, fresh, [...TIMES, 'key']).insert(scope);
+    const keys = fresh.map(code => code.key);
+    for (const { key, id } of await readStock(scope, keys, ['key', 'id'])) {
+      history.codes.get(key).id = id;
+    }
+  }
+  await countInTotals(scope, idsOf(changed), 1);
+}
+
+/** Adds to each site's view the codes that it scanned, and those that came to it. */
+async function widenViews(scope, { history, subject, arrivals }, changed) {
+  const isChanged = new Set(changed);
+  const views = new Map();
+  function add(siteGln, code, time) {
+    if (!views.has(siteGln)) {
+      views.set(siteGln, { logged: new Set(), others: [] });
+    }
+    if (isChanged.has(code)) {
+      views.get(siteGln).logged.add(code.id);
+    }
+    if (!isChanged.has(code) || time !== null) {
+      views.get(siteGln).others.push([code.id, time]);
+    }
+  }
+
+  const { event, steps } = subject;
+  if (!OPERATIONS[event.op].onlyCounts && scope.sites.has(event.siteGln)) {
+    for (const { key } of steps) {
+      const code = history.codes.get(key);
+      if (code.rows.length > 0) {
+        add(event.siteGln, code, null);
+      }
+    }
+  }
+  for (const { key, time, siteGln } of arrivals) {
+    const code = history.codes.get(key);
+    // Contents are shown to the site where their container is when they follow it.
+    const contentsFollow =
+      code.levelsInside === 0 ||
+      (isChanged.has(code) &&
+        history.entryAt(key, PRESENT)?.siteGln === siteGln &&
+        code.events.every(other => other.lastTime < time));
+    add(siteGln, code, contentsFollow ? null : time);
+  }
+
+  for (const [siteGln, { logged }] of views) {
+    await addToSite(scope, siteGln, Array.from(logged));
+  }
+  for (const [siteGln, { others }] of views) {
+    await showToSite(scope, siteGln, others);
+  }
+}
+
+/**
+ * Tells the sites what a replay changed, and has contents follow their
+ * containers. If those are too many for now, `scope.unfinishedMove` says so.
+ */
+export async function spreadChanges(scope, replay, changed) {
+  await widenViews(scope, replay, changed);
+  await logChanges(scope, idsOf(changed));
+  const moved = changed.filter(
+    ({ wasContainer, rows, storedRows }) =>
+      wasContainer &&
+      !samePlace(entryBefore(rows, PRESENT), entryBefore(storedRows, PRESENT)),
+  );
+  if (moved.length > 0) {
+    const version = scope.unfinishedMove ?? scope.version;
+    await queueContents(scope, idsOf(moved), version);
+    const more = await moveSomeContents(scope, version);
+    scope.unfinishedMove = more ? version : undefined;
+  }
+}

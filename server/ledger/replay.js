@@ -1,0 +1,157 @@
+import { isDeepStrictEqual } from 'node:util';
+import TinyQueue from 'tinyqueue';
+import { byStepOrder, decideStep } from '../../core/index.js';
+import { ChangedCodes } from './changedCodes.js';
+import { DecidedEvent, readDecided } from './decidedEvent.js';
+import { History, justAfter, sameRow } from './history.js';
+import { HistoryView } from './historyView.js';
+
+/** The codes to which a step with this outcome may have given a row. */
+function keysWrittenBy({ key, event }, { listed, left } = {}) {
+  const keys = [key];
+  for (const other of [event.parentKey, listed]) {
+    if (other && other !== key) {
+      keys.push(other);
+    }
+  }
+  return left ? keys.concat(...left.map(link => link.keys)) : keys;
+}
+
+/**
+ * Puts one event's steps into history, or a voided event's out of it, and then
+ * goes forward in time deciding again only the steps that this can change. It
+ * works in memory and writes nothing.
+ *
+ * events     by id, each DecidedEvent that had to be read
+ * arrivals   `{ key, time, siteGln }`: a code came to a site, or set out for it
+ */
+export class Replay {
+  static async of(scope, event) {
+    const replay = new Replay(scope, new DecidedEvent(scope, event));
+    await replay.run();
+    return replay;
+  }
+
+  constructor(scope, subject) {
+    this.scope = scope;
+    this.subject = subject;
+    this.events = new Map([[subject.event.id, subject]]);
+    this.arrivals = [];
+    this.history = new History(scope, subject.firstTime);
+    this.view = new HistoryView(this.history);
+    this.changed = new ChangedCodes(this.history);
+    this.queue = new TinyQueue([], byStepOrder);
+  }
+
+  async run() {
+    const { changed, queue, subject } = this;
+    await this.enqueue(subject, subject.steps);
+    for (;;) {
+      const due = changed.nextEventUpTo(queue.peek()?.time ?? Infinity);
+      if (due) {
+        const decided = await this.eventById(due.id);
+        const steps =
+          due.role === 'scanned' ? decided.stepsOn(due.key) : decided.steps;
+        await this.enqueue(
+          decided,
+          steps.filter(step => byStepOrder(step, changed.moment) > 0),
+        );
+      } else if (queue.length > 0) {
+        await this.decide(queue.pop());
+      } else {
+        return;
+      }
+    }
+  }
+
+  /** The subject's id, and those of the events that had a step decided again. */
+  decidedIds() {
+    return Array.from(this.events.values())
+      .filter(decided => decided === this.subject || decided.queued.size > 0)
+      .map(decided => decided.event.id);
+  }
+
+  async eventById(id) {
+    if (!this.events.has(id)) {
+      this.events.set(id, await readDecided(this.scope, id));
+    }
+    return this.events.get(id);
+  }
+
+  /** Queues steps once each, and reads their codes together. */
+  async enqueue(decided, steps) {
+    const fresh = steps.filter(step => !decided.queued.has(step));
+    for (const step of fresh) {
+      decided.queued.add(step);
+      this.queue.push(step);
+    }
+    await this.readFor(decided, fresh);
+  }
+
+  readFor({ outcomes }, steps) {
+    const { history } = this;
+    return history.readUntilFound(missing => {
+      for (const step of steps) {
+        for (const key of keysWrittenBy(step, outcomes[step.position])) {
+          history.findMissing(key, step, missing);
+        }
+      }
+    });
+  }
+
+  async decide(step) {
+    const { history, view } = this;
+    const { event, key, position } = step;
+    const decided = this.events.get(event.id);
+    const earlier = decided.outcomes[position];
+    await this.readFor(decided, [step]);
+    view.moveTo(step);
+    const { changes, outcome } = event.voided
+      ? { changes: [], outcome: {} }
+      : await view.answer(() => decideStep(step, view));
+
+    const containers = view
+      .ancestorsOf(key)
+      .concat(event.parentKey ? view.ancestorsOf(event.parentKey) : []);
+    if (containers.length > 0 && !event.voided) {
+      outcome.containers = containers;
+    }
+    if (!earlier || !isDeepStrictEqual(earlier, outcome)) {
+      decided.revise(step, outcome, history);
+    }
+
+    const moves = changes
+      .map(entry => ({ entry, from: view.get(entry.key) }))
+      .filter(({ entry, from }) => !sameRow(entry, from));
+    const unwritten = new Set(keysWrittenBy(step, earlier));
+    const touched = Array.from(unwritten);
+    for (const { entry, from } of moves) {
+      if (!unwritten.delete(entry.key)) {
+        touched.push(entry.key);
+      }
+      this.record(step, entry, from);
+    }
+    unwritten.forEach(other => history.codes.get(other).record(step));
+    this.changed.advance(justAfter(step), touched);
+    history.forgetUnchanged(view.readKeys);
+  }
+
+  record(step, entry, from) {
+    const { event, time } = step;
+    const { key, placedBy, siteGln } = entry;
+    const isNews = this.history.codes.get(key).record(step, entry);
+    this.history.noteParent(entry);
+    if (placedBy !== event.id) {
+      return;
+    }
+    // The rest of a container's contents arrived when this step was first decided.
+    const keys = isNews ? [key] : this.changed.inside(key);
+    for (const gln of new Set([event.siteGln, siteGln])) {
+      if (gln !== from?.siteGln && this.scope.sites.has(gln)) {
+        for (const arrived of keys) {
+          this.arrivals.push({ key: arrived, time, siteGln: gln });
+        }
+      }
+    }
+  }
+}

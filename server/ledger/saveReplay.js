@@ -1,0 +1,69 @@
+import { interruptionsOf, recordsOf } from '../../core/epcis/index.js';
+import { updateEvent } from './eventTable.js';
+import { reviewFlags } from './flags.js';
+import { writeHistory } from './historyTable.js';
+import { changedCodesOf, spreadChanges, writeStock } from './presentStock.js';
+import { publishRecords } from './records.js';
+import { overlappingEvents, writeSteps } from './stepsTable.js';
+
+/** True if the times at which `other` came between an event's steps have changed. */
+function noteInterruptions(decided, other) {
+  const { interruptions } = decided;
+  const { id } = other.event;
+  const before = String(interruptions[id] ?? []);
+  const times = interruptionsOf(decided, other);
+  interruptions[id] = times.length > 0 ? times : undefined;
+  return String(times) !== before;
+}
+
+/** The events whose records may have to be split or joined. */
+async function findInterrupted(scope, replay, revised) {
+  const interrupted = new Set();
+  for (const decided of revised) {
+    for (const id of await overlappingEvents(scope, decided)) {
+      const other = await replay.eventById(id);
+      if (noteInterruptions(decided, other)) {
+        interrupted.add(decided);
+      }
+      if (noteInterruptions(other, decided)) {
+        interrupted.add(other);
+      }
+    }
+  }
+  return interrupted;
+}
+
+async function reviseRecords(scope, replay) {
+  const revised = Array.from(replay.events.values()).filter(
+    decided => decided.isRevised,
+  );
+  const interrupted = await findInterrupted(scope, replay, revised);
+  for (const decided of new Set([...revised, ...interrupted])) {
+    const { event, outcomes, interruptions } = decided;
+    if (!decided.outcomesAreStored || interrupted.has(decided)) {
+      await updateEvent(scope, 'eventDetails', event, {
+        outcomes: JSON.stringify(outcomes),
+        interruptions: JSON.stringify(interruptions),
+      });
+    }
+    const times = Object.values(interruptions).flatMap(some => some ?? []);
+    await publishRecords(scope, event, recordsOf(decided, times));
+  }
+}
+
+/** Stores all that a replay has changed. `checks` add their flags to the steps'. */
+export async function saveReplay(scope, replay, checks) {
+  const { history } = replay;
+  const changed = await changedCodesOf(history);
+  await writeStock(scope, history, changed);
+  await writeHistory(scope, history);
+  await writeSteps(scope, replay);
+  await spreadChanges(scope, replay, changed);
+  await reviseRecords(scope, replay);
+  await reviewFlags(
+    scope,
+    replay.decidedIds(),
+    id => replay.eventById(id),
+    checks,
+  );
+}
