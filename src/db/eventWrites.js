@@ -49,12 +49,7 @@ export function eventWrites({
     const tzOffset = moment(eventTime).format('Z');
     const timed = { ...event, eventTime, tzOffset, codes };
     const view = await new StockView().load(keysOf(timed), source);
-    const {
-      before,
-      flags,
-      effect,
-      skipped = effect.skipped,
-    } = applyEvent(timed, view);
+    const { before, flags, skipped } = applyEvent(timed, view);
     if (skipped.length > 0) {
       throw failure('has_problems', 'Some codes can no longer be confirmed');
     }
@@ -66,10 +61,7 @@ export function eventWrites({
       flags,
       codeCount: codes.length,
     };
-    if (
-      OPERATIONS[event.op].effect === 'count' ||
-      !(await overlapsOthers(timed))
-    ) {
+    if (OPERATIONS[event.op].onlyCounts || !(await overlapsOthers(timed))) {
       return { fields, view, changes: changesOnTop(before, view) };
     }
     const { changes, results } = await applyLocal([
@@ -94,7 +86,7 @@ export function eventWrites({
           eventTime,
         );
         let findings = [];
-        if (OPERATIONS[event.op].effect === 'count') {
+        if (OPERATIONS[event.op].onlyCounts) {
           const { missing, extra, ...report } = await inventoryOf(
             event,
             codes,

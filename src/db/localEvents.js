@@ -1,4 +1,4 @@
-import { applyEvent, keysOf, StockView } from '../../core/index.js';
+import { applyEvents, keysOf, StockView } from '../../core/index.js';
 import { IS_CHANGED_HERE, valuesOf } from './stockRows.js';
 
 // The phone shows the server's stock with the steps of its own events on top,
@@ -63,15 +63,7 @@ export async function applyLocalEvents({
     }
   }
 
-  const before = new Map();
-  const results = [];
-  for (const event of [...events].sort((a, b) => a.eventTime - b.eventTime)) {
-    const result = applyEvent(event, view);
-    results[events.indexOf(event)] = result;
-    result.before.forEach(
-      (entry, key) => before.has(key) || before.set(key, entry),
-    );
-  }
+  const { before, results } = applyEvents(events, view);
   before.forEach((entry, key) => remember(key, entry));
   const changes = Array.from(stored, ([key, from]) => ({
     key,
