@@ -93,3 +93,11 @@ export function readName(field, text) {
   }
   return name;
 }
+
+export function readLot(field, text) {
+  const lot = text.trim();
+  if (lot === '' || lot.length > MAX_NAME_LENGTH) {
+    throw invalid('Give the lot as it is printed on the label.', field);
+  }
+  return lot;
+}

@@ -60,3 +60,7 @@ export async function findOwners({ db }, tenantId, gtins) {
     ...others.filter(p => p.altGtins.some(gtin => wanted.has(gtin))),
   ]);
 }
+
+/** The product that a GTIN stands for. One that is in no product has no name. */
+export const productOf = async (app, tenantId, gtin) =>
+  (await findOwners(app, tenantId, [gtin])).get(gtin) ?? { gtin, altGtins: [] };

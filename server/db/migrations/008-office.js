@@ -1,6 +1,6 @@
 const DEVICE_SESSION_LIFE_MS = 30 * 24 * 60 * 60 * 1000;
 
-export default () => [
+const deviceUsers = [
   // Sessions cannot say who used a lost phone: a new password deletes them.
   `create table device_users (
     tenant_id text not null references tenants (id),
@@ -19,3 +19,26 @@ export default () => [
     ) as known
     group by tenant_id, device_id, user_id`,
 ];
+
+const holds = [
+  `create table holds (
+    id text primary key,
+    tenant_id text not null references tenants (id),
+    gtin text not null,
+    lot text not null,
+    reason text not null,
+    allowed_glns text not null,
+    placed_by text not null references users (id),
+    placed_at bigint not null,
+    lifted_by text references users (id),
+    lifted_at bigint
+  )`,
+  'create index holds_by_tenant on holds (tenant_id, lifted_at)',
+];
+
+// A site's totals keep a row of zero for every lot that it has ever had.
+const totals = `create index totals_in_stock
+  on stock_totals (tenant_id, site_gln, state, gtin, lot, expiry, units)
+  where state = 'inStock' and units > 0`;
+
+export default () => [...deviceUsers, ...holds, totals];

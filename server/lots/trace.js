@@ -1,0 +1,116 @@
+import { sql } from 'kysely';
+import { routeOf } from '../../core/index.js';
+import { summaryOf } from '../ledger/eventTable.js';
+import { jsonRows } from '../ledger/json.js';
+import { readStock } from '../ledger/stockTable.js';
+import { summed } from './summed.js';
+
+const FOREVER = sql.lit(Number.MAX_SAFE_INTEGER);
+
+// A pallet that nobody has looked into counts as its label says.
+const codesOfLot = ({ tenantId }, { gtins, lot }) => sql`
+  select id, key, parent_key, state, site_gln as gln, shipment_id, expiry,
+    coalesce(gtin, content_gtin) as gtin,
+    case when gtin is null then coalesce(content_count, 0) else 1 end as count
+  from stock where lot = ${lot} and tenant_id = ${tenantId} and state is not null
+    and coalesce(gtin, case when contents_known = 0 then content_gtin end)
+      in (${sql.join(gtins)})`;
+
+/** The keys of the containers around each of some containers, from itself outwards. */
+async function nestingOf(scope, keys) {
+  const parents = new Map();
+  let wanted = keys;
+  while (wanted.length > 0) {
+    const rows = await readStock(
+      scope,
+      [...new Set(wanted)],
+      ['key', 'parentKey'],
+    );
+    rows.forEach(({ key, parentKey }) => parents.set(key, parentKey));
+    wanted = rows
+      .map(row => row.parentKey)
+      .filter(key => key && !parents.has(key));
+  }
+  const chainFrom = key => (key ? [key, ...chainFrom(parents.get(key))] : []);
+  return new Map([...parents.keys()].map(key => [key, chainFrom(key)]));
+}
+
+async function eventsById({ db, dialect, tenantId }, ids) {
+  const { lookUp, texts } = jsonRows(dialect);
+  const { rows } = await sql`
+    select e.* from ${texts(JSON.stringify([...new Set(ids)]))} as wanted cross join
+    ${lookUp('events', 'e', sql`e.tenant_id = ${tenantId} and e.id = wanted.value`)}
+  `.execute(db);
+  return new Map(rows.map(row => [row.id, summaryOf(row)]));
+}
+
+/**
+ * Each code of `lot`, which is `{ gtins, lot }`: where it is, in which
+ * `containers`, by which `shipment`, and the `originGln` of its first event.
+ */
+export async function unitsOfLot(scope, lot) {
+  const { rows } = await sql`
+    select unit.*, (select event_id from history where code_id = unit.id
+      order by time, event_id, position limit 1) as first_event_id
+    from (${codesOfLot(scope, lot)}) as unit
+  `.execute(scope.db);
+  const nesting = await nestingOf(
+    scope,
+    rows.map(row => row.parentKey).filter(Boolean),
+  );
+  const events = await eventsById(
+    scope,
+    rows.flatMap(row => [row.firstEventId, row.shipmentId]),
+  );
+  return rows.map(({ firstEventId, ...unit }) => ({
+    ...unit,
+    containers: nesting.get(unit.parentKey) ?? [],
+    shipment: events.get(unit.shipmentId),
+    originGln: routeOf(events.get(firstEventId)).sourceGln,
+  }));
+}
+
+/** The events that received, shipped or destroyed any of a lot, each with its `count`. */
+async function movementsOf(scope, lot) {
+  const { lookUp } = jsonRows(scope.dialect);
+  // A unit's carriers are itself and, for a span of time, each container around it.
+  const { rows } = await sql`
+    with recursive carriers (unit_id, count, id, since, until) as (
+      select id, count, cast(id as bigint), cast(0 as bigint), cast(${FOREVER} as bigint)
+      from (${codesOfLot(scope, lot)}) as unit
+      union all
+      select c.unit_id, c.count, h.parent_id,
+        case when h.time > c.since then h.time else c.since end,
+        case when h.until < c.until then h.until else c.until end
+      from carriers c cross join ${lookUp('history', 'h', sql`h.code_id = c.id and h.parent_id is not null and h.until > c.since and h.time < c.until`)}
+    )
+    select event_id, cast(sum(count) as bigint) as count from (
+      select distinct c.unit_id, c.count, h.event_id
+      from carriers c cross join ${lookUp('history', 'h', sql`h.code_id = c.id and h.placed_by = h.event_id and h.time >= c.since and h.time < c.until`)}
+    ) as moves group by event_id
+  `.execute(scope.db);
+  const events = await eventsById(
+    scope,
+    rows.map(row => row.eventId),
+  );
+  return rows
+    .map(({ eventId, count }) => ({ ...events.get(eventId), count }))
+    .filter(event => !event.parentKey)
+    .sort((a, b) => a.eventTime - b.eventTime || a.version - b.version);
+}
+
+export async function traceLot(scope, lot) {
+  const units = await unitsOfLot(scope, lot);
+  return {
+    expiries: [...new Set(units.map(unit => unit.expiry))]
+      .filter(Boolean)
+      .sort(),
+    origins: summed(units, ({ originGln }) => ({ gln: originGln })),
+    places: summed(units, ({ state, gln }) => ({ gln, state })),
+    containers: summed(
+      units.filter(unit => unit.parentKey),
+      ({ gln, state, containers }) => ({ gln, state, keys: containers }),
+    ),
+    movements: await movementsOf(scope, lot),
+  };
+}
