@@ -9,12 +9,16 @@ export const FLAGS = {
   not_in_stock: 'Not in stock',
   already_in_stock: 'Already in stock',
   expired: 'Expired',
-  left_parent: 'Left its container',
+  label_differs: 'Lot or expiry differs',
+  other_source: 'In stock at another site',
+  never_shipped: 'Never shipped',
+  contents_left: 'Contents left behind',
   not_in_parent: 'Not in that container',
   at_destination: 'Already at destination',
   destroyed: 'Destroyed earlier',
   cycle: 'Inside itself',
   too_deep: 'Nested too deep',
+  on_hold: 'On hold',
   future_time: 'Clock ahead',
 };
 

@@ -12,7 +12,9 @@ const columnsOf = products => ({
 
 /** Scanned codes or stock entries, with further `columns` after the common ones. */
 export default function CodeTable({ columns, ...table }) {
-  const products = useProductNames();
+  const products = useProductNames(
+    table.rows.map(row => partsOf(row.key).gtin),
+  );
   return (
     <Table
       {...table}

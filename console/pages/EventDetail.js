@@ -3,10 +3,12 @@ import { OPERATIONS } from '../../core/operations.js';
 import CodeLink from '../components/CodeLink.js';
 import CodeTable from '../components/CodeTable.js';
 import Facts from '../components/Facts.js';
+import FlaggedCodes from '../components/FlaggedCodes.js';
+import KeyList from '../components/KeyList.js';
 import Loaded from '../components/Loaded.js';
 import Section from '../components/Section.js';
-import Table from '../components/Table.js';
 import Time from '../components/Time.js';
+import VoidEvent from '../components/VoidEvent.js';
 import { usePlaceNames, useQuery } from '../queries.js';
 import { capitalised, FLAGS } from '../words.js';
 
@@ -22,34 +24,27 @@ const reasonOf = ({ op, reason }) =>
     ? capitalised(reason.replaceAll('_', ' '))
     : reason;
 
-const keyList = (title, count, keys = []) =>
-  count > 0 &&
-  keys.length > 0 && (
-    <Section
-      key={title}
-      title={`${title}: ${count}`}
-      about={keys.length < count && `The first ${keys.length} are listed.`}
-    >
-      <Table
-        rows={keys}
-        rowKey={key => key}
-        columns={{ Code: key => <CodeLink value={key} /> }}
-      />
-    </Section>
-  );
-
 export default function EventDetail() {
   const query = useQuery(`/events/${useParams().id}`);
   const placeName = usePlaceNames();
 
   const detail = ({ report, flags, ...event }) => (
     <>
+      {event.voided && (
+        <p className="notice danger" role="status">
+          <span>
+            Voided by {event.voided.by} on <Time value={event.voided.at} />:{' '}
+            {event.voided.reason}
+          </span>
+        </p>
+      )}
       <Facts
         facts={{
           Operation: capitalised(event.op),
           Location: placeName(event.siteGln),
           Counterpart: placeName(event.counterpartGln),
           Container: event.parentKey && <CodeLink value={event.parentKey} />,
+          'Order number': event.orderNumber,
           Reason: reasonOf(event),
           Confirmed: <Time value={event.eventTime} />,
           Received: <Time value={event.recordTime} />,
@@ -61,9 +56,15 @@ export default function EventDetail() {
           Extra: report?.extraCount,
         }}
       />
-      {flags.map(({ flag, count, keys }) => keyList(FLAGS[flag], count, keys))}
-      {keyList('Missing', report?.missingCount, report?.missing)}
-      {keyList('Extra', report?.extraCount, report?.extra)}
+      {flags.map(flag => (
+        <FlaggedCodes key={flag.flag} eventId={event.id} {...flag} />
+      ))}
+      <KeyList
+        title="Missing"
+        count={report?.missingCount}
+        keys={report?.missing}
+      />
+      <KeyList title="Extra" count={report?.extraCount} keys={report?.extra} />
       <Section title={`Scanned codes: ${event.codeCount}`}>
         <CodeTable
           rows={event.codes}
@@ -79,7 +80,13 @@ export default function EventDetail() {
   );
 
   return (
-    <Section main title={query.data?.docNumber ?? 'Event'}>
+    <Section
+      main
+      title={query.data?.docNumber ?? 'Event'}
+      actions={
+        query.data && !query.data.voided && <VoidEvent event={query.data} />
+      }
+    >
       <Loaded query={query}>{detail}</Loaded>
     </Section>
   );

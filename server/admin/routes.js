@@ -1,16 +1,19 @@
 import { objectOf } from '../http/schemas.js';
 import labels from '../labels/routes.js';
+import codeHistory from './routes/codeHistory.js';
 import devices from './routes/devices.js';
 import diagnostics from './routes/diagnostics.js';
 import epcisTokens from './routes/epcisTokens.js';
+import eventList from './routes/eventList.js';
+import events from './routes/events.js';
 import { acceptSpreadsheets } from './routes/importing.js';
 import invitations from './routes/invitations.js';
 import locations from './routes/locations.js';
 import partners from './routes/partners.js';
 import pickLists from './routes/pickLists.js';
 import products from './routes/products.js';
-import records from './routes/records.js';
 import settings from './routes/settings.js';
+import stock from './routes/stock.js';
 import users from './routes/users.js';
 
 const GROUPS = [
@@ -23,7 +26,10 @@ const GROUPS = [
   settings,
   products,
   pickLists,
-  records,
+  eventList,
+  events,
+  stock,
+  codeHistory,
   epcisTokens,
   labels,
 ];

@@ -9,14 +9,15 @@ const covers = (note, { flag, count, keys }) =>
   count <= note.count &&
   keys.every(key => note.keys.includes(key));
 
-/** An event's flags, each with the `note` by which it was dealt with, if any. */
+/** An event's flags, each with `dealtWith` if a note covers it. */
 export const withNotes = ({ flags, flagNotes = [] }) =>
   flags.map(flag => ({
     ...flag,
-    note: flagNotes.findLast(note => covers(note, flag))?.note,
+    dealtWith: flagNotes.findLast(note => covers(note, flag))?.dealtWith,
   }));
 
-const hasOpenFlags = event => Number(withNotes(event).some(flag => !flag.note));
+const hasOpenFlags = event =>
+  Number(withNotes(event).some(flag => !flag.dealtWith));
 
 /** Has the next pull of the phone that sent an event bring its flags and void. */
 async function tellItsPhone(scope, { deviceId }) {
@@ -75,23 +76,23 @@ export async function reviewFlags(scope, eventIds, eventById, checks) {
   }
 }
 
-/** Marks one of an event's flags as dealt with. `note` is `{ text, by, at }`. */
-export async function noteFlag(scope, id, name, note) {
+/** Marks one of an event's flags as dealt with. `dealtWith` is `{ note, by, at }`. */
+export async function noteFlag(scope, id, name, dealtWith) {
   const event = await getSummary(scope, id);
   if (!event) {
     throw notFound('event');
   }
   const flag = withNotes(event).find(found => found.flag === name);
-  if (!flag || flag.note) {
+  if (!flag || flag.dealtWith) {
     throw new ApiError(
       409,
       'flag_closed',
       flag
-        ? `${flag.note.by} has already dealt with this flag.`
+        ? `${flag.dealtWith.by} has already dealt with this flag.`
         : 'The event does not have this flag any more.',
     );
   }
-  const flagNotes = [...event.flagNotes, { ...flag, note }];
+  const flagNotes = [...event.flagNotes, { ...flag, dealtWith }];
   await updateEvent(scope, 'events', event, {
     flagNotes: JSON.stringify(flagNotes),
     hasOpenFlags: hasOpenFlags({ ...event, flagNotes }),

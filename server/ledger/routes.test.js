@@ -29,7 +29,7 @@ beforeEach(async () => {
 });
 
 const bodyOf = (op, keys, options, from = warehouse) =>
-  eventBody(from, op, keys, { at: (clock += 1000), ...options });
+  eventBody(from, op, keys, { at: (clock += 10000), ...options });
 const post = (body, from = warehouse) =>
   call(server, 'POST', '/events', { token: from.accessToken, body });
 const send = (op, keys, options, from) =>

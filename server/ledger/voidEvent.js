@@ -1,15 +1,17 @@
+import { sql } from 'kysely';
 import { flagsOf } from '../../core/index.js';
 import { ApiError, notFound } from '../errors.js';
 import { EVENT_CHECKS } from './eventChecks.js';
 import { getEvent, updateEvent } from './eventTable.js';
 import { PRESENT } from './history.js';
+import { withCodesInside } from './historyTable.js';
+import { jsonRows } from './json.js';
 import { changedCodesOf } from './presentStock.js';
-import { countContents } from './queries.js';
 import { Replay } from './replay.js';
 import { saveReplay } from './saveReplay.js';
 import { raiseVersion } from './scope.js';
 
-const MOST_LISTED = 100;
+const MOST_LISTED = 10;
 const SHOWN = ['state', 'siteGln', 'parentKey', 'lot', 'expiry'];
 
 async function replayWithout(scope, id, voided) {
@@ -36,6 +38,17 @@ export async function voidEvent(scope, id, voided) {
     voided: JSON.stringify(voided),
   });
   await saveReplay(scope, replay, EVENT_CHECKS);
+}
+
+/** How many codes are now inside some containers, apart from those in `exceptIds`. */
+async function countContents(scope, ids, exceptIds) {
+  const roots = ids.map(id => [id, PRESENT.time - 1]);
+  const { rows } = await sql`
+    ${withCodesInside(scope, roots)}
+    select count(*) as count from inside
+    where not (id ${jsonRows(scope.dialect).amongIds(exceptIds)})
+  `.execute(scope.db);
+  return rows[0].count;
 }
 
 const shownOf = entry =>

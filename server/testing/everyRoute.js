@@ -97,6 +97,8 @@ function examplesFor({ demo, phone, ids, serial }) {
     'PUT /admin/api/products/:gtin': [product],
     'POST /admin/api/picklists': [pickList],
     'PUT /admin/api/picklists/:id': [pickList],
+    'POST /admin/api/events/:id/void': [{ reason: 'Wrong pallet' }],
+    'POST /admin/api/events/:id/flags': [{ flag: 'expired', note: 'Seen' }],
     'GET /admin/api/stock': [{ siteGln: LOCATIONS.warehouse.gln }],
     'GET /admin/api/history': [{ code: uriOf(item(serial)) }],
   };

@@ -1,0 +1,36 @@
+import { OPERATION_NAMES } from '../../../core/operations.js';
+import { objectOf, TEXT } from '../../http/schemas.js';
+import { listEvents } from '../../reports/listEvents.js';
+import { PAGE_SIZE, pageOf, shownEvent } from '../pages.js';
+import { BOOLEAN, TYPED } from '../schemas.js';
+
+export default function eventList(app, route) {
+  route(
+    'GET',
+    '/events',
+    {
+      summary: 'List events, newest first',
+      querystring: objectOf(
+        {},
+        {
+          op: { ...TEXT, enum: OPERATION_NAMES },
+          siteGln: TYPED,
+          flagged: BOOLEAN,
+          open: {
+            ...BOOLEAN,
+            description: 'With a flag that nobody has dealt with',
+          },
+          cursor: TYPED,
+        },
+      ),
+      reply: pageOf('events'),
+    },
+    async (tenantId, { query }) => {
+      const { events, cursor } = await listEvents(app, tenantId, {
+        ...query,
+        limit: PAGE_SIZE,
+      });
+      return { events: events.map(shownEvent), cursor: cursor ?? undefined };
+    },
+  );
+}

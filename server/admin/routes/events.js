@@ -1,0 +1,100 @@
+import { MAX_REASON_LENGTH } from '../../../core/index.js';
+import { invalid, notFound } from '../../errors.js';
+import { objectOf, TEXT } from '../../http/schemas.js';
+import { getEvent } from '../../ledger/eventTable.js';
+import { noteFlag } from '../../ledger/flags.js';
+import { previewVoid, voidEvent } from '../../ledger/voidEvent.js';
+import { RECORD, shownEvent } from '../pages.js';
+import { BY_ID, withIsoTimes } from '../schemas.js';
+
+const REMARK = { ...TEXT, maxLength: MAX_REASON_LENGTH };
+
+async function userName({ db }, tenantId, id) {
+  const user = await db
+    .selectFrom('users')
+    .select('name')
+    .where(eb => eb.and({ tenantId, id }))
+    .executeTakeFirst();
+  return user?.name;
+}
+
+/** What an administrator wrote in a field of the body, with who and when. */
+export async function signed(app, { auth, body }, field) {
+  const text = body[field].trim();
+  if (!text) {
+    throw invalid(`A ${field} is needed.`, field);
+  }
+  return {
+    [field]: text,
+    by: await userName(app, auth.tenantId, auth.userId),
+    at: new Date(app.now()).toISOString(),
+  };
+}
+
+const idIn = ({ params }) => params.id.toLowerCase();
+
+export default function events(app, route) {
+  route(
+    'GET',
+    '/events/:id',
+    { summary: 'One event with its codes', params: BY_ID, reply: RECORD },
+    async (tenantId, request) => {
+      const event = await getEvent({ db: app.db, tenantId }, idIn(request), [
+        'report',
+      ]);
+      if (!event) {
+        throw notFound('event');
+      }
+      return shownEvent({
+        ...event,
+        userName: await userName(app, tenantId, event.userId),
+        parent: event.parent && withIsoTimes(event.parent),
+        codes: event.codes.map(withIsoTimes),
+      });
+    },
+  );
+
+  route(
+    'GET',
+    '/events/:id/void',
+    {
+      summary: 'What voiding an event would change',
+      params: BY_ID,
+      reply: RECORD,
+    },
+    (tenantId, request) =>
+      app.ledger.read(tenantId, scope => previewVoid(scope, idIn(request))),
+  );
+
+  route(
+    'POST',
+    '/events/:id/void',
+    {
+      summary: 'Void a mistaken event. It stays on record, with no effect',
+      params: BY_ID,
+      body: objectOf({ reason: REMARK }),
+    },
+    async (tenantId, request) => {
+      const voided = await signed(app, request, 'reason');
+      await app.ledger.write(tenantId, scope =>
+        voidEvent(scope, idIn(request), voided),
+      );
+    },
+  );
+
+  route(
+    'POST',
+    '/events/:id/flags',
+    {
+      summary: "Mark one of an event's flags as dealt with",
+      params: BY_ID,
+      body: objectOf({ flag: TEXT, note: REMARK }),
+    },
+    async (tenantId, request) => {
+      const note = await signed(app, request, 'note');
+      await app.ledger.write(tenantId, scope =>
+        noteFlag(scope, idIn(request), request.body.flag, note),
+      );
+    },
+  );
+}
