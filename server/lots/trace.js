@@ -3,18 +3,16 @@ import { routeOf } from '../../core/index.js';
 import { summaryOf } from '../ledger/eventTable.js';
 import { jsonRows } from '../ledger/json.js';
 import { readStock } from '../ledger/stockTable.js';
+import { PRODUCT_OF_CODE, UNITS_OF_CODE } from '../stock/columns.js';
 import { summed } from './summed.js';
 
 const FOREVER = sql.lit(Number.MAX_SAFE_INTEGER);
 
-// A pallet that nobody has looked into counts as its label says.
 const codesOfLot = ({ tenantId }, { gtins, lot }) => sql`
   select id, key, parent_key, state, site_gln as gln, shipment_id, expiry,
-    coalesce(gtin, content_gtin) as gtin,
-    case when gtin is null then coalesce(content_count, 0) else 1 end as count
-  from stock where lot = ${lot} and tenant_id = ${tenantId} and state is not null
-    and coalesce(gtin, case when contents_known = 0 then content_gtin end)
-      in (${sql.join(gtins)})`;
+    ${PRODUCT_OF_CODE} as gtin, ${UNITS_OF_CODE} as count
+  from stock where lot = ${lot} and tenant_id = ${tenantId}
+    and state is not null and ${PRODUCT_OF_CODE} in (${sql.join(gtins)})`;
 
 /** The keys of the containers around each of some containers, from itself outwards. */
 async function nestingOf(scope, keys) {
