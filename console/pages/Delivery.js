@@ -1,0 +1,141 @@
+import { Link, useParams } from 'react-router';
+import { counted } from '../../core/counted.js';
+import { levelFrom, MAX_REASON_LENGTH } from '../../core/index.js';
+import { send } from '../api.js';
+import Action from '../components/Action.js';
+import CodeLink from '../components/CodeLink.js';
+import CodeTable from '../components/CodeTable.js';
+import DeliveryStatus from '../components/DeliveryStatus.js';
+import Facts from '../components/Facts.js';
+import Field from '../components/Field.js';
+import Loaded from '../components/Loaded.js';
+import Section from '../components/Section.js';
+import Table from '../components/Table.js';
+import Time from '../components/Time.js';
+import {
+  usePages,
+  usePlaceNames,
+  useProductNames,
+  useQuery,
+} from '../queries.js';
+import { capitalised } from '../words.js';
+
+const COUNTS = {
+  Announced: 'announced',
+  Received: 'received',
+  Outstanding: 'outstanding',
+};
+const RARE_COUNTS = {
+  'Written off': 'writtenOff',
+  'In a later file': 'replaced',
+};
+
+const lineColumnsOf = (lines, products) => ({
+  Product: ({ gtin }) =>
+    gtin ? (products.get(gtin) ?? gtin) : 'Pallets and cases',
+  Lot: line => line.lot,
+  Expiry: line => line.expiry && <time>{line.expiry}</time>,
+  ...Object.fromEntries(
+    Object.entries(COUNTS)
+      .concat(
+        Object.entries(RARE_COUNTS).filter(([, field]) =>
+          lines.some(line => line[field] > 0),
+        ),
+      )
+      .map(([title, field]) => [title, line => line[field]]),
+  ),
+});
+
+const CODE_COLUMNS = {
+  Level: ({ key, level }) => capitalised(levelFrom({ key, declared: level })),
+  Inside: ({ parentKey }) => parentKey && <CodeLink value={parentKey} />,
+};
+
+function WithReason({ path, children, ...action }) {
+  return (
+    <Action {...action} look="" onSubmit={values => send('POST', path, values)}>
+      <p>{children}</p>
+      <Field label="Reason" name="reason" maxLength={MAX_REASON_LENGTH} />
+    </Action>
+  );
+}
+
+const actionsOf = ({ id, outstanding, fileId, isVoided }) => (
+  <>
+    {outstanding > 0 && (
+      <WithReason
+        label="Write off the rest"
+        submitLabel="Write off"
+        path={`/deliveries/${id}/write-off`}
+      >
+        Phones stop expecting {counted(outstanding, 'code')}. Goods that do turn
+        up can still be received.
+      </WithReason>
+    )}
+    {fileId && !isVoided && (
+      <WithReason
+        label="Void"
+        title="Void delivery"
+        path={`/events/${id}/void`}
+      >
+        Stock becomes what it would be without this file. What was scanned
+        stays, but loses the contents, lots and expiry dates that only the file
+        gave it. The file can then be imported again.
+      </WithReason>
+    )}
+  </>
+);
+
+export default function Delivery() {
+  const path = `/deliveries/${useParams().id}`;
+  const query = useQuery(path);
+  const outstanding = usePages(`${path}/outstanding`, {}, 'codes');
+  const placeName = usePlaceNames();
+  const products = useProductNames();
+
+  const detail = ({ lines, ...delivery }) => (
+    <>
+      <Facts
+        facts={{
+          Status: <DeliveryStatus delivery={delivery} />,
+          From: placeName(delivery.sourceGln),
+          To: placeName(delivery.destGln),
+          Order: delivery.orderNumber,
+          Shipped: <Time value={delivery.shippedAt} />,
+          'Announced by': delivery.fileId ? (
+            <Link to={`/deliveries/files/${delivery.fileId}`}>
+              Supplier's file
+            </Link>
+          ) : (
+            <Link to={`/events/${delivery.id}`}>Shipment</Link>
+          ),
+        }}
+      />
+      <Table
+        rows={lines}
+        rowKey={({ gtin, lot, expiry }) => `${gtin} ${expiry} ${lot}`}
+        columns={lineColumnsOf(lines, products)}
+        empty="This delivery announces nothing."
+      />
+      {delivery.outstanding > 0 && (
+        <Section
+          title={`Outstanding: ${counted(delivery.outstanding, 'code')}`}
+        >
+          <Loaded query={outstanding}>
+            {page => <CodeTable {...page} columns={CODE_COLUMNS} />}
+          </Loaded>
+        </Section>
+      )}
+    </>
+  );
+
+  return (
+    <Section
+      main
+      title={query.data?.docNumber ?? 'Delivery'}
+      actions={query.data && actionsOf(query.data)}
+    >
+      <Loaded query={query}>{detail}</Loaded>
+    </Section>
+  );
+}

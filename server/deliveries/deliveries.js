@@ -1,0 +1,123 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import fp from 'fastify-plugin';
+import { createInOrder } from '../../core/index.js';
+import { breatherAfter } from '../http/largeUploads.js';
+import { setAnnounced } from './counts.js';
+import { importFile } from './importFile.js';
+import adminRoutes from './routes/admin.js';
+import captureRoutes from './routes/capture.js';
+import fileRoutes from './routes/files.js';
+import phoneRoutes from './routes/phone.js';
+import { settleOnePart } from './settle.js';
+import { tallyDelivery } from './tally.js';
+
+// Larger files are read one at a time, since each may need most of the heap.
+const SMALL_FILE_BYTES = 8 * 2 ** 20;
+
+/** The routes of deliveries, and `app.deliveries` for work that outlasts a transaction. */
+export default fp(async function deliveries(app) {
+  const [smallFiles, largeFiles] = [createInOrder(), createInOrder()];
+  const underWay = new Map();
+  let isClosing = false;
+
+  /** Whoever asks for work that is under way waits for that. */
+  function shared(name, work) {
+    if (!underWay.has(name)) {
+      underWay.set(
+        name,
+        work().finally(() => underWay.delete(name)),
+      );
+    }
+    return underWay.get(name);
+  }
+
+  const settle = (tenantId, id) =>
+    shared(`settle ${id}`, async () => {
+      while (!isClosing) {
+        const start = performance.now();
+        if (
+          !(await app.ledger.write(tenantId, scope => settleOnePart(scope, id)))
+        ) {
+          return;
+        }
+        await sleep(breatherAfter(performance.now() - start));
+      }
+    });
+
+  /** `where` is a filter of `supplierDeliveries`. */
+  async function settleAll(where) {
+    const unsettled = await app.db
+      .selectFrom('supplierDeliveries')
+      .select(['tenantId', 'id'])
+      .where(eb => eb('isSettled', '=', eb.lit(0)))
+      .where(where)
+      .orderBy('id')
+      .execute();
+    for (const { tenantId, id } of unsettled) {
+      await settle(tenantId, id);
+    }
+  }
+
+  const unawaited = work =>
+    work.catch(error =>
+      app.log.warn({ err: error }, 'could not finish a delivery'),
+    );
+
+  /** Carries on with what a process that died has left, in one company or in all. */
+  function resume(tenantId) {
+    unawaited(settleAll(eb => eb.and(tenantId ? { tenantId } : {})));
+  }
+
+  const countAnnounced = (tenantId, delivery) =>
+    shared(`count ${tenantId} ${delivery.id}`, async () => {
+      const lines = await tallyDelivery(app, tenantId, delivery);
+      const count = lines.reduce((sum, line) => sum + line.announced, 0);
+      await setAnnounced({ db: app.db, tenantId }, delivery, count);
+      return count;
+    });
+
+  app.decorate('deliveries', {
+    resume,
+    unawaited,
+
+    accept: (tenantId, upload, options) =>
+      (upload.size > SMALL_FILE_BYTES ? largeFiles : smallFiles)(() =>
+        importFile(app, tenantId, upload, options),
+      ),
+
+    /** Resolves when all that an accepted file announces is in stock's records. */
+    settleFile({ result }) {
+      const ids = JSON.parse(result).deliveries.map(delivery => delivery.id);
+      return settleAll(eb => eb('id', 'in', ids));
+    },
+
+    /** After a void: voids the other parts of a delivery, if it was one's. */
+    settleVoids: tenantId =>
+      settleAll(eb =>
+        eb('tenantId', '=', tenantId).and('voided', 'is not', null),
+      ),
+
+    /** Counts what deliveries announced, where that is not known yet. */
+    async withAnnounced(tenantId, rows) {
+      for (const row of rows) {
+        row.announced = Math.max(
+          row.announced ?? (await countAnnounced(tenantId, row)),
+          row.outstanding,
+        );
+      }
+      return rows;
+    },
+  });
+
+  app.addHook('onReady', async () => resume());
+  app.addHook('onClose', async () => {
+    isClosing = true;
+    await Promise.allSettled(underWay.values());
+  });
+
+  app
+    .register(phoneRoutes)
+    .register(adminRoutes)
+    .register(fileRoutes)
+    .register(captureRoutes);
+});

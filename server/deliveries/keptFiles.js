@@ -1,0 +1,99 @@
+import { compose } from 'node:stream';
+import { constants, createGunzip, createGzip } from 'node:zlib';
+import { v7 as timeOrderedUuid } from 'uuid';
+import { DAY_MS } from '../../core/index.js';
+
+const CHUNK_BYTES = 2 ** 20;
+const MAX_PAGE_SIZE = 100;
+
+/** Removes files that never reached the ledger, with their chunks and parts. */
+export const discardFiles = ({ db }, tenantId, state) =>
+  db
+    .deleteFrom('deliveryFiles')
+    .where('tenantId', '=', tenantId)
+    .where('state', '=', state);
+
+/** Keeps a file, which nobody sees until its state changes. */
+export async function stageFile({ db, now }, tenantId, upload, fields) {
+  // What a killed server was staging.
+  await discardFiles({ db }, tenantId, 'staging')
+    .where('createdAt', '<', now() - DAY_MS)
+    .execute();
+  const id = timeOrderedUuid();
+  await db
+    .insertInto('deliveryFiles')
+    .values({
+      ...fields,
+      id,
+      tenantId,
+      size: upload.size,
+      state: 'staging',
+      createdAt: now(),
+    })
+    .execute();
+  await keepBytes(db, id, upload.read());
+  return id;
+}
+
+async function keepBytes(db, fileId, chunks) {
+  let held = [];
+  let size = 0;
+  let number = 0;
+  async function write() {
+    const bytes = Buffer.concat(held);
+    held = [];
+    size = 0;
+    await db
+      .insertInto('deliveryFileChunks')
+      .values({ fileId, number: number++, bytes })
+      .execute();
+  }
+  const gzip = createGzip({ level: constants.Z_BEST_SPEED });
+  for await (const bytes of compose(chunks, gzip)) {
+    if (size >= CHUNK_BYTES) {
+      await write();
+    }
+    held.push(bytes);
+    size += bytes.length;
+  }
+  await write();
+}
+
+async function* chunksOf(db, fileId) {
+  for (let number = 0; ; number += 1) {
+    const chunk = await db
+      .selectFrom('deliveryFileChunks')
+      .select('bytes')
+      .where(eb => eb.and({ fileId, number }))
+      .executeTakeFirst();
+    if (!chunk) {
+      return;
+    }
+    yield chunk.bytes;
+  }
+}
+
+/** A stream of the file as it came. */
+export const keptBytes = ({ db }, fileId) =>
+  compose(chunksOf(db, fileId), createGunzip());
+
+export const visibleFiles = ({ db }, tenantId) =>
+  db
+    .selectFrom('deliveryFiles')
+    .selectAll()
+    .where('tenantId', '=', tenantId)
+    .where('state', '<>', 'staging');
+
+/** A page of `visibleFiles`, newest first. The cursor is the id of the last. */
+export async function listFiles(query, { cursor, limit = MAX_PAGE_SIZE }) {
+  const size = Math.min(limit, MAX_PAGE_SIZE);
+  const rows = await query
+    .$if(Boolean(cursor), page => page.where('id', '<', cursor))
+    .orderBy('id', 'desc')
+    .limit(size + 1)
+    .execute();
+  return {
+    files: rows.slice(0, size),
+    cursor: rows[size] && rows[size - 1].id,
+  };
+}
