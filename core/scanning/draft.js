@@ -1,46 +1,48 @@
-import { partsOf } from '../gs1/index.js';
+import { holdIndex } from '../holds.js';
 import { MAX_CODES_PER_EVENT } from '../limits.js';
 import { OPERATIONS } from '../operations.js';
-import {
-  expiredInside,
-  nestingObstacle,
-  revivesDestroyed,
-  warningsFor,
-} from '../stock/checks.js';
-import { contentsOf, levelOf } from '../stock/contents.js';
+import { keysOf } from '../stock/index.js';
+import { Intake } from './intake.js';
+import { changesBetween, fieldsFrom, listTerms } from './listChanges.js';
+import { preparationProblems } from './preparation.js';
+import { rowOf } from './row.js';
 import { lineIndex, Tally } from './tally.js';
 
+/** No row depends on these, so typing one costs the same in a long draft. */
+const PLAIN_FIELDS = [
+  'docNumber',
+  'docNumberDrawn',
+  'orderNumber',
+  'reason',
+  'draftState',
+];
+
+const isSame = (a, b) =>
+  JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+
+const byKey = codes =>
+  new Map(codes.sort((a, b) => a.seq - b.seq).map(code => [code.key, code]));
+
 /**
- * An event being scanned, held against a view of stock. Adding a code costs
- * the size of what it contains, however many rows there are. A code is
- * `{ id, seq, key, raw, level, lot, expiry, scannedAt, manual }`. `ownKeys` are
- * those that an event named when its edit began.
+ * An event that is being scanned or edited, held against a view of stock. It
+ * owns all of that event's state: only its methods change it, `save` hands on
+ * what they changed, and `snapshot` is what the screens show. Adding a code
+ * costs the size of what it contains, however many rows there are.
+ *
+ * A code is `{ id, seq, key, raw, level, lot, expiry, contentGtin,
+ * contentCount, scannedAt, manual, ticked }`.
  */
 export class Draft {
-  constructor({
-    event,
-    codes,
-    view,
-    products,
-    day,
-    nearMatches = new Map(),
-    ownKeys = new Set(),
-  }) {
-    this.event = event;
-    this.view = view;
-    this.day = day;
-    this.nearMatches = nearMatches;
-    this.ownKeys = ownKeys;
-    this.codes = new Map(codes.map(code => [code.key, code]));
-    // The goods of an event that is being edited have moved, list or no list.
-    this.pickLines = event.eventTime ? [] : event.pickLines;
-    this.lineOf = lineIndex(this.pickLines, products);
-    this.tally = new Tally(view, this.lineOf);
-    for (const { key, level } of codes) {
-      if (!this.containerOf(key)) {
-        this.tally.add(key, 1, level);
-      }
-    }
+  constructor({ event, codes, view, nearMatches = new Map(), newId }) {
+    this.intake = new Intake(this, newId);
+    this.reference = { products: [], pickLists: [] };
+    this.holds = new Map();
+    /** The keys that a failed event named when its edit began. */
+    this.ownKeys = new Set(event.eventTime ? keysOf({ ...event, codes }) : []);
+    /** The code that Undo would bring back. */
+    this.removed = null;
+    this.setStored(event, codes);
+    this.setStock(view, nearMatches);
   }
 
   /** Scanned rows, the parent included: what the limit counts. */
@@ -58,6 +60,53 @@ export class Draft {
     );
   }
 
+  /** The goods of an event that is being edited have moved, list or no list. */
+  get pickLines() {
+    return this.event.eventTime ? [] : this.event.pickLines;
+  }
+
+  /** What is stored with the draft and never sent. */
+  get notes() {
+    return this.event.draftState ?? {};
+  }
+
+  get labelOrder() {
+    return this.notes.labelOrder;
+  }
+
+  /** The parent that is being packed has contents on record. */
+  get showsContents() {
+    const { op, parentKey } = this.event;
+    return Boolean(OPERATIONS[op].packs) && this.view.hasChildren(parentKey);
+  }
+
+  /** A pallet that is topped up still holds them, and a tote that came back does not. */
+  get asksAboutContents() {
+    const { parentKey, siteGln, keepContents, eventTime } = this.event;
+    return (
+      this.showsContents &&
+      typeof keepContents !== 'boolean' &&
+      !this.view.isInStock(parentKey, siteGln) &&
+      !eventTime
+    );
+  }
+
+  /** Whether a code is, and stays, somewhere inside the parent that is being packed. */
+  comesWithParent(key) {
+    const { parentKey, keepContents } = this.event;
+    return (
+      this.showsContents &&
+      keepContents !== false &&
+      this.view.ancestorsOf(key).includes(parentKey)
+    );
+  }
+
+  /** A scanned code or the parent. */
+  codeOf(key) {
+    const { parentKey, parent } = this.event;
+    return key === parentKey ? parent : this.codes.get(key);
+  }
+
   /** The nearest scanned container that holds a code. */
   containerOf(key) {
     return this.view.ancestorsOf(key).find(above => this.codes.has(above));
@@ -67,122 +116,286 @@ export class Draft {
   scannedInside(key) {
     return this.view
       .childrenOf(key)
-      .flatMap(child =>
-        this.codes.has(child) ? child : this.scannedInside(child),
-      );
+      .flatMap(child => this.codes.get(child) ?? this.scannedInside(child));
   }
 
-  /** Adds to a tally what scanning a code would add to the event. */
-  measure(key, tally = new Tally(this.view, this.lineOf)) {
-    for (const inner of this.scannedInside(key)) {
-      tally.add(inner, -1, this.codes.get(inner).level);
+  emptyTally() {
+    this.derived.lineOf ??= lineIndex(this.pickLines, this.reference.products);
+    return new Tally(this.view, this.derived.lineOf, this.codes);
+  }
+
+  get tally() {
+    const { allChildren, parentKey } = this.event;
+    return (this.derived.tally ??= allChildren
+      ? this.emptyTally().addContents(parentKey, 1)
+      : this.emptyTally().addScanned());
+  }
+
+  /** What scanning a code would add to the event. */
+  measure(code) {
+    const tally = this.emptyTally();
+    this.scannedInside(code.key).forEach(inner => tally.add(inner, -1));
+    return tally.add(code, 1);
+  }
+
+  /** Newest first, as `rowOf` describes them. */
+  get rows() {
+    const { derived } = this;
+    const added = derived.rows
+      ? derived.added
+      : Array.from(this.codes.values());
+    if (!derived.rows || added.length > 0) {
+      const rows = added.map(code => rowOf(code, this)).reverse();
+      derived.rows = rows.concat(derived.rows ?? []);
+      derived.added = [];
     }
-    return tally.add(key, 1);
+    return derived.rows;
   }
 
-  add(code) {
-    this.measure(code.key, this.tally);
-    this.codes.set(code.key, code);
-  }
-
-  setParent(parent) {
-    this.event = { ...this.event, parent, parentKey: parent.key };
-  }
-
-  /** An edit keeps the event's time, so what happened later is no obstacle. */
-  movedSince(key) {
-    const { eventTime } = this.event;
-    return Boolean(eventTime) && this.view.get(key)?.updatedAt > eventTime;
-  }
-
-  isDestroyed(key) {
-    return (
-      revivesDestroyed(key, this.event, this.view) && !this.movedSince(key)
-    );
-  }
-
-  /** Why a row that was accepted can no longer be confirmed. */
-  problemWith(key) {
-    // An edit that has removed every code does nothing to its parent.
-    const isVoid = Boolean(this.event.eventTime) && this.codes.size === 0;
-    if (!isVoid && this.isDestroyed(key)) {
-      return 'destroyed';
-    }
-    // The server judges an edit, since only it knows the links of that time.
-    return key === this.event.parentKey || this.event.eventTime
-      ? undefined
-      : nestingObstacle(key, this.event, this.view);
-  }
-
-  /** A code with all that a screen shows about it. */
-  row(code, asParent = false) {
-    const { view, day } = this;
-    const { key } = code;
-    const event = asParent ? { ...this.event, parentKey: key } : this.event;
-    const insideKey = this.containerOf(key);
-    const warnings = warningsFor(code, event, view, {
-      nested: insideKey !== undefined,
-      day,
-    });
-    const entry = view.get(key);
-    const { gtin, serial, sscc } = partsOf(key);
-    // Field by field: spreading would take most of the time of opening a draft.
-    return {
-      key,
-      gtin,
-      serial,
-      sscc,
-      id: code.id,
-      seq: code.seq,
-      raw: code.raw,
-      scannedAt: code.scannedAt,
-      manual: code.manual,
-      level: levelOf(key, view, code.level),
-      lot: code.lot ?? entry?.lot ?? null,
-      expiry: code.expiry ?? entry?.expiry ?? null,
-      parentKey: entry?.parentKey ?? null,
-      contents: contentsOf(key, view),
-      insideKey,
-      warnings,
-      nearMatch: warnings.includes('not_in_stock')
-        ? this.nearMatches.get(key)
-        : undefined,
-      expiredKey: warnings.includes('expired')
-        ? expiredInside(key, event, view, day)
-        : undefined,
-      problem: this.problemWith(key),
-    };
+  get parentRow() {
+    const { parent } = this.event;
+    return parent ? (this.derived.parentRow ??= rowOf(parent, this)) : null;
   }
 
   /** Expected against scanned, or null for an event with no list. */
   picking() {
-    if (this.pickLines.length === 0) {
-      return null;
-    }
-    const { picked, unlisted, unknown } = this.tally;
-    const lines = this.pickLines.map(line => ({
-      ...line,
-      scannedQty: picked.get(line.gtin) ?? 0,
-    }));
-    const short = lines.some(line => line.scannedQty < line.expectedQty);
-    const over =
-      unlisted + unknown > 0 ||
-      lines.some(line => line.scannedQty > line.expectedQty);
-    return { lines, unlisted, unknown, short, over, exact: !short && !over };
+    return this.pickLines.length > 0
+      ? this.tally.against(this.pickLines)
+      : null;
   }
 
-  /** Why Finish is disabled, or null. */
+  /** Why Finish is disabled: 'no_parent', 'no_codes', 'pick_incomplete' or null. */
   finishObstacle() {
     const { op, config, eventTime, allChildren } = this.event;
     if (this.needsParent) {
       return 'no_parent';
     }
     // A count can find nothing, and an edit may remove every code.
-    const mayBeEmpty =
-      allChildren || eventTime || OPERATIONS[op].effect === 'count';
+    const mayBeEmpty = allChildren || eventTime || OPERATIONS[op].onlyCounts;
     if (config.strictPicking && this.picking()?.exact === false) {
       return 'pick_incomplete';
     }
     return this.codes.size === 0 && !mayBeEmpty ? 'no_codes' : null;
+  }
+
+  snapshot() {
+    const { event, problems, rows, count, listChanges, intake } = this;
+    return {
+      event,
+      problems,
+      rows,
+      parent: this.parentRow,
+      count,
+      totals: { ...this.tally.levels },
+      picking: this.picking(),
+      finishObstacle: this.finishObstacle(),
+      listChanges,
+      prompt: intake.question,
+      waiting: intake.waiting,
+      notAdded: intake.notAdded,
+    };
+  }
+
+  /** Starts again from what is stored. */
+  setStored(event, codes) {
+    this.setEvent(event);
+    this.codes = byKey([...codes]);
+    this.nextSeq =
+      codes.reduce((last, code) => Math.max(last, code.seq), 0) + 1;
+    /** The stored value of each field and code that has changed since. */
+    this.stored = { fields: {}, codes: new Map() };
+    this.recount();
+  }
+
+  setStock(view, nearMatches) {
+    this.view = view;
+    this.nearMatches = nearMatches;
+    this.recount();
+  }
+
+  /** Rows and totals are worked out again when they are next asked for. */
+  recount() {
+    this.derived = { added: [] };
+  }
+
+  setEvent(event) {
+    this.event = event;
+    this.problems = preparationProblems(event);
+    const { seenTerms = {}, terms = {} } = this.notes;
+    this.listChanges = changesBetween(seenTerms, terms);
+  }
+
+  setFields(fields) {
+    const event = { ...this.event };
+    const changed = Object.keys(fields).filter(
+      name => !isSame(fields[name], event[name]),
+    );
+    for (const name of changed) {
+      this.stored.fields = { [name]: event[name], ...this.stored.fields };
+      event[name] = fields[name];
+    }
+    if (changed.includes('parent')) {
+      event.parentKey = event.parent?.key ?? null;
+    }
+    if (changed.length > 0) {
+      this.setEvent(event);
+    }
+    if (!changed.every(name => PLAIN_FIELDS.includes(name))) {
+      this.recount();
+    }
+  }
+
+  addNotes(notes) {
+    this.setFields({ draftState: { ...this.notes, ...notes } });
+  }
+
+  keepLabelOrder(order) {
+    this.addNotes({ labelOrder: this.labelOrder ?? order });
+  }
+
+  /** Contents that are shown in a parent which is here need no question. */
+  setParent(parent) {
+    const isAnother = parent?.key !== this.event.parentKey;
+    this.setFields({ parent });
+    if (isAnother) {
+      const isHere = this.view.isInStock(parent?.key, this.event.siteGln);
+      this.setFields({ keepContents: (isHere && this.showsContents) || null });
+    }
+  }
+
+  /** The next scan becomes the parent. An aggregation keeps its children. */
+  clearParent() {
+    this.setParent(null);
+    this.removed = null;
+    if (!OPERATIONS[this.event.op].packs) {
+      this.setAllChildren(false);
+    }
+  }
+
+  /** "All" means whatever the parent holds, known here or not. */
+  setAllChildren(allChildren) {
+    this.setFields({ allChildren });
+    Array.from(this.codes.keys()).forEach(key => this.remove(key));
+    this.removed = null;
+  }
+
+  /** Adds a code, or replaces the one with its key. */
+  put(code) {
+    const { key, seq } = code;
+    const old = this.codes.get(key);
+    const isNested =
+      this.containerOf(key) || this.scannedInside(key).length > 0;
+    const isPutBack = !old && seq < this.nextSeq;
+    if (isNested || isPutBack) {
+      this.recount();
+    } else if (old) {
+      this.tally.add(old, -1).add(code, 1);
+      this.derived.rows = this.rows.map(row =>
+        row.key === key ? rowOf(code, this) : row,
+      );
+    } else {
+      this.tally.add(code, 1);
+      this.derived.added.push(code);
+    }
+    this.noteStoredCode(key);
+    this.codes.set(key, code);
+    this.nextSeq = Math.max(this.nextSeq, seq + 1);
+    if (isPutBack) {
+      this.codes = byKey(Array.from(this.codes.values()));
+    }
+  }
+
+  remove(key) {
+    if (this.codes.has(key)) {
+      this.removed = this.codes.get(key);
+      this.noteStoredCode(key);
+      this.codes.delete(key);
+      this.intake.joiner.forget(key);
+      this.recount();
+    }
+  }
+
+  /** Undo. Gives the removed code, to be judged again. */
+  takeBackRemoved() {
+    const code = this.removed;
+    this.removed = null;
+    // A verdict would make it the parent. The next parent is judged against it.
+    if (code && this.needsParent) {
+      this.put(code);
+      return null;
+    }
+    return code;
+  }
+
+  setLevel(key, level) {
+    if (this.codes.has(key)) {
+      this.put({ ...this.codes.get(key), level });
+    }
+  }
+
+  noteStoredCode(key) {
+    if (!this.stored.codes.has(key)) {
+      this.stored.codes.set(key, this.codes.get(key));
+    }
+  }
+
+  /**
+   * Hands `write` the `{ fields, removed, added }` that have changed, if any, and
+   * says whether it did. If the write fails, those changes are taken back.
+   */
+  async save(write) {
+    const { fields, codes } = this.stored;
+    const names = Object.keys(fields);
+    if (names.length + codes.size === 0) {
+      return false;
+    }
+    this.stored = { fields: {}, codes: new Map() };
+    const keys = Array.from(codes.keys());
+    try {
+      await write({
+        fields:
+          names.length > 0 &&
+          Object.fromEntries(names.map(name => [name, this.event[name]])),
+        removed: keys.filter(key => !this.codes.has(key)),
+        added: keys.flatMap(key => this.codes.get(key) ?? []),
+      });
+      return true;
+    } catch (error) {
+      this.setFields({ ...this.stored.fields, ...fields });
+      const before = new Map([...this.codes, ...codes]);
+      this.setStored(this.event, Array.from(before.values()).filter(Boolean));
+      throw error;
+    }
+  }
+
+  /** Takes up the administrator's products, lists and holds as they now are. */
+  follow(reference) {
+    const { products, pickLists, holds = [] } = reference;
+    this.reference = reference;
+    this.holds = holdIndex(holds, products);
+    this.recount();
+    const { pickListId, eventTime } = this.event;
+    const list = pickLists.find(({ id }) => id === pickListId);
+    const terms = listTerms(this.event, list, products);
+    const { terms: last = {}, seenTerms = terms } = this.notes;
+    if (!eventTime && !isSame(terms, last)) {
+      this.setFields(list ? fieldsFrom(list, last) : {});
+      this.addNotes({ terms, seenTerms });
+    }
+  }
+
+  /** The operator has read `listChanges`. */
+  acceptListChanges() {
+    this.addNotes({ seenTerms: this.notes.terms });
+  }
+
+  /** Fields that the operator has filled in. A list of their own choosing is no news. */
+  fillIn(fields) {
+    this.setFields(fields);
+    if ('pickListId' in fields || 'pickLines' in fields) {
+      this.addNotes({ terms: {} });
+      this.follow(this.reference);
+      this.acceptListChanges();
+    }
   }
 }

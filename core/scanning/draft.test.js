@@ -1,5 +1,5 @@
 import { DESTROYED, item, sscc, stocked, TEA } from '../testing/goods.js';
-import { draftOf, scan } from '../testing/scanning.js';
+import { draftOf, rowIn, scan } from '../testing/scanning.js';
 
 const [A, B] = ['A', 'B'].map(serial => item(serial));
 const [PALLET, CASE] = [1, 2].map(sscc);
@@ -21,19 +21,20 @@ test('a row shows its contents, and the lot and expiry that its label lacked', (
   const facts = { lot: 'L1', expiry: '2030-01-31' };
   const draft = draftOf('shipment', {
     stock: stocked([PALLET, [CASE, A, B]], facts),
+    codes: [{ key: A }, { key: B, lot: 'L2' }, { key: PALLET }],
   });
-  expect(draft.row({ key: PALLET })).toMatchObject({
+  expect(rowIn(draft, PALLET)).toMatchObject({
     level: 'pallet',
     contents: { pallet: 0, case: 1, item: 2 },
   });
-  expect(draft.row({ key: A })).toMatchObject({ gtin: TEA, ...facts });
-  expect(draft.row({ key: A, lot: 'L2' }).lot).toBe('L2');
+  expect(rowIn(draft, A)).toMatchObject({ gtin: TEA, ...facts });
+  expect(rowIn(draft, B).lot).toBe('L2');
 });
 
 test('an unknown pallet is received with unknown contents, and may be called a case', () => {
   const code = { key: PALLET, level: 'case' };
   const draft = draftOf('receipt', { codes: [code] });
-  expect(draft.row(code)).toMatchObject({
+  expect(rowIn(draft, PALLET)).toMatchObject({
     level: 'case',
     contents: null,
     warnings: [],
@@ -55,7 +56,7 @@ test('a near match is named, and the serial stays as it was read', () => {
 
 describe('checked again after stock has changed, a row', () => {
   const problemOf = (op, key, fields) =>
-    draftOf(op, { codes: [{ key }], ...fields }).row({ key }).problem;
+    rowIn(draftOf(op, { codes: [{ key }], ...fields }), key).problem;
 
   test('cannot be received once it is destroyed', () => {
     expect(problemOf('receipt', A, { stock: stocked(A, DESTROYED) })).toBe(
@@ -71,5 +72,34 @@ describe('checked again after stock has changed, a row', () => {
   test('of an edited event is not held by a later destruction', () => {
     const stock = stocked(A, { ...DESTROYED, updatedAt: 9 });
     expect(problemOf('receipt', A, { stock, eventTime: 5 })).toBeUndefined();
+  });
+});
+
+describe('saving', () => {
+  const fail = () => Promise.reject(new Error('disk full'));
+
+  test('hands on only what has changed, once', async () => {
+    const draft = draftOf('receipt', { codes: [{ key: A }] });
+    const write = jest.fn();
+    scan(draft, B);
+    draft.remove(A);
+    draft.fillIn({ docNumber: '1', reason: 'late' });
+    await draft.save(write);
+    await draft.save(write);
+    expect(write.mock.calls).toMatchObject([
+      [{ fields: { reason: 'late' }, removed: [A], added: [{ key: B }] }],
+    ]);
+  });
+
+  test('that fails leaves the draft as it is stored', async () => {
+    const draft = draftOf('aggregation', {
+      codes: [{ key: A }, { key: CASE }],
+    });
+    const before = draft.snapshot();
+    scan(draft, PALLET);
+    scan(draft, B);
+    draft.remove(A);
+    await expect(draft.save(fail)).rejects.toThrow('disk full');
+    expect(draft.snapshot()).toEqual(before);
   });
 });

@@ -1,5 +1,12 @@
+export { heldGoods, holdIndex } from '../holds.js';
 export { Draft } from './draft.js';
+export { createFrameReader } from './frames.js';
+export { tickedScan } from './intake.js';
+export { JOIN_WINDOW_MS } from './joiner.js';
+export { textOf, withLabelFacts } from './labelFacts.js';
 export { nearMatchesAmong, swapYZ } from './nearMatch.js';
-export { preparationProblems, withPickLine } from './preparation.js';
+export * from './preparation.js';
+export { confirmedFields, firstScanOf, reviewOf } from './review.js';
 export { createSight } from './sight.js';
-export { verdictOn } from './verdict.js';
+export { lineIndex, Tally } from './tally.js';
+export { isAccepted, mostSerious, refuse } from './verdict.js';

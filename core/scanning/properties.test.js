@@ -1,15 +1,23 @@
 import fc from 'fast-check';
-import { applyEvent, isSscc, partsOf, verdictOn } from '../index.js';
-import { TEA, TEA_PROMOTION } from '../testing/goods.js';
-import { draftOf, scan, scanOf, TODAY } from '../testing/scanning.js';
+import { applyEvent, isSscc, OPERATIONS, partsOf } from '../index.js';
+import { TEA, TEA_PROMOTION, THERE } from '../testing/goods.js';
+import { answer, draftOf, NOW, scan, scanOf } from '../testing/scanning.js';
 import { shifts } from '../testing/shifts.js';
+import { verdictOn } from './verdict.js';
 
-const CONFIRMED = { confirmed: 'parent' };
+/** Scans a label, and answers for the shift whether the parent's contents are inside. */
+function scanIn({ stillInside }, draft, label) {
+  const verdict = scan(draft, label, { confirmed: true });
+  answer(draft, stillInside);
+  return verdict;
+}
 
 const forAnyShift = check =>
   fc.assert(
     fc.property(shifts, shift => {
-      check(shift, draftOf(shift.op, shift));
+      const counterpartGln = OPERATIONS[shift.op].counterpart && THERE;
+      const options = { ...shift, counterpartGln };
+      check(options, draftOf(shift.op, options));
     }),
     { seed: 12, numRuns: 400 },
   );
@@ -17,7 +25,7 @@ const forAnyShift = check =>
 /** `check` gets the draft once all its labels have been scanned. */
 const afterAnyShift = check =>
   forAnyShift((shift, draft) => {
-    shift.labels.forEach(label => scan(draft, label, CONFIRMED));
+    shift.labels.forEach(label => scanIn(shift, draft, label));
     check(shift, draft, Array.from(draft.codes.values()));
   });
 
@@ -25,7 +33,7 @@ const afterAnyShift = check =>
 const shown = draft => ({
   count: draft.count,
   parentKey: draft.event.parentKey,
-  rows: Array.from(draft.codes.values(), code => draft.row(code)),
+  rows: draft.rows,
   levels: { ...draft.tally.levels },
   products: Object.fromEntries(
     Array.from(draft.tally.products).filter(([, count]) => count !== 0),
@@ -61,16 +69,17 @@ test('a verdict changes nothing, so neither does a refusal', () => {
 test('a label that was taken is refused from then on', () => {
   afterAnyShift((_, draft, codes) => {
     for (const { key } of codes.concat(draft.event.parent ?? [])) {
-      expect(scan(draft, key).reason).toMatch(/^(duplicate|cycle)$/);
+      expect(scan(draft, key).reason).toMatch(/^(duplicate|is_parent)$/);
     }
   });
 });
 
 test('rows never exceed the limit, and it refuses only a full draft', () => {
-  forAnyShift(({ labels, config }, draft) => {
+  forAnyShift((shift, draft) => {
+    const { labels, config } = shift;
     let taken = 0;
     for (const label of labels) {
-      const { outcome, reason } = scan(draft, label, CONFIRMED);
+      const { outcome, reason } = scanIn(shift, draft, label);
       taken += outcome === 'refuse' ? 0 : 1;
       expect(reason === 'limit' && taken < config.maxUnitsPerEvent).toBe(false);
     }
@@ -120,9 +129,10 @@ test('the picking tally equals a naive count', () => {
 });
 
 test('strict picking never overshoots', () => {
-  forAnyShift(({ labels, config }, draft) => {
+  forAnyShift((shift, draft) => {
+    const { labels, config } = shift;
     for (const label of labels) {
-      scan(draft, label, CONFIRMED);
+      scanIn(shift, draft, label);
       expect(Boolean(config.strictPicking && draft.picking()?.over)).toBe(
         false,
       );
@@ -136,9 +146,15 @@ test('a draft made from the earlier rows is the draft before the scan', () => {
     for (const label of shift.labels) {
       const before = shown(draft);
       const codes = Array.from(draft.codes.values());
-      scan(draft, label, CONFIRMED);
+      const { keepContents } = draft.event;
+      scanIn(shift, draft, label);
       const { parentKey } = before;
-      const remade = draftOf(shift.op, { ...shift, parentKey, codes });
+      const remade = draftOf(shift.op, {
+        ...shift,
+        parentKey,
+        keepContents,
+        codes,
+      });
       expect(shown(remade)).toEqual(before);
     }
   });
@@ -147,15 +163,14 @@ test('a draft made from the earlier rows is the draft before the scan', () => {
 test('the record flags exactly what the operator was warned of, and skips nothing', () => {
   afterAnyShift((_, draft, codes) => {
     fc.pre(codes.length > 0);
-    const warned = codes
-      .concat(draft.event.parent ?? [])
-      .map(code => draft.row(code))
+    const warned = draft.rows
+      .concat(draft.parentRow ?? [])
       .flatMap(row => row.warnings.map(warning => `${warning} ${row.key}`));
-    const { flags, effect } = applyEvent(
+    const { flags, skipped } = applyEvent(
       {
         ...draft.event,
         codes,
-        eventTime: Date.parse(TODAY),
+        eventTime: NOW,
         tzOffset: '+00:00',
       },
       draft.view,
@@ -164,6 +179,6 @@ test('the record flags exactly what the operator was warned of, and skips nothin
       keys.map(key => `${flag} ${key}`),
     );
     expect(flagged.sort()).toEqual(warned.sort());
-    expect(effect.skipped).toEqual([]);
+    expect(skipped).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-const OUT_OF_VIEW_MS = 1500;
+export const OUT_OF_VIEW_MS = 1500;
 
 /**
  * A camera reports a label on every frame. The function returned is true only

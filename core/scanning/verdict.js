@@ -1,13 +1,51 @@
-import { sgtinKey } from '../gs1/index.js';
+import { isSscc } from '../gs1/index.js';
 import { MAX_NESTING } from '../limits.js';
 import { OPERATIONS } from '../operations.js';
 import { cyclePath, nestingObstacle } from '../stock/checks.js';
+import { keptFacts } from './labelFacts.js';
+import { holdAgainst, isRefusedAsDestroyed, movedSince, rowOf } from './row.js';
 
-const JOIN_WINDOW_MS = 10000;
+/**
+ * A verdict's outcomes, from the least serious to the most.
+ *
+ * lapse    a barcode with no key waited in vain for the rest of its label
+ * hint     such a barcode has begun to wait
+ * accept   a row is added or completed
+ * warn     the same, with a warning
+ * skip     a barcode was passed over, since it may be another label's
+ * confirm  it needs the operator's answer to a question
+ * refuse   nothing is added
+ */
+const OUTCOMES = 'lapse hint accept warn skip confirm refuse'.split(' ');
 
-const refuse = (reason, facts) => ({ outcome: 'refuse', reason, ...facts });
+/** The last of the most serious. */
+export const mostSerious = verdicts =>
+  verdicts.reduce((worst, verdict) =>
+    OUTCOMES.indexOf(verdict.outcome) >= OUTCOMES.indexOf(worst.outcome)
+      ? verdict
+      : worst,
+  );
 
-const packs = draft => OPERATIONS[draft.event.op].effect === 'pack';
+export const isAccepted = ({ outcome }) =>
+  outcome === 'accept' || outcome === 'warn';
+
+export const refuse = (reason, facts) => ({
+  outcome: 'refuse',
+  reason,
+  ...facts,
+});
+
+const ask = (reason, facts) => ({ outcome: 'confirm', reason, ...facts });
+
+/** Refuses text that is no GS1 code, or that may not be typed. */
+export function textRefusal({ reading, source }, { config }) {
+  if (source === 'typed' && !config.manualEntryAllowed) {
+    return refuse('manual_off');
+  }
+  return reading.ok
+    ? undefined
+    : refuse(reading.reason, { ai: reading.ai, hint: reading.hint });
+}
 
 function nestingRefusal(key, event, view) {
   const reason = nestingObstacle(key, event, view);
@@ -20,8 +58,11 @@ function nestingRefusal(key, event, view) {
   );
 }
 
-function cycle(key, draft) {
+function cycle({ key }, draft) {
   const { event, view } = draft;
+  if (key === event.parentKey) {
+    return refuse('is_parent');
+  }
   if (!draft.needsParent) {
     return nestingRefusal(key, event, view);
   }
@@ -36,9 +77,9 @@ function cycle(key, draft) {
   return undefined;
 }
 
-function duplicate(key, draft) {
+function duplicate({ key }, draft) {
   const { event, view } = draft;
-  if (draft.codes.has(key) || key === event.parentKey) {
+  if (draft.codes.has(key)) {
     return refuse('duplicate');
   }
   if (draft.needsParent) {
@@ -47,26 +88,29 @@ function duplicate(key, draft) {
   if (event.allChildren) {
     return refuse('all_selected');
   }
-  // A parent that was elsewhere loses its contents, so they may be packed anew.
   const alreadyPacked =
-    packs(draft) &&
-    view.get(key)?.parentKey === event.parentKey &&
-    view.isInStock(event.parentKey, event.siteGln);
+    view.get(key)?.parentKey === event.parentKey && draft.comesWithParent(key);
   const insideKey = alreadyPacked ? event.parentKey : draft.containerOf(key);
   return insideKey && refuse('already_inside', { insideKey });
 }
 
-const destroyed = (key, draft) => draft.isDestroyed(key) && refuse('destroyed');
+const destroyed = ({ key }, draft) =>
+  isRefusedAsDestroyed(key, draft) && refuse('destroyed');
 
-const movedSince = (key, draft) =>
-  draft.movedSince(key) && !draft.ownKeys.has(key) && refuse('moved_since');
+const moved = ({ key }, draft) =>
+  movedSince(key, draft) && !draft.ownKeys.has(key) && refuse('moved_since');
 
-function picking(key, draft) {
-  const { pickLines, event, tally } = draft;
+function held(code, draft) {
+  const hold = holdAgainst(code, draft);
+  return hold && refuse('on_hold', { hold });
+}
+
+function picking(code, draft) {
+  const { pickLines, event } = draft;
   if (!event.config.strictPicking || !pickLines.length || draft.needsParent) {
     return undefined;
   }
-  const added = draft.measure(key);
+  const added = draft.measure(code);
   if (added.unknown > 0) {
     return refuse('pick_unknown');
   }
@@ -75,79 +119,57 @@ function picking(key, draft) {
   }
   const line = pickLines.find(({ gtin, expectedQty }) => {
     const more = added.picked.get(gtin) ?? 0;
-    return more > 0 && more + (tally.picked.get(gtin) ?? 0) > expectedQty;
+    return more > 0 && more + (draft.tally.picked.get(gtin) ?? 0) > expectedQty;
   });
   return line && refuse('pick_over', { line });
 }
 
-const limit = (key, draft) =>
+const limit = (code, draft) =>
   draft.count >= draft.limit && refuse('limit', { limit: draft.limit });
 
 /** In order: the first to fail names the refusal. */
-const TESTS = [cycle, duplicate, destroyed, movedSince, picking, limit];
+const TESTS = [cycle, duplicate, destroyed, moved, held, picking, limit];
 
-/** A box may carry its GTIN in one barcode and its serial in another. */
-function joined(reading, lastProduct, time) {
-  const product = lastProduct?.reading;
-  if (!reading.serial || !product || time - lastProduct.time > JOIN_WINDOW_MS) {
+/** Cases often carry a serial, but so does an item that was scanned too soon. */
+function parentQuestion(key, { event, view }) {
+  if (isSscc(key)) {
     return undefined;
   }
-  return {
-    ok: true,
-    kind: 'sgtin',
-    key: sgtinKey(product.gtin, reading.serial),
-    gtin: product.gtin,
-    serial: reading.serial,
-    lot: reading.lot ?? product.lot,
-    expiry: reading.expiry ?? product.expiry,
-  };
+  if (OPERATIONS[event.op].packs) {
+    return ask('parent');
+  }
+  if (view.hasChildren(key)) {
+    return undefined;
+  }
+  const containerKey = view.get(key)?.parentKey;
+  return containerKey ? ask('container', { containerKey }) : ask('no_contents');
+}
+
+function objectionTo(code, { confirmed }, draft) {
+  for (const test of TESTS) {
+    const refusal = test(code, draft);
+    if (refusal) {
+      return refusal;
+    }
+  }
+  return draft.needsParent && !confirmed && parentQuestion(code.key, draft);
 }
 
 /**
- * The one verdict on a scan: `accept`, `warn`, `hint`, `confirm` (it needs the
- * operator's word) or `refuse`. It changes nothing.
- *
- * `scan` is `{ reading, source, time, confirmed }`, and `lastProduct` is the
- * scan before it, if that named only a product.
+ * The verdict on a scan that has a key. It changes nothing. The scan is
+ * `confirmed` once the operator has said that it is the parent.
  */
-export function verdictOn(scan, draft, lastProduct) {
-  const { reading, source, time, confirmed } = scan;
-  if (source === 'typed' && !draft.event.config.manualEntryAllowed) {
-    return refuse('manual_off');
-  }
-  if (!reading.ok) {
-    return refuse(reading.reason, { ai: reading.ai, hint: reading.hint });
-  }
-  if (reading.kind === 'product') {
-    return { outcome: 'hint', reason: 'product', gtin: reading.gtin };
-  }
-  if (reading.kind === 'details') {
-    const unit = joined(reading, lastProduct, time);
-    return unit
-      ? { outcome: 'confirm', reason: 'join', key: unit.key, reading: unit }
-      : { outcome: 'hint', reason: 'details' };
-  }
-
+export function verdictOn(scan, draft) {
+  const { reading, time, completes } = scan;
   const { key } = reading;
-  for (const test of TESTS) {
-    const refusal = test(key, draft);
-    if (refusal) {
-      return { ...refusal, key };
-    }
+  const code = { key, scannedAt: time, ...keptFacts(reading) };
+  const hasRow = completes && draft.codeOf(key);
+  const objection = !hasRow && objectionTo(code, scan, draft);
+  if (objection) {
+    return { ...objection, key };
   }
-  const asParent = draft.needsParent;
-  if (
-    asParent &&
-    packs(draft) &&
-    reading.kind === 'sgtin' &&
-    confirmed !== 'parent'
-  ) {
-    return { outcome: 'confirm', reason: 'parent', key, reading };
-  }
-  const { warnings, nearMatch, parentKey, expiredKey } = draft.row(
-    reading,
-    asParent,
-  );
-  const outcome = warnings.length > 0 ? 'warn' : 'accept';
-  return { outcome, key, asParent, warnings, nearMatch, parentKey, expiredKey };
+  const asParent = hasRow ? key === draft.event.parentKey : draft.needsParent;
+  const row = rowOf(code, draft, asParent);
+  const outcome = row.warnings.length > 0 || row.problem ? 'warn' : 'accept';
+  return Object.assign(row, { outcome, asParent });
 }

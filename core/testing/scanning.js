@@ -1,17 +1,16 @@
-import {
-  DEFAULT_CONFIG,
-  Draft,
-  levelOf,
-  readScan,
-  verdictOn,
-} from '../index.js';
+import { DEFAULT_CONFIG, Draft, readScan, withLabelFacts } from '../index.js';
 import { HERE, PRODUCTS, THERE, viewOf } from './goods.js';
 
 export const TODAY = '2026-06-15';
 
+/** Noon, in whichever zone the tests run. */
+export const NOW = Date.parse(`${TODAY}T12:00`);
+
 /** An event at the warehouse. `list` maps each GTIN to its expected quantity. */
 export const eventOf = (op, { config, list = {}, ...fields } = {}) => ({
+  id: 'event',
   op,
+  docNumber: '1',
   siteGln: HERE,
   siteType: 'warehouse',
   counterpartGln: THERE,
@@ -24,46 +23,57 @@ export const eventOf = (op, { config, list = {}, ...fields } = {}) => ({
   ...fields,
 });
 
-export const draftOf = (
-  op,
-  { stock = [], view = viewOf(stock), codes = [], nearMatches, ...event } = {},
-) =>
-  new Draft({
-    event: eventOf(op, event),
-    codes,
-    view,
-    products: PRODUCTS,
-    day: TODAY,
-    nearMatches,
-  });
-
-export const scanOf = (text, { source = 'camera', ...rest } = {}) => ({
-  reading: readScan(text, { source, today: new Date(TODAY) }),
-  source,
-  time: 0,
-  ...rest,
+const stored = (code, at) => ({
+  seq: at + 1,
+  raw: code.key,
+  scannedAt: NOW,
+  ...code,
 });
 
-/** Judges a label and, as the app does, adds it to the draft if it passes. */
-export function scan(draft, text, options) {
-  const read = scanOf(text, options);
-  const verdict = verdictOn(read, draft);
-  if (verdict.outcome === 'accept' || verdict.outcome === 'warn') {
-    const { key, expiry } = read.reading;
-    const code = { key, expiry, level: levelOf(key, draft.view) };
-    if (verdict.asParent) {
-      draft.setParent(code);
-    } else {
-      draft.add(code);
-    }
-  }
-  return verdict;
+export function draftOf(op, options = {}) {
+  const { stock = [], codes = [], nearMatches, holds, ...fields } = options;
+  const parent = fields.parentKey && stored({ key: fields.parentKey }, 0);
+  const draft = new Draft({
+    event: eventOf(op, { parent, ...fields }),
+    codes: codes.map(stored),
+    view: options.view ?? viewOf(stock),
+    nearMatches,
+    newId: () => 'code',
+  });
+  draft.follow({ products: PRODUCTS, pickLists: [], holds });
+  return draft;
 }
 
-/** Each scan's result in a word: its reason, its warnings, or 'accept'. */
+export function scanOf(text, { source = 'camera', ...rest } = {}) {
+  const today = new Date(NOW);
+  return {
+    reading: withLabelFacts(readScan(text, { source, today }), today),
+    texts: [text],
+    source,
+    time: NOW,
+    seenAt: 0,
+    ...rest,
+  };
+}
+
+const judged = ({ intake }, scans) => scans.map(each => intake.judge(each));
+
+/** Gives a scan to a draft as the app does, and returns all the verdicts. */
+export const give = (draft, one) => judged(draft, draft.intake.join(one));
+
+/** The verdict on a label, which is added to the draft if it passes. */
+export const scan = (draft, text, options) =>
+  give(draft, scanOf(text, options)).pop();
+
+export const answer = (draft, choice, now = 0) =>
+  judged(draft, draft.intake.answer(choice, now)).pop();
+
+export const rowIn = (draft, key) =>
+  [draft.parentRow, ...draft.rows].find(row => row?.key === key);
+
+/** A verdict in a word: its reason, its warnings, or 'accept'. */
+export const wordFor = ({ outcome, reason, warnings }) =>
+  outcome === 'warn' ? warnings.join(' ') : (reason ?? outcome);
+
 export const results = (draft, ...texts) =>
-  texts
-    .map(text => scan(draft, text))
-    .map(({ outcome, reason, warnings }) =>
-      outcome === 'warn' ? warnings.join(' ') : (reason ?? outcome),
-    );
+  texts.map(text => wordFor(scan(draft, text)));

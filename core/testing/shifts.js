@@ -47,6 +47,7 @@ export const shifts = fc.record({
   op: fc.constantFrom('aggregation', 'shipment', ...OPERATION_NAMES),
   siteType: fc.constantFrom('warehouse', 'factory'),
   stock: stocks,
+  stillInside: fc.boolean(),
   list: fc.dictionary(fc.constantFrom(TEA, TEA_CARTON, SOAP), quantity),
   config: fc.record({
     maxUnitsPerEvent: fc.constantFrom(1, 3, 1000, 1000),

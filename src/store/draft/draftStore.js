@@ -1,20 +1,19 @@
 import { create } from 'zustand';
-import { createInOrder, failure } from '../../../core/index.js';
+import { failure, withPickLine } from '../../../core/index.js';
 import { isEditable } from '../eventsStore.js';
+import { confirmDraft, review, unpackBeforeScan } from './confirming.js';
+import { createDraftQueue } from './draftQueue.js';
+import { loadDraft } from './loadDraft.js';
 import { newEvent } from './newEvent.js';
-import { OpenDraft } from './openDraft.js';
-import { preparationActions } from './preparationActions.js';
-import { reviewActions } from './reviewActions.js';
 import { scanActions } from './scanActions.js';
 
+/** What the screens read. Most of it is the open Draft's snapshot. */
 const CLOSED = {
   /** A draft, or a failed event that is being edited. It has its own `config`. */
   event: null,
-  /** False while the pull before the event is under way. */
-  ready: false,
   /** What is wrong with each field of Preparation. */
   problems: {},
-  /** Newest first, as `Draft.row` describes them. */
+  /** Newest first. */
   rows: [],
   parent: null,
   /** What the limit counts. */
@@ -22,152 +21,246 @@ const CLOSED = {
   /** Every unit, contents included. */
   totals: { pallet: 0, case: 0, item: 0 },
   picking: null,
-  /** 'no_parent', 'no_codes', 'pick_incomplete' or null. */
   finishObstacle: 'no_codes',
+  /** What has changed in the picking list since the operator last looked. */
+  listChanges: [],
+  /** The question that must be answered before the next scan. */
+  prompt: null,
+  /** A barcode that waits for the rest of its label. */
+  waiting: null,
+  /** The verdicts on scans that made no row, newest first. */
+  notAdded: [],
+
+  /** False while the pull before the event is under way. */
+  ready: false,
   /** The latest verdict, with a rising `id` and the `text` that was read. */
   feedback: null,
-  prompt: null,
-  /** The code that Undo would bring back. */
-  removed: null,
   /** The `id` of the feedback that made every line exact and should open Review. */
   completedBy: null,
 };
 
+const FOLLOWED = ['products', 'pickLists', 'holds'];
+
 /** Carries one event through Preparation, Scan and Review. */
 export function createDraftStore(app) {
-  const inOrder = createInOrder();
-  let open;
+  const queue = createDraftQueue(state => store.setState(state));
+  const { stopWaiting, ...scanning } = scanActions(app, queue);
+  /** The id of a draft that was begun here and not filled in since. */
+  let blankId;
+  let endPull = () => {};
 
-  /** Runs a task after all that came before it, if a draft is open by then. */
-  const turn = task => enqueue(() => open && task(open));
-  const enqueue = task => (turn.last = inOrder(task));
+  /** An edit that no operator asked for, and so has nobody to tell of a failure. */
+  function editQuietly(change) {
+    const log = queue.open?.workspace.log;
+    return queue
+      .edit(change)
+      .catch(error => log?.write(`updating a draft: ${error.message}`));
+  }
 
-  const store = create((set, get) => {
-    const refreshEvents = () =>
-      app.useEvents
-        .getState()
-        .refresh()
-        .catch(() => {});
+  async function show(workspace, event, codes, { fields, ready }) {
+    const open = await loadDraft(workspace, event, codes);
+    open.draft.follow(app.useReference.getState());
+    open.draft.fillIn(fields ?? {});
+    queue.open = open;
+    store.setState({ ...CLOSED, ...open.draft.snapshot(), ready });
+    editQuietly(() => {});
+  }
 
-    async function show(event, codes, state) {
-      const next = new OpenDraft({
-        app,
-        event,
-        codes,
-        show: changes => open === next && set(changes),
-      });
-      await next.reload();
-      open = next;
-      set({ ...CLOSED, ...state });
-      next.setFields();
-      next.publish();
-    }
+  async function start(op, { fields, ready }) {
+    const workspace = app.workspace();
+    const { event, numberWith } = await newEvent(app, op, fields?.docNumber);
+    await workspace.events.create(event);
+    const unconfirmed = { ...event, parentKey: null, eventTime: null };
+    await show(workspace, unconfirmed, [], { fields, ready });
+    blankId = event.id;
+    return { id: event.id, numberWith };
+  }
 
-    async function start(op, state) {
-      const { event, numberWith } = await newEvent(app, op);
-      await app.workspace().events.create(event);
-      await show({ ...event, parentKey: null, eventTime: null }, [], state);
-      open.isNew = true;
-      return { id: event.id, numberWith };
-    }
-
-    function release() {
-      open = undefined;
-      set(CLOSED);
-      return refreshEvents();
-    }
-
-    async function close() {
-      if (!open) {
-        return;
-      }
-      const { event, workspace, draft } = open;
-      try {
-        if (event.eventTime && open.wasChanged) {
-          await workspace.ledger.followEdits();
-        } else if (open.isNew && !open.wasFilledIn && draft.count === 0) {
-          await workspace.events.deleteDraft(event.id);
-        }
-      } catch (error) {
-        workspace.log.write(`closing a draft: ${error.message}`);
-      }
-      await release();
-    }
-
-    /** The draft takes its config when the pull ends, and keeps it. */
-    async function takeConfig({ id, numberWith }) {
-      await app.useSync.getState().pullBeforeEvent();
-      await turn(async ({ event, workspace }) => {
-        if (event.id !== id) {
-          return;
-        }
-        const { config } = app.useReference.getState();
-        const isGenerated = event.docNumber === numberWith(event.config);
-        const fields = {
+  /** The draft takes its config when the pull ends or is skipped, and keeps it. */
+  async function awaitConfig({ id, numberWith }) {
+    await new Promise(resolve => {
+      endPull = resolve;
+      app.useSync.getState().pullBeforeEvent().then(resolve);
+    });
+    await editQuietly(draft => {
+      const { config } = app.useReference.getState();
+      if (draft.event.id === id) {
+        draft.setFields({
           config,
-          ...(isGenerated && { docNumber: numberWith(config) }),
-        };
-        open.setFields(fields);
-        open.rebuild();
-        await open
-          .store({ fields })
-          .catch(error => workspace.log.write(error.message));
-        set({ ready: true });
+          ...(draft.event.docNumberDrawn && { docNumber: numberWith(config) }),
+        });
+      }
+    });
+    if (queue.open?.draft.event.id === id) {
+      store.setState({ ready: true });
+    }
+  }
+
+  function forget() {
+    queue.open = undefined;
+    store.setState(CLOSED);
+  }
+
+  function leave() {
+    forget();
+    return app.useEvents
+      .getState()
+      .refresh()
+      .catch(() => {});
+  }
+
+  async function close() {
+    if (!queue.open) {
+      return;
+    }
+    const { workspace, draft } = queue.open;
+    try {
+      if (draft.event.eventTime) {
+        await workspace.ledger.followEdits();
+      } else if (draft.event.id === blankId && draft.count === 0) {
+        await workspace.events.deleteDraft(blankId);
+      }
+    } catch (error) {
+      workspace.log.write(`closing a draft: ${error.message}`);
+    }
+    await leave();
+  }
+
+  /** A second tap finds another draft open, or none, and does nothing. */
+  function confirm(fields, next) {
+    const tapped = queue.open;
+    return queue.read(async open => {
+      if (open !== tapped) {
+        return undefined;
+      }
+      const saved = await confirmDraft(app, open, fields).catch(error => {
+        editQuietly(open.reloadStock);
+        throw error;
+      });
+      await leave();
+      app.useSync.getState().sync();
+      await next?.(saved);
+      return saved;
+    });
+  }
+
+  /** Shows the fields at once, since they are being typed, and then stores them. */
+  function update(fields) {
+    const draft = queue.open?.draft;
+    if (draft) {
+      const isRetyped =
+        'docNumber' in fields && fields.docNumber !== draft.event.docNumber;
+      draft.fillIn({ ...fields, ...(isRetyped && { docNumberDrawn: false }) });
+      store.setState({ event: draft.event, problems: draft.problems });
+      blankId = undefined;
+    }
+    return queue.edit(() => {});
+  }
+
+  const setPickLines = pickLines => update({ pickLines, pickListId: null });
+
+  const store = create(() => ({
+    ...CLOSED,
+    ...scanning,
+
+    /** Makes a draft, with any of the event's `fields`. `ready` follows the pull. */
+    begin: (op, fields) =>
+      queue.add(async () => {
+        await close();
+        awaitConfig(await start(op, { fields, ready: false }));
+      }),
+
+    /** Starts with the cached copy. The pull goes on, and the draft follows its stock. */
+    skipPull: () => endPull(),
+
+    /** Opens a draft, or a failed event for editing. */
+    open: id =>
+      queue.add(async () => {
+        await close();
+        const workspace = app.workspace();
+        const { events, location } = workspace;
+        const event = await events.get(id);
+        if (!isEditable(event, location)) {
+          throw failure('not_editable', 'This event cannot be edited');
+        }
+        await show(workspace, event, await events.codes(id), { ready: true });
+        blankId = undefined;
+      }),
+
+    /** Leaves the draft, which stays stored unless nothing was ever put in it. */
+    close: () => queue.add(close),
+
+    /** Any of the event's fields. */
+    update,
+
+    /** Lines `{ gtin, expectedQty }` entered by hand, in place of an issued list. */
+    setPickLines,
+
+    /** One more of a product, under its main GTIN. */
+    addPickLine(gtin) {
+      const product = app.useReference.getState().productsByGtin.get(gtin);
+      const { pickLines } = queue.open.draft;
+      return setPickLines(withPickLine(pickLines, product?.gtin ?? gtin));
+    },
+
+    /** An issued list, or null for none. It brings its counterpart and order number. */
+    choosePickList: list =>
+      update({ pickListId: list?.id ?? null, pickLines: list?.lines ?? [] }),
+
+    acceptListChanges: () => queue.edit(draft => draft.acceptListChanges()),
+
+    remove: key => queue.edit(draft => draft.remove(key)),
+
+    /** 'case' or 'pallet', for an SSCC whose contents are unknown. */
+    setLevel: (key, level) => queue.edit(draft => draft.setLevel(key, level)),
+
+    replaceParent: () => queue.edit(draft => draft.clearParent()),
+
+    setAllChildren: all => queue.edit(draft => draft.setAllChildren(all)),
+
+    /** Ask again when `rows` changes. */
+    review() {
+      stopWaiting();
+      return queue.read(review);
+    },
+
+    /** "It is empty", or with `childKeys`, "it came without these". */
+    async declareEmpty(key, childKeys) {
+      await queue.edit((_, open) =>
+        unpackBeforeScan(app, open, key, childKeys),
+      );
+      await app.useEvents.getState().refresh();
+      app.useSync.getState().sync();
+    },
+
+    /** Resolves to the saved event, with any further `fields`. The store is then empty. */
+    confirm: fields => confirm(fields),
+
+    /** Goes straight to the next parent, with no wait for a pull. */
+    confirmAndPackNext: fields =>
+      confirm(fields, saved => start(saved.op, { ready: true })),
+  }));
+
+  app.useReference.subscribe((reference, last) => {
+    if (FOLLOWED.some(name => reference[name] !== last[name])) {
+      editQuietly(draft => {
+        const { terms } = draft.notes;
+        draft.follow(app.useReference.getState());
+        if (draft.notes.terms !== terms && draft.listChanges.length > 0) {
+          app.device.buzz('warning');
+        }
       });
     }
-
-    const context = {
-      app,
-      turn,
-      set,
-      get,
-      release,
-      start,
-      current: () => open,
-    };
-    const { followPickList, ...preparation } = preparationActions(context);
-
-    return {
-      ...CLOSED,
-      ...preparation,
-      ...scanActions(context),
-      ...reviewActions(context),
-
-      /** Makes a draft. It resolves at once, and `ready` follows the pull. */
-      begin: op =>
-        enqueue(async () => {
-          await close();
-          takeConfig(await start(op));
-        }),
-
-      /** Opens a draft, or a failed event for editing. */
-      open: id =>
-        enqueue(async () => {
-          await close();
-          const { events, location } = app.workspace();
-          const event = await events.get(id);
-          if (!isEditable(event, location)) {
-            throw failure('not_editable', 'This event cannot be edited');
-          }
-          await show(event, await events.codes(id), { ready: true });
-          followPickList();
-        }),
-
-      /** Leaves the draft, which stays stored unless nothing was ever put in it. */
-      close: () => enqueue(close),
-    };
   });
 
   app.onEnter(workspace => {
     workspace.onStockChange(changes =>
-      turn(draft => draft.isTouchedBy(changes) && draft.reload()).catch(error =>
-        workspace.log.write(`reloading a draft: ${error.message}`),
-      ),
+      editQuietly((_, open) => open.followStock(changes)),
     );
-    workspace.onClose(() => {
-      open = undefined;
-      store.setState(CLOSED);
-    });
+    workspace.onTimesCorrected(() =>
+      editQuietly((_, open) => open.reloadEvent()),
+    );
+    workspace.onClose(forget);
   });
   return store;
 }

@@ -1,12 +1,15 @@
 import { v4 as uuid } from 'react-native-uuid/dist/v4.js';
 import { dayOf, formatDocNumber } from '../../../core/index.js';
 
-/** A draft's fields, and `numberWith`, which writes its number in any pattern. */
-export async function newEvent(app, op) {
+/**
+ * A draft's fields, and `numberWith`, which writes its number in any pattern.
+ * No number is drawn for one that comes with its `docNumber`.
+ */
+export async function newEvent(app, op, docNumber) {
   const { events, user, device, now: clock } = app.workspace();
   const { config, location } = app.useReference.getState();
   const now = clock();
-  const sequence = await events.drawSequence(dayOf(now));
+  const sequence = !docNumber && (await events.drawSequence(dayOf(now)));
   const numberWith = ({ docNumberPattern }) =>
     formatDocNumber(docNumberPattern, {
       op,
@@ -21,7 +24,8 @@ export async function newEvent(app, op) {
     userId: user.id,
     siteGln: location.gln,
     siteType: location.type,
-    docNumber: numberWith(config),
+    docNumber: docNumber || numberWith(config),
+    docNumberDrawn: !docNumber,
     counterpartGln: null,
     reason: null,
     parent: null,

@@ -1,62 +1,123 @@
 import {
-  createSight,
+  createFrameReader,
+  isAccepted,
+  JOIN_WINDOW_MS,
   MAX_SCAN_LENGTH,
-  OPERATIONS,
-  readScan,
+  mostSerious,
+  refuse,
+  tickedScan,
+  withLabelFacts,
 } from '../../../core/index.js';
-import { gravest, takeScans } from './takeScans.js';
-import { tickActions } from './tickActions.js';
+import { judgeAndSave } from './judging.js';
 
-const BUZZ = {
+const SIGNALS = {
   accept: 'accepted',
   warn: 'warning',
+  skip: 'warning',
   confirm: 'warning',
   refuse: 'refused',
 };
 
-const isTaken = ({ outcome }) => outcome === 'accept' || outcome === 'warn';
-
-/** What the Scan screen does. `turn` runs a task on the open draft, in order. */
-export function scanActions({ app, turn, set, get }) {
-  const isPresented = createSight();
+/** The actions that end in verdicts, which the operator is told of. */
+export function scanActions(app, queue) {
+  const { device } = app;
+  // A label that is still in view when the next draft opens is new to that draft.
+  const frameReaders = new WeakMap();
   let feedbackId = 0;
-  let gathering;
+  let batch;
 
+  /** `verdicts` has a list for each scan. The operator hears of the most serious. */
   function signal(open, verdicts) {
-    const feedback = { ...gravest(verdicts), id: ++feedbackId };
-    const taken = verdicts.some(isTaken);
+    const { draft } = open;
+    const told = verdicts.flat().filter(({ outcome }) => outcome !== 'lapse');
+    if (told.length === 0) {
+      queue.publish(open);
+      return verdicts;
+    }
+    const feedback = { ...mostSerious(told), id: ++feedbackId };
     const completes =
-      taken &&
-      open.event.config.autoNextOnComplete &&
-      open.draft.picking()?.exact;
-    open.publish({
+      told.some(isAccepted) &&
+      draft.event.config.autoNextOnComplete &&
+      draft.picking()?.exact &&
+      !draft.intake.question;
+    queue.publish(open, {
       feedback,
-      prompt: open.prompt ?? null,
       ...(completes && { completedBy: feedback.id }),
     });
-    if (BUZZ[feedback.outcome]) {
-      app.device.buzz(BUZZ[feedback.outcome]);
+    if (SIGNALS[feedback.outcome]) {
+      device.buzz(SIGNALS[feedback.outcome]);
+    }
+    if (told.some(({ outcome }) => outcome === 'hint')) {
+      device.after(JOIN_WINDOW_MS + 100, () => stopWaiting(device.elapsed()));
     }
     return verdicts;
   }
 
-  const take = async (open, scans) =>
-    signal(open, await takeScans(open, scans));
+  /** Judges the scans that `scansOf(draft)` gives, when its turn comes. */
+  const judge = scansOf =>
+    queue.read(async open =>
+      signal(open, await judgeAndSave(open, scansOf(open.draft))),
+    );
+
+  const stopWaiting = now =>
+    judge(({ intake }) => intake.joiner.stopWaiting(now));
 
   /** Scans that arrive during a write wait for it together. */
-  function enqueue(scan) {
-    if (!gathering || gathering.turn !== turn.last) {
-      const batch = { scans: [] };
-      batch.turn = turn(open => {
-        if (gathering === batch) {
-          gathering = undefined;
+  async function judgeInBatch(scans) {
+    if (!batch || batch.done !== queue.last) {
+      const next = { scans: [] };
+      next.done = queue.read(async open => {
+        if (batch === next) {
+          batch = undefined;
         }
-        return take(open, batch.scans);
+        const join = scan => open.draft.intake.join(scan);
+        return signal(open, await judgeAndSave(open, next.scans, join));
       });
-      gathering = batch;
+      batch = next;
     }
-    const at = gathering.scans.push(scan) - 1;
-    return gathering.turn.then(verdicts => verdicts?.[at]);
+    const { nextTime } = app.workspace();
+    const from = batch.scans.length;
+    scans.forEach(scan => batch.scans.push({ ...scan, time: nextTime() }));
+    const verdicts = (await batch.done) ?? [];
+    return verdicts.slice(from, from + scans.length).flat();
+  }
+
+  function scanOf({ text, source = 'camera', format }) {
+    const today = new Date(app.workspace().now());
+    const { read } = app.useSettings.getState();
+    return {
+      reading: withLabelFacts(read({ text, source, format }, today), today),
+      texts: [text.slice(0, MAX_SCAN_LENGTH)],
+      source,
+      seenAt: device.elapsed(),
+    };
+  }
+
+  async function scanFrame(symbols) {
+    const { open } = queue;
+    if (!open) {
+      return [];
+    }
+    if (!frameReaders.has(open)) {
+      frameReaders.set(open, createFrameReader());
+    }
+    const scans = frameReaders.get(open)(symbols.map(scanOf), device.elapsed());
+    return scans.length > 0 ? judgeInBatch(scans) : [];
+  }
+
+  const tick = key => tickedScan(key, app.workspace().nextTime());
+
+  /** "All but one" is a row for each of the others, which the limit counts. */
+  function ticksForAllBut(key, draft) {
+    const { view, event, count, limit } = draft;
+    const others = view
+      .childrenOf(event.parentKey)
+      .filter(each => each !== key);
+    if (count + others.length > limit) {
+      return [{ ...tick(key), verdict: refuse('too_many_to_tick', { limit }) }];
+    }
+    draft.setAllChildren(false);
+    return others.map(tick);
   }
 
   return {
@@ -64,84 +125,48 @@ export function scanActions({ app, turn, set, get }) {
      * Takes a read from the camera, a 'scanner' or 'typed' text. Resolves to its
      * verdict once that is stored, or to undefined for a label held in view.
      */
-    async scan({ text, source = 'camera', format }) {
-      const time = app.workspace().now();
-      const reading = readScan(text, { source, format, today: new Date(time) });
-      if (
-        source === 'camera' &&
-        !isPresented(
-          `${get().event?.id} ${reading.key ?? text}`,
-          app.device.now(),
-        )
-      ) {
-        return undefined;
-      }
-      return enqueue({
-        reading,
-        text: text.slice(0, MAX_SCAN_LENGTH),
-        source,
-        time,
-      });
+    async scan(read) {
+      const isKeyed = read.source === 'scanner' || read.source === 'typed';
+      const verdicts = isKeyed
+        ? judgeInBatch([scanOf(read)])
+        : scanFrame([read]);
+      return (await verdicts).pop();
     },
 
-    /** Answers `prompt`, whose reason is 'parent' or 'join'. */
-    answer: yes =>
-      turn(async open => {
-        const { prompt } = open;
-        open.prompt = undefined;
-        set({ prompt: null });
-        if (yes && prompt) {
-          await take(open, [{ ...prompt.scan, confirmed: prompt.reason }]);
-        }
-      }),
+    /** Takes every `{ text, format }` in one camera frame. Resolves to the verdicts on what is new. */
+    scanFrame,
 
-    remove: key =>
-      turn(async open => {
-        const code = open.draft.codes.get(key);
-        if (code) {
-          await open.change({ removed: [key] });
-          set({ removed: code });
-        }
-      }),
+    /** Lists as not added a barcode that still waits for the rest of its label. */
+    stopWaiting,
 
-    /** Puts `removed` back in its place, if it still passes. */
+    /** Answers `prompt`, with a choice that `Intake.answer` describes. */
+    async answer(choice) {
+      if (queue.open?.draft.intake.question?.reason === 'separator' && choice) {
+        await app.useSettings.getState().settleDoubt(choice);
+        choice = withLabelFacts(choice, new Date(app.workspace().now()));
+      }
+      await judge(({ intake }) => intake.answer(choice, device.elapsed()));
+    },
+
+    /** Puts the code that was removed last back in its place, if it still passes. */
     undoRemove: () =>
-      turn(async open => {
-        const code = get().removed;
-        set({ removed: null });
-        if (code && open.draft.needsParent) {
-          // A verdict would make it the parent. The next one is judged against it.
-          await open.change({ added: [code] });
-        } else if (code) {
-          const reading = { ...code, ok: true };
-          await take(open, [{ reading, text: code.raw, code }]);
-          open.rebuild(open.codes.sort((a, b) => a.seq - b.seq));
-        }
+      judge(draft => {
+        const code = draft.takeBackRemoved();
+        return code
+          ? [{ reading: code, texts: [code.raw], time: code.scannedAt, code }]
+          : [];
       }),
 
-    /** 'case' or 'pallet', for an SSCC whose contents are unknown. */
-    setLevel: (key, level) =>
-      turn(async open => {
-        const code = open.draft.codes.get(key);
-        if (code) {
-          await open.change({ added: [{ ...code, level }] });
+    /** A disaggregation's checkbox. A tick is judged and signalled as a scan is. */
+    toggleChild: key =>
+      judge(draft => {
+        if (draft.codes.has(key)) {
+          draft.remove(key);
+          return [];
         }
+        return draft.event.allChildren
+          ? ticksForAllBut(key, draft)
+          : [tick(key)];
       }),
-
-    /** The next scan becomes the parent. An aggregation keeps its children. */
-    replaceParent: () =>
-      turn(open =>
-        open
-          .change({
-            fields: { parent: null, allChildren: false },
-            removed:
-              OPERATIONS[open.event.op].effect === 'pack'
-                ? []
-                : open.codes.map(code => code.key),
-          })
-          .then(() => set({ removed: null })),
-      ),
-
-    ...tickActions({ turn, take, signal }),
   };
 }

@@ -1,0 +1,126 @@
+import { dayOf } from '../docNumber.js';
+import { partsOf } from '../gs1/index.js';
+import { heldGoods } from '../holds.js';
+import { OPERATIONS } from '../operations.js';
+import {
+  expiredInside,
+  nestingObstacle,
+  warningsFor,
+} from '../stock/checks.js';
+import { contentsOf, levelOf } from '../stock/contents.js';
+import { labelledContents } from './tally.js';
+
+// Midnight falls on a quarter of an hour in every time zone.
+const QUARTER_HOUR_MS = 15 * 60 * 1000;
+
+let lastDay = {};
+
+/** Working out each row's day anew would take most of the time of opening a draft. */
+function dayOfScan({ scannedAt }) {
+  const quarter = Math.floor(scannedAt / QUARTER_HOUR_MS);
+  if (quarter !== lastDay.quarter) {
+    lastDay = { quarter, day: dayOf(scannedAt) };
+  }
+  return lastDay.day;
+}
+
+/** `{ lot, reason, caseKey }` if a code is on hold or holds goods that are. */
+function holdOn(code, { view, holds }, destGln) {
+  const { key, hold } = heldGoods(code, view, holds, destGln) ?? {};
+  return (
+    hold && {
+      lot: hold.lot,
+      reason: hold.reason,
+      caseKey: key === code.key ? undefined : view.get(key).parentKey,
+    }
+  );
+}
+
+/** The hold that forbids this shipment. The goods of an edited event have gone already. */
+export function holdAgainst(code, draft) {
+  const { op, counterpartGln, eventTime } = draft.event;
+  return OPERATIONS[op].counterpart === 'destGln' && !eventTime
+    ? holdOn(code, draft, counterpartGln)
+    : undefined;
+}
+
+/** An edit keeps the event's times, so what happened later is no obstacle. */
+export const movedSince = (key, { event, view }) =>
+  Boolean(event.eventTime) && view.get(key)?.updatedAt > event.eventTime;
+
+export const isRefusedAsDestroyed = (key, draft) =>
+  Boolean(OPERATIONS[draft.event.op].refusesDestroyed) &&
+  draft.view.get(key)?.state === 'destroyed' &&
+  !movedSince(key, draft);
+
+/** Why a row that was accepted can no longer be confirmed. */
+function problemWith(key, draft) {
+  const { event, view, codes } = draft;
+  // An edit that has removed every code does nothing to its parent.
+  const doesNothing = Boolean(event.eventTime) && codes.size === 0;
+  if (!doesNothing && isRefusedAsDestroyed(key, draft)) {
+    return 'destroyed';
+  }
+  // The server judges an edit, since only it knows the links of that time.
+  return key === event.parentKey || event.eventTime
+    ? undefined
+    : nestingObstacle(key, event, view);
+}
+
+/** What the phone knows of a code that is not in stock here. */
+const stateOf = (key, { event, view }) =>
+  view.isInbound(key, event.siteGln) ? 'inbound' : view.get(key)?.state;
+
+/** A code with all that a screen shows about it. */
+export function rowOf(code, draft, asParent = false) {
+  const { view } = draft;
+  const { key } = code;
+  const event = asParent ? { ...draft.event, parentKey: key } : draft.event;
+  const { onlyCounts, packs } = OPERATIONS[event.op];
+  const isParent = key === event.parentKey;
+  const entry = view.get(key);
+  const insideKey = draft.containerOf(key);
+  const day = dayOfScan(code);
+  const warnings = warningsFor(code, event, view, {
+    day,
+    anywhere: insideKey !== undefined || draft.comesWithParent(key),
+  });
+  const forbidding = holdAgainst(code, draft);
+  const hold = forbidding ?? holdOn(code, draft);
+  if (hold && !forbidding) {
+    warnings.push('on_hold');
+  }
+  const moves = isParent
+    ? packs && !view.isInStock(key, event.siteGln)
+    : !onlyCounts && !insideKey && entry?.parentKey !== event.parentKey;
+  const isEmptied = isParent && event.keepContents === false;
+  const labelled = labelledContents(code, view);
+  const { gtin, serial, sscc } = partsOf(key);
+  const warns = warning => warnings.includes(warning) || undefined;
+  // Field by field: spreading would take most of the time of opening a draft.
+  return {
+    key,
+    gtin,
+    serial,
+    sscc,
+    scannedAt: code.scannedAt,
+    manual: code.manual,
+    ticked: code.ticked,
+    level: levelOf(key, view, code.level),
+    lot: code.lot ?? entry?.lot ?? null,
+    expiry: code.expiry ?? entry?.expiry ?? null,
+    contents: isEmptied ? null : contentsOf(key, view),
+    contentsKnown: view.knowsContentsOf(key),
+    contentGtin: labelled?.contentGtin,
+    contentCount: labelled?.contentCount,
+    insideKey,
+    leavesKey: (moves && !warns('not_in_parent') && entry?.parentKey) || null,
+    warnings,
+    knownAs: warns('not_in_stock') && stateOf(key, draft),
+    nearMatch: warns('not_in_stock') && draft.nearMatches.get(key),
+    expiredKey: warns('expired') && expiredInside(key, event, view, day),
+    recorded: warns('label_differs') && entry,
+    hold,
+    problem: forbidding ? 'on_hold' : problemWith(key, draft),
+  };
+}
