@@ -19,14 +19,12 @@ const INK = {
   link: 'link',
 };
 
-/** `held` takes no tap, without the grey of `disabled` or the spinner of `busy`. */
 export default function Button({
   label,
   kind = 'primary',
   icon,
   disabled = false,
   busy = false,
-  held = false,
   style,
   ...props
 }) {
@@ -37,7 +35,7 @@ export default function Button({
     <Touchable
       aria-label={label}
       aria-busy={busy}
-      disabled={disabled || busy || held}
+      disabled={disabled || busy}
       style={[styles.pill, styles[kind], disabled && styles.disabled, style]}
       {...props}
     >

@@ -1,12 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isSscc, labelOf, partsOf } from '../../core/index.js';
-import {
-  formatClock,
-  formatDate,
-  formatContents,
-  joinParts,
-} from '../utils/format';
-import { problemText, warningTexts } from '../utils/scanMessages';
+import { formatClock, formatContents, joinParts } from '../utils/format';
+import { labelParts, problemText, warningTexts } from '../utils/scanMessages';
 import Column from './Column';
 import LinkText from './LinkText';
 import Text from './Text';
@@ -26,26 +21,30 @@ export default function CodeSummary({
   const {
     key,
     level,
-    lot,
-    expiry,
     scannedAt,
     manual,
+    ticked,
     contents,
+    contentsKnown,
     childCount,
     insideKey,
-    problem,
+    leavesKey,
   } = code;
   const { gtin, serial, sscc } = partsOf(key);
   const levelName = level && t(`level.${level}`);
+  const { content, lot, expiry } = labelParts(t, code, productName);
   const details = joinParts(
     gtin && levelName,
     childCount > 0 && !contents && t('code.childCount', { count: childCount }),
-    lot && t('code.lotIs', { lot }),
-    expiry && t('code.expiresOn', { date: formatDate(t, expiry) }),
+    lot,
+    expiry,
     scannedAt && formatClock(t, scannedAt),
-    manual && t('code.typed'),
+    ticked ? t('code.ticked') : manual && t('code.typed'),
   );
   const holds = contents && formatContents(t, contents);
+  // Recorded contents overrule the label's word.
+  const holdsNone = !contents && !childCount;
+  const isUnknown = contents === null && isSscc(key) && !contentsKnown;
   const note = (text, color = 'textMuted') =>
     text ? (
       <Text key={text} variant="label" color={color}>
@@ -64,11 +63,14 @@ export default function CodeSummary({
       )}
       <Text variant="code">{sscc ?? t('code.serialIs', { serial })}</Text>
       {holds && opens ? <LinkText>{holds}</LinkText> : note(holds, 'infoText')}
-      {note(contents === null && isSscc(key) && t('code.contentsUnknown'))}
+      {note(holdsNone && !contentsKnown && content, 'infoText')}
+      {note(holdsNone && contentsKnown && t('code.empty'))}
+      {note(isUnknown && !content && t('code.contentsUnknown'))}
+      {note(leavesKey && t('code.leaves', { container: labelOf(leavesKey) }))}
       {note(insideKey && t('code.inside', { container: labelOf(insideKey) }))}
       {note(details)}
       {warningTexts(t, code).map(text => note(text, 'warningText'))}
-      {note(problem && problemText(t, problem), 'dangerText')}
+      {note(problemText(t, code), 'dangerText')}
       {children}
     </Column>
   );

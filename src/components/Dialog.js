@@ -11,16 +11,17 @@ import {
 import { TONES } from '../theme/tones';
 import Bar from './Bar';
 import Button from './Button';
+import Overlays from './Overlays';
 import Scroller from './Scroller';
 import Text from './Text';
-import Toasts from './Toasts';
 
-/** Open for as long as it is rendered. `confirm` is Button props. */
+/** Open for as long as it is rendered. `confirm` and `other` are Button props, and may be left out. */
 export default function Dialog({
   title,
   text,
   tone = 'info',
   confirm,
+  other,
   onCancel,
   children,
 }) {
@@ -57,17 +58,17 @@ export default function Dialog({
             </TextScaleLimit>
           </Scroller>
           <View style={styles.buttons}>
-            <Button {...confirm} />
+            {confirm && <Button {...confirm} />}
+            {other && <Button kind="outline" {...other} />}
             <Button
               kind="outline"
-              label={t('common.cancel')}
+              label={confirm || other ? t('common.cancel') : t('common.close')}
               onPress={onCancel}
             />
           </View>
         </View>
       </View>
-      {/* A modal covers the app's own toasts. */}
-      <Toasts />
+      <Overlays />
     </Modal>
   );
 }

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { sizes, useColors } from '../theme';
 
 // A browser gives an SVG none of a View's defaults.
 const LIKE_A_VIEW = { flexShrink: 0, position: 'relative' };
 
-export default function Icon({ glyph: Glyph, size = 'icon', color = 'text' }) {
+function Icon({ glyph: Glyph, size = 'icon', color = 'text' }) {
   const colors = useColors();
   return (
     <Glyph
@@ -14,3 +15,5 @@ export default function Icon({ glyph: Glyph, size = 'icon', color = 'text' }) {
     />
   );
 }
+
+export default memo(Icon);

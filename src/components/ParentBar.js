@@ -4,7 +4,7 @@ import { labelOf } from '../../core/index.js';
 import { sizes, space, themedStyles } from '../theme';
 import { Box, TriangleAlert } from '../theme/icons';
 import { formatContents } from '../utils/format';
-import { problemText, warningTexts } from '../utils/scanMessages';
+import { troubleText } from '../utils/scanMessages';
 import Bar from './Bar';
 import Button from './Button';
 import Icon from './Icon';
@@ -27,10 +27,8 @@ export default function ParentBar({ parent, link, onReplace }) {
     );
   }
 
-  const { key, contents, problem } = parent;
-  const trouble = problem
-    ? problemText(t, problem)
-    : warningTexts(t, parent).join('. ');
+  const { key, contents } = parent;
+  const trouble = troubleText(t, parent);
   const Main = link ? Touchable : View;
   return (
     <Bar

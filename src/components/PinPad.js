@@ -32,6 +32,7 @@ export default function PinPad({ value, minLength, maxLength, onChange }) {
       return (
         <IconButton
           key={key}
+          repeats
           icon={Delete}
           label={t('pin.erase')}
           style={styles.cell}
@@ -42,6 +43,7 @@ export default function PinPad({ value, minLength, maxLength, onChange }) {
     return (
       <Touchable
         key={key}
+        repeats
         style={[styles.cell, styles.digit]}
         onPress={() => onChange((value + key).slice(0, maxLength))}
       >

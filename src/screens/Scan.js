@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { OPERATIONS } from '../../core/index.js';
-import Loading from '../components/Loading';
 import { useDraft } from '../store';
-import useScanModeAction from './hooks/useScanModeAction';
+import useCameraAction from './hooks/useCameraAction';
 import Page from './parts/Page';
-import ScanCatcher from './parts/ScanCatcher';
 import ChildTable from './scan/ChildTable';
 import Parent from './scan/Parent';
 import Prompt from './scan/Prompt';
+import Pulling from './scan/Pulling';
 import Reader from './scan/Reader';
 import ScanFooter from './scan/ScanFooter';
 import ScanLists from './scan/ScanLists';
@@ -19,28 +18,25 @@ export default function Scan() {
   const op = useDraft(draft => draft.event?.op);
   const docNumber = useDraft(draft => draft.event?.docNumber);
   const ready = useDraft(draft => draft.ready);
-  const { effect, hasParent } = OPERATIONS[op] ?? {};
+  const { unpacks, hasParent } = OPERATIONS[op] ?? {};
   return (
     <Page
       compact
       title={op && t(`op.${op}`)}
       subtitle={docNumber}
-      action={useScanModeAction()}
+      action={useCameraAction()}
     >
       {ready ? (
         <>
           <Reader />
           <Tally />
           {hasParent && <Parent />}
-          {effect === 'unpack' ? <ChildTable /> : <ScanLists />}
+          {unpacks ? <ChildTable /> : <ScanLists />}
           <ScanFooter />
           <Prompt />
         </>
       ) : (
-        <>
-          <Loading label={t('scan.pulling')} />
-          <ScanCatcher refusal={t('scanner.notYet')} />
-        </>
+        <Pulling />
       )}
     </Page>
   );

@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { errorMessage } from './errorMessage';
+import { noteShownError } from './shownErrors';
 
 const SHOWN_MS = { success: 2500, info: 3000, warning: 4000, danger: 5000 };
 const ACTION_SHOWN_MS = 7000;
@@ -28,8 +29,17 @@ export function leaveToastBehind({ keepSuccess } = {}) {
   }
 }
 
+/** A red toast that outlived the next accepted scan would seem to be about that one. */
+export function hideRefusal() {
+  if (lastTone === 'danger') {
+    lastTone = undefined;
+    Toast.hide();
+  }
+}
+
 /** For a store action that failed. */
 export function showError(error) {
+  noteShownError(error);
   const { title, text } = errorMessage(i18next.t, error);
   showToast('danger', title, { text });
 }

@@ -8,6 +8,10 @@ export default {
     lotIs: 'Lot {{lot}}',
     expiresOn: 'Expiry {{date}}',
     typed: 'Typed',
+    ticked: 'Ticked',
+    countOf: '{{count, number}} × {{product}}',
+    empty: 'Empty',
+    leaves: 'Comes out of {{container}}',
     holds: 'Holds {{contents}}',
     contentsUnknown: 'Contents unknown',
     inside: 'Inside {{container}}',
@@ -55,6 +59,13 @@ export default {
     product:
       'This barcode has no serial: scan the one that has, often a DataMatrix',
     details: 'Aim at the SSCC',
+    is_parent: 'This is the parent: scan the goods now',
+    on_hold: 'Lot {{lot}} is on hold ({{reason}}): set it aside',
+    on_hold_inside:
+      'Lot {{lot}} is on hold ({{reason}}): take it out of {{container}}',
+    serial_only: 'This barcode has no product: scan the one with its GTIN',
+    several_labels:
+      'Several labels are in view: aim at one at a time to read it whole',
     answer_first: 'Not added: answer the question first, then scan it again',
     not_stored: 'Not saved: free some space on the phone and scan it again',
     rejected: 'The server rejected this code',
@@ -65,7 +76,14 @@ export default {
   warning: {
     nearMatch:
       'Not in stock, but {{match}} is: check Caps Lock and the keyboard layout',
-    leaves: 'Leaves its container {{container}}',
+    knownAs: {
+      shipped: 'Not in stock here: it was shipped',
+      destroyed: 'Not in stock here: it was destroyed',
+      inbound: 'Not in stock here: it is on its way, and not yet received',
+    },
+    labelDiffers: 'The label differs from the record, which stays: {{facts}}',
+    on_hold: 'Lot {{lot}} is on hold ({{reason}})',
+    on_hold_inside: 'Lot {{lot}}, in {{container}}, is on hold ({{reason}})',
     holdsExpired: 'Holds expired goods, such as {{code}}',
   },
   picking: {
@@ -96,6 +114,11 @@ export default {
     nearLimit_one: '{{count, number}} left',
     atLimit: 'Full',
     pulling: 'Fetching the latest settings and stock…',
+    skipPull: 'Start with the saved copy',
+    otherFields: 'Further fields of a label',
+    lapsed: 'The rest of its label was not scanned in time',
+    notAdded: '{{count, number}} scans not added',
+    notAdded_one: '{{count, number}} scan not added',
     aimAtParent: 'Aim at the container’s label',
     parentFirst: 'Scan the case or pallet first',
     replace: 'Replace',
@@ -127,11 +150,48 @@ export default {
       text: 'It has a serial number, not an SSCC. What you scan next is packed inside it.',
       yes: 'Use as parent',
     },
+    label: {
+      title: 'Which label is this on?',
+      text: 'Scan the other labels in the same order.',
+      yes: 'On this label',
+      next: 'On the one I scan next',
+    },
+    contents: {
+      title: 'Are its contents still inside?',
+      text: 'If they are, they come into stock here with it.',
+      yes: 'Yes, still inside',
+      no: 'No, it came empty',
+    },
+    container: {
+      title: 'This holds nothing',
+      text: 'It is inside the container below. Unpack that one?',
+      yes: 'Use this container',
+    },
+    no_contents: {
+      title: 'This holds nothing',
+      text: 'No contents and no container are on record for it. Go on only if it is a case.',
+      yes: 'Unpack it anyway',
+    },
     join: {
       title: 'Are both barcodes on one box?',
       text: 'This serial would be joined to the product that you scanned just before.',
       yes: 'Add as one unit',
     },
+  },
+  listChange: {
+    title: 'The picking list has changed',
+    accept: 'Understood',
+    destGln: 'The goods now go to {{place}}.',
+    sourceGln: 'The goods now come from {{place}}.',
+    order: 'The order number is now {{to}}.',
+    quantity: '{{product}}: {{to, number}} to pick, not {{from, number}}.',
+    quantityNew: '{{product}} is added: {{to, number}} to pick.',
+    quantityGone: '{{product}} is no longer to be picked.',
+    alternate: 'GTIN {{altGtin}} now counts as {{product}}.',
+    alternateGone: 'GTIN {{altGtin}} no longer counts as {{product}}.',
+    closed:
+      'This list has been finished or closed. Confirming flags the event.',
+    closedGone: 'This list is open again.',
   },
   unpack: {
     noParent: 'No container yet',

@@ -8,6 +8,10 @@ export default {
     lotIs: 'Lote {{lot}}',
     expiresOn: 'Caducidad {{date}}',
     typed: 'Tecleado',
+    ticked: 'Marcado',
+    countOf: '{{count, number}} × {{product}}',
+    empty: 'Vacío',
+    leaves: 'Sale de {{container}}',
     holds: 'Contiene {{contents}}',
     contentsUnknown: 'Contenido desconocido',
     inside: 'Dentro de {{container}}',
@@ -58,6 +62,13 @@ export default {
     product:
       'Código sin número de serie: escanea el que lo lleva, como el DataMatrix',
     details: 'Apunta al SSCC',
+    is_parent: 'Este es el contenedor: escanea ahora la mercancía',
+    on_hold: 'El lote {{lot}} está bloqueado ({{reason}}): apártalo',
+    on_hold_inside:
+      'El lote {{lot}} está bloqueado ({{reason}}): sácalo de {{container}}',
+    serial_only: 'Código sin producto: escanea el que lleva su GTIN',
+    several_labels:
+      'Hay varias etiquetas a la vista: apunta de una en una para leerlas enteras',
     answer_first:
       'No se añadió: responde primero a la pregunta y vuelve a escanearlo',
     not_stored:
@@ -70,7 +81,16 @@ export default {
   warning: {
     nearMatch:
       'No está en stock, pero {{match}} sí: revisa Bloq Mayús y la distribución de teclado',
-    leaves: 'Sale de su contenedor {{container}}',
+    knownAs: {
+      shipped: 'No está en stock aquí: se envió',
+      destroyed: 'No está en stock aquí: se destruyó',
+      inbound: 'No está en stock aquí: viene de camino y aún no se ha recibido',
+    },
+    labelDiffers:
+      'La etiqueta no coincide con el registro, que se mantiene: {{facts}}',
+    on_hold: 'El lote {{lot}} está bloqueado ({{reason}})',
+    on_hold_inside:
+      'El lote {{lot}}, en {{container}}, está bloqueado ({{reason}})',
     holdsExpired: 'Contiene mercancía caducada, como {{code}}',
   },
   picking: {
@@ -101,6 +121,11 @@ export default {
     nearLimit_one: 'Queda {{count, number}}',
     atLimit: 'Lleno',
     pulling: 'Obteniendo los últimos ajustes y el stock…',
+    skipPull: 'Empezar con la copia guardada',
+    otherFields: 'Otros campos de una etiqueta',
+    lapsed: 'El resto de su etiqueta no se escaneó a tiempo',
+    notAdded: '{{count, number}} lecturas sin añadir',
+    notAdded_one: '{{count, number}} lectura sin añadir',
     aimAtParent: 'Apunta a la etiqueta del contenedor',
     parentFirst: 'Escanea primero la caja o el palé',
     replace: 'Cambiar',
@@ -132,11 +157,48 @@ export default {
       text: 'Tiene un número de serie, no un SSCC. Lo que escanees a continuación irá dentro.',
       yes: 'Usar como contenedor',
     },
+    label: {
+      title: '¿De qué etiqueta es esto?',
+      text: 'Escanea las demás etiquetas en el mismo orden.',
+      yes: 'De esta etiqueta',
+      next: 'De la que escanearé ahora',
+    },
+    contents: {
+      title: '¿Sigue dentro su contenido?',
+      text: 'Si es así, entra con él en el stock de aquí.',
+      yes: 'Sí, sigue dentro',
+      no: 'No, llegó vacío',
+    },
+    container: {
+      title: 'Esto no contiene nada',
+      text: 'Está dentro del contenedor de abajo. ¿Desagregar ese?',
+      yes: 'Usar este contenedor',
+    },
+    no_contents: {
+      title: 'Esto no contiene nada',
+      text: 'No consta que tenga contenido ni contenedor. Sigue solo si es una caja.',
+      yes: 'Desagregar de todos modos',
+    },
     join: {
       title: '¿Están los dos códigos en la misma caja?',
       text: 'Este número de serie se uniría al producto que acabas de escanear.',
       yes: 'Añadir como una unidad',
     },
+  },
+  listChange: {
+    title: 'La lista de picking cambió',
+    accept: 'Entendido',
+    destGln: 'La mercancía va ahora a {{place}}.',
+    sourceGln: 'La mercancía viene ahora de {{place}}.',
+    order: 'El número de pedido es ahora {{to}}.',
+    quantity: '{{product}}: se piden {{to, number}}, no {{from, number}}.',
+    quantityNew: 'Se añade {{product}}: se piden {{to, number}}.',
+    quantityGone: 'Ya no se pide {{product}}.',
+    alternate: 'El GTIN {{altGtin}} cuenta ahora como {{product}}.',
+    alternateGone: 'El GTIN {{altGtin}} ya no cuenta como {{product}}.',
+    closed:
+      'Esta lista se completó o se cerró. Si confirmas, el evento quedará marcado.',
+    closedGone: 'Esta lista vuelve a estar abierta.',
   },
   unpack: {
     noParent: 'Aún no hay contenedor',

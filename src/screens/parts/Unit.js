@@ -2,8 +2,9 @@ import { partsOf } from '../../../core/index.js';
 import CodeCard from '../../components/CodeCard';
 import useProductName from '../hooks/useProductName';
 
-/** A code's card, under its product's name. */
+/** A code's card, with the name of its product or of what its label says that it holds. */
 export default function Unit(props) {
-  const productName = useProductName(partsOf(props.code.key).gtin);
+  const { key, contentGtin } = props.code;
+  const productName = useProductName(partsOf(key).gtin ?? contentGtin);
   return <CodeCard productName={productName} {...props} />;
 }

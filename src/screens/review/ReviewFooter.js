@@ -7,7 +7,6 @@ import Text from '../../components/Text';
 import { useDraft } from '../../store';
 import { showToast } from '../../utils/toast';
 import useAction from '../hooks/useAction';
-import useSettled from '../hooks/useSettled';
 import Question from '../parts/Question';
 
 export default function ReviewFooter({ event, review }) {
@@ -15,8 +14,6 @@ export default function ReviewFooter({ event, review }) {
   const navigation = useNavigation();
   const picking = useDraft(draft => draft.picking);
   const obstacle = useDraft(draft => draft.finishObstacle);
-  // Confirm lies where Finish did, and cannot be undone.
-  const settled = useSettled();
   // `{ packNext }` while a short or over pick waits for the operator's word.
   const [question, setQuestion] = useState(null);
 
@@ -43,7 +40,6 @@ export default function ReviewFooter({ event, review }) {
         label: event.eventTime ? t('event.retry') : t('review.confirm'),
         disabled,
         busy,
-        held: !settled,
         onPress: () => ask({ packNext: false }),
       }}
     >

@@ -13,13 +13,17 @@ import useCodeLinks from '../hooks/useCodeLinks';
 import EventSummary from '../parts/EventSummary';
 import RemoveButton from '../parts/RemoveButton';
 import { pickSection, reportSections, unitSection } from '../parts/sections';
+import NotAddedScan from '../scan/NotAddedScan';
+import useListChanges from '../scan/useListChanges';
 import DeclareEmpty from './DeclareEmpty';
 
 /** What Confirm would save, with whatever needs attention first. */
 export default function ReviewList({ event, review }) {
   const { t } = useTranslation();
-  const { problems, warnings, containers, products, report, offersEmpty } =
-    review;
+  const { problems, warnings, containers, products, report } = review;
+  const offersEmpty = containers.some(row => row.mayBeEmpty);
+  const notAdded = useDraft(draft => draft.notAdded);
+  const listChanges = useListChanges();
   const codeCount = useDraft(draft => draft.rows.length);
   const totals = useDraft(draft => draft.totals);
   const parent = useDraft(draft => draft.parent);
@@ -34,6 +38,17 @@ export default function ReviewList({ event, review }) {
   const sections = [
     unitSection('problems', t('review.problems'), problems, removable),
     unitSection('warnings', t('review.warnings'), warnings, removable),
+    {
+      key: 'notAdded',
+      title: t('scan.notAdded', { count: notAdded.length }),
+      data: notAdded,
+      keyExtractor: verdict => verdict.key ?? verdict.text,
+      renderItem: ({ item }) => (
+        <ListItem>
+          <NotAddedScan verdict={item} />
+        </ListItem>
+      ),
+    },
     ...reportSections(t, report, toDetail),
     pickSection(picking, t('event.pickList')),
     unitSection(
@@ -42,7 +57,7 @@ export default function ReviewList({ event, review }) {
       containers,
       row => ({
         link: toContents(row),
-        footer: offersEmpty && <DeclareEmpty container={row} />,
+        footer: row.mayBeEmpty && <DeclareEmpty container={row} />,
       }),
     ),
     {
@@ -77,11 +92,18 @@ export default function ReviewList({ event, review }) {
               text={t('review.warningHelp')}
             />
           )}
-          {OPERATIONS[event.op].effect === 'destroy' && (
+          {OPERATIONS[event.op].isFinal && (
             <Notice
               tone="warning"
               title={t('review.final')}
               text={containers.length > 0 && t('review.finalContents')}
+            />
+          )}
+          {listChanges.length > 0 && (
+            <Notice
+              tone="warning"
+              title={t('listChange.title')}
+              text={listChanges.join('\n')}
             />
           )}
           {picking?.short && (
@@ -95,10 +117,7 @@ export default function ReviewList({ event, review }) {
             more={[
               {
                 label: t('event.total'),
-                value: formatLevels(
-                  t,
-                  (event.allChildren && parent?.contents) || totals,
-                ),
+                value: formatLevels(t, totals),
                 wide: true,
               },
             ]}

@@ -15,7 +15,10 @@ function ChildRow({ code, checked }) {
           useDraft.getState().toggleChild(code.key).catch(showError)
         }
       >
-        <CodeSummary code={code} productName={useProductName(code.gtin)} />
+        <CodeSummary
+          code={code}
+          productName={useProductName(code.gtin || code.contentGtin)}
+        />
       </CheckRow>
     </ListItem>
   );

@@ -19,6 +19,7 @@ export default function ChildTable() {
   const { t } = useTranslation();
   const parentKey = useDraft(draft => draft.parent?.key);
   const all = useDraft(draft => Boolean(draft.event?.allChildren));
+  const isKnown = useDraft(draft => draft.parent?.contentsKnown);
   const rows = useDraft(draft => draft.rows);
   const query = useQuery(
     useCallback(
@@ -43,9 +44,11 @@ export default function ChildTable() {
   }
 
   const { children } = query.data;
-  const chosen = new Set(rows.map(row => row.key));
+  const chosen = new Map(rows.map(row => [row.key, row]));
   const held = new Set(children.map(child => child.key));
-  const data = rows.filter(row => !held.has(row.key)).concat(children);
+  const data = rows
+    .filter(row => !held.has(row.key))
+    .concat(children.map(child => chosen.get(child.key) ?? child));
 
   return (
     <List
@@ -75,7 +78,7 @@ export default function ChildTable() {
       }
       ListEmptyComponent={
         <EmptyState
-          title={t('code.contentsUnknown')}
+          title={isKnown ? t('code.empty') : t('code.contentsUnknown')}
           text={t('unpack.unknownHelp')}
         />
       }

@@ -1,27 +1,37 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDraft } from '../../store';
-import { showError } from '../../utils/toast';
 import Scanner from '../parts/Scanner';
+import ListChanges from './ListChanges';
+import NotAdded from './NotAdded';
+import { onFrame, onRead } from './onRead';
 import Verdicts from './Verdicts';
+import Waiting from './Waiting';
 
-const onRead = read => useDraft.getState().scan(read).catch(showError);
-
-/** The scanner, which each verdict washes in its colour. */
+/** The scanner, which each verdict washes in its colour, and the news below it. */
 export default function Reader() {
   const { t } = useTranslation();
   const needsParent = useDraft(draft => draft.finishObstacle === 'no_parent');
   const canType = useDraft(draft => draft.event?.config.manualEntryAllowed);
-  const behindDialog = useDraft(draft => draft.prompt !== null);
+  const isAsking = useDraft(draft => draft.prompt !== null);
+  const [showsNews, setShowsNews] = useState(false);
   return (
-    <View>
-      <Scanner
-        caption={needsParent ? t('scan.aimAtParent') : t('scanner.aim')}
-        fallback={canType ? t('scanner.typeInstead') : t('scanner.blocked')}
-        behindDialog={behindDialog}
-        onRead={onRead}
-      />
-      <Verdicts />
-    </View>
+    <>
+      <View>
+        <Scanner
+          keepAwake
+          caption={needsParent ? t('scan.aimAtParent') : t('scanner.aim')}
+          fallback={canType ? t('scanner.typeInstead') : t('scanner.blocked')}
+          behindDialog={isAsking || showsNews}
+          onRead={onRead}
+          onFrame={onFrame}
+        />
+        <Verdicts />
+      </View>
+      <Waiting />
+      <ListChanges onOpen={setShowsNews} />
+      <NotAdded onOpen={setShowsNews} />
+    </>
   );
 }

@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 import Footer from '../../components/Footer';
 import ManualEntry from '../../components/ManualEntry';
 import Text from '../../components/Text';
-import { useDraft, useSettings } from '../../store';
-import { showError } from '../../utils/toast';
+import { useDraft } from '../../store';
+import { onRead } from './onRead';
 
 async function scanTyped(text) {
-  const verdict = await useDraft
-    .getState()
-    .scan({ text, source: 'typed' })
-    .catch(showError);
+  const verdict = await onRead({ text, source: 'typed' });
   // Only text that could not be read as a unit is worth correcting.
   return (
     Boolean(verdict) && (verdict.outcome !== 'refuse' || Boolean(verdict.key))
@@ -25,7 +22,6 @@ export default function ScanFooter() {
     draft => draft.count > 0 && !draft.event?.eventTime,
   );
   const canType = useDraft(draft => draft.event?.config.manualEntryAllowed);
-  const usesCamera = useSettings(settings => settings.scanMode === 'camera');
   return (
     <Footer
       left={{
@@ -43,8 +39,12 @@ export default function ScanFooter() {
           {t('error.pick_incomplete')}
         </Text>
       )}
-      {canType && usesCamera && (
-        <ManualEntry submitLabel={t('scan.add')} onSubmit={scanTyped} />
+      {canType && (
+        <ManualEntry
+          submitLabel={t('scan.add')}
+          onSubmit={scanTyped}
+          onRead={onRead}
+        />
       )}
     </Footer>
   );

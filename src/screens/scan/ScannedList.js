@@ -1,16 +1,20 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
 import { useDraft } from '../../store';
+import { space } from '../../theme';
+import ArrivingRow from './ArrivingRow';
 import Rejection from './Rejection';
 import ScannedRow from './ScannedRow';
+import useListedRows from './useListedRows';
 
 const renderRow = ({ item }) => <ScannedRow row={item} />;
 
 export default function ScannedList() {
   const { t } = useTranslation();
-  const rows = useDraft(draft => draft.rows);
+  const rows = useListedRows();
   const wasRejected = useDraft(draft => Boolean(draft.event?.error));
   const list = useRef(null);
   const scrolled = useRef(false);
@@ -32,10 +36,22 @@ export default function ScannedList() {
       onScroll={event => {
         scrolled.current = event.nativeEvent.contentOffset.y > 0;
       }}
-      ListHeaderComponent={wasRejected ? <Rejection /> : null}
+      ListHeaderComponent={
+        <>
+          {wasRejected && (
+            <View style={styles.rejection}>
+              <Rejection />
+            </View>
+          )}
+          <ArrivingRow newestListed={newest} />
+        </>
+      }
+      ListHeaderComponentStyle={null}
       ListEmptyComponent={
         <EmptyState title={t('scan.empty')} text={t('scan.emptyHelp')} />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ rejection: { paddingBottom: space.sm } });

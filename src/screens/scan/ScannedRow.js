@@ -29,7 +29,12 @@ function ScannedRow({ row }) {
   const link = toContents(row) ?? levelLink(t, row);
   return (
     <ListItem>
-      <SwipeToRemove onSwiping={setSwiping} onRemove={remove}>
+      <SwipeToRemove
+        label={t('common.remove')}
+        swiping={swiping}
+        onSwiping={setSwiping}
+        onRemove={remove}
+      >
         <Unit
           code={rejected ? { ...row, problem: row.problem ?? 'rejected' } : row}
           link={link && { ...link, disabled: swiping }}

@@ -3,35 +3,29 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import Flash from '../../components/Flash';
-import { useDraft, useReference } from '../../store';
-import {
-  reasonText,
-  subjectText,
-  warningTexts,
-} from '../../utils/scanMessages';
-import { showToast } from '../../utils/toast';
+import { useDraft } from '../../store';
+import { reasonText, subjectText, troubleText } from '../../utils/scanMessages';
+import { hideRefusal, showToast } from '../../utils/toast';
 
-const FLASH_TONES = {
+const TONES = {
   accept: 'success',
   warn: 'warning',
+  skip: 'warning',
   confirm: 'warning',
   refuse: 'danger',
 };
 
 function tell(t, verdict) {
-  const { outcome, gtin } = verdict;
-  const text = subjectText(verdict);
+  const { outcome } = verdict;
   if (outcome === 'accept') {
+    hideRefusal();
     AccessibilityInfo.announceForAccessibility(t('scan.accepted'));
-  } else if (outcome === 'warn') {
-    showToast('warning', warningTexts(t, verdict).join('. '), { text });
-  } else if (outcome === 'refuse') {
-    showToast('danger', reasonText(t, verdict), { text });
   } else if (outcome === 'hint') {
-    const product = useReference.getState().productsByGtin.get(gtin);
-    showToast('info', reasonText(t, verdict), {
-      text: gtin && (product?.name ?? t('code.gtinIs', { gtin })),
-    });
+    AccessibilityInfo.announceForAccessibility(reasonText(t, verdict));
+  } else if (outcome !== 'confirm') {
+    const title =
+      outcome === 'warn' ? troubleText(t, verdict) : reasonText(t, verdict);
+    showToast(TONES[outcome], title, { text: subjectText(verdict) });
   }
 }
 
@@ -46,7 +40,7 @@ export default function Verdicts() {
     () =>
       useDraft.subscribe(({ feedback, completedBy }, last) => {
         if (feedback && feedback !== last.feedback) {
-          const tone = FLASH_TONES[feedback.outcome];
+          const tone = TONES[feedback.outcome];
           setSignal(tone ? { tone } : null);
           tell(t, feedback);
         }

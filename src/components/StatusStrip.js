@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { space, useColors } from '../theme';
+import { ChevronRight } from '../theme/icons';
+import { TONES } from '../theme/tones';
+import Bar from './Bar';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** A tinted line of news above a list. With `onPress` it leads to the whole story. */
+export default function StatusStrip({ tone, title, text, onPress }) {
+  const colors = useColors();
+  const { icon, text: ink, tint } = TONES[tone];
+  const Line = onPress ? Touchable : View;
+  return (
+    <Bar aria-live="polite" style={{ backgroundColor: colors[tint] }}>
+      <Line accessible style={styles.line} {...(onPress && { onPress })}>
+        <Icon glyph={icon} color={ink} />
+        <View style={styles.message}>
+          <Text variant="value" color={ink} numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="label" numberOfLines={onPress ? 1 : 2}>
+            {text}
+          </Text>
+        </View>
+        {onPress && <Icon glyph={ChevronRight} color={ink} />}
+      </Line>
+    </Bar>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  message: { flex: 1 },
+});

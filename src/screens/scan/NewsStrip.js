@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import StatusStrip from '../../components/StatusStrip';
+import Question from '../parts/Question';
+import { onRead } from './onRead';
+
+/** A strip that opens its `children` in a dialog, and tells `onOpen` whether that is open. */
+export default function NewsStrip({
+  text,
+  confirm,
+  onOpen,
+  children,
+  ...heading
+}) {
+  const [isOpen, setOpen] = useState(false);
+  useEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    onOpen(true);
+    return () => onOpen(false);
+  }, [isOpen, onOpen]);
+  return (
+    <>
+      <StatusStrip text={text} onPress={() => setOpen(true)} {...heading} />
+      {isOpen && (
+        <Question
+          confirm={confirm}
+          onCancel={() => setOpen(false)}
+          onRead={onRead}
+          {...heading}
+        >
+          {children}
+        </Question>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import Notice from '../../components/Notice';
+import { notAddedText, subjectText } from '../../utils/scanMessages';
+
+export default function NotAddedScan({ verdict }) {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone="warning"
+      title={subjectText(verdict)}
+      text={notAddedText(t, verdict)}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import Footer from '../../components/Footer';
+import Loading from '../../components/Loading';
+import { useDraft } from '../../store';
+import ScanCatcher from '../parts/ScanCatcher';
+
+/** The wait for the pull before an event, which the operator may cut short. */
+export default function Pulling() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Loading label={t('scan.pulling')} />
+      <Footer
+        left={{
+          label: t('scan.skipPull'),
+          onPress: useDraft.getState().skipPull,
+        }}
+      />
+      <ScanCatcher refusal={t('scanner.notYet')} />
+    </>
+  );
+}
