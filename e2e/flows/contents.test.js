@@ -66,7 +66,6 @@ test('a pallet of 2,400 items opens as a tree', async t => {
   });
 
   await t.test('from far down the list, refusing a hardware scan', async () => {
-    await operator.useHardwareScanner();
     for (const label of loose.slice(1, -1)) {
       await operator.pullTrigger(label);
     }

@@ -66,7 +66,9 @@ async function work(t, size, language) {
     await operator.scan(...items);
     await operator.scanRefused(items[0], say('reason.duplicate'));
     await operator.scanRefused(misprinted(pallet), say('reason.check_digit'));
-    await operator.scanRefused(productBarcode(), say('reason.product'));
+    await operator.holdUp(productBarcode());
+    await operator.sees(say('reason.product'));
+    await operator.phone.camera.clear();
     await operator.seesCount(ITEMS);
     await review();
     await operator.confirm();

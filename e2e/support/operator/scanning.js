@@ -105,7 +105,6 @@ export function scanning(
       changesCount(-1, () =>
         tap(say('common.removeNamed', { name: labelOf(key) })),
       ),
-    useHardwareScanner: () => tap(say('scanner.useHardware')),
     pullTrigger: label => sendKeys(label.elementString, 0),
     typeOnKeyboard: label => sendKeys(label.elementString, HUMAN_KEY_MS),
     tick: label => role('checkbox').filter({ hasText: label.name }).click(),
