@@ -1,6 +1,8 @@
+export const OUR_NAMESPACE = 'urn:supply-chain-tracking:epcis:';
+
 const CONTEXT = [
   'https://ref.gs1.org/standards/epcis/2.0.0/epcis-context.jsonld',
-  { sct: 'urn:supply-chain-tracking:epcis:' },
+  { sct: OUR_NAMESPACE },
 ];
 
 const envelope = (type, now, epcisBody) => ({

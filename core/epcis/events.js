@@ -27,13 +27,18 @@ const IMPLIED_TERMS = {
   presence: { ...aggregation.epcis, type: 'ObjectEvent', action: 'OBSERVE' },
 };
 
+/** An id made from what a record says, and not yet used for its event. */
+export function unusedIdOf(eventId, digest, usedIds, attempt = 0) {
+  const id = uuidFor(`${eventId}/${digest}/${attempt}`);
+  return usedIds.has(id)
+    ? unusedIdOf(eventId, digest, usedIds, attempt + 1)
+    : id;
+}
+
 /** An id for a record that no other record of its event has had. */
 export function recordIdOf(eventId, { kind, parentKey, digest }, usedIds) {
-  let id = kind === 'own' ? eventId : uuidFor(`${eventId}/${parentKey}`);
-  for (let attempt = 0; usedIds.has(id); attempt += 1) {
-    id = uuidFor(`${eventId}/${digest}/${attempt}`);
-  }
-  return id;
+  const id = kind === 'own' ? eventId : uuidFor(`${eventId}/${parentKey}`);
+  return usedIds.has(id) ? unusedIdOf(eventId, digest, usedIds) : id;
 }
 
 const transaction = (type, gln, number) => ({
@@ -83,18 +88,17 @@ function ownFieldsOf(event, { id, scans }, prefixes) {
   };
 }
 
-/** One of an event's records, with its `id` and `recordTime`, as an EPCIS 2.0 event. */
-export function epcisEventOf(event, record, prefixes) {
-  const { id, kind, time, recordTime, parentKey, keys } = record;
-  const terms = IMPLIED_TERMS[kind] ?? OPERATIONS[event.op].epcis;
-  const here = { id: glnUri(event.siteGln, prefixes) };
+/** What, when, where and why: the part that every EPCIS event has. */
+export function basicsOf(terms, record, prefixes) {
+  const { id, time, tzOffset, recordTime, siteGln, parentKey, keys } = record;
+  const here = siteGln && { id: glnUri(siteGln, prefixes) };
   const epcs = keys.map(key => epcUri(key, prefixes));
   return {
     type: terms.type,
     eventID: `urn:uuid:${id}`,
     eventTime: isoTime(time),
-    eventTimeZoneOffset: event.tzOffset,
-    recordTime: isoTime(recordTime),
+    eventTimeZoneOffset: tzOffset,
+    recordTime: recordTime && isoTime(recordTime),
     ...(terms.type === 'AggregationEvent'
       ? { parentID: epcUri(parentKey, prefixes), childEPCs: epcs }
       : { epcList: epcs }),
@@ -103,6 +107,16 @@ export function epcisEventOf(event, record, prefixes) {
     ...(terms.disposition && { disposition: terms.disposition }),
     readPoint: here,
     ...(terms.staysHere && { bizLocation: here }),
+  };
+}
+
+/** One of an event's records, with its `id` and `recordTime`, as an EPCIS 2.0 event. */
+export function epcisEventOf(event, record, prefixes) {
+  const { kind } = record;
+  const { op, siteGln, tzOffset } = event;
+  const terms = IMPLIED_TERMS[kind] ?? OPERATIONS[op].epcis;
+  return {
+    ...basicsOf(terms, { ...record, siteGln, tzOffset }, prefixes),
     ...(kind === 'own'
       ? ownFieldsOf(event, record, prefixes)
       : { 'sct:impliedBy': `urn:uuid:${event.id}` }),

@@ -1,21 +1,36 @@
-import { Readable } from 'node:stream';
 import { epcisDocument } from '../../core/epcis/index.js';
-import { walkRecords } from './walk.js';
+import { badRequest } from '../errors.js';
+import { TIME } from '../http/schemas.js';
+import { JSON_FORMAT } from './documentStream.js';
+import { instant } from './filters.js';
+import { allPages } from './page.js';
+import { documentOf, queryOf, readerOf, recordStream } from './replies.js';
 
-async function* documentText(app, tenantId, filter) {
-  const [head, tail] = JSON.stringify(epcisDocument([], app.now())).split('[]');
-  // The head waits for the first event, so that a fault in the first query is
-  // still answered as an error and not as a broken download.
-  let lead = `${head}[`;
-  let isEmpty = true;
-  for await (const { body } of walkRecords(app, tenantId, filter)) {
-    yield `${lead}\n${body}`;
-    lead = ',';
-    isEmpty = false;
-  }
-  yield `${isEmpty ? lead : ''}\n]${tail}\n`;
+export default async function exportRoute(app) {
+  app.get(
+    '/admin/api/epcis/export',
+    {
+      onRequest: app.requireAdmin,
+      // Fastify would answer HEAD by reading the whole stream.
+      exposeHeadRoute: false,
+      schema: {
+        summary: 'Download the events at or after "from" and before "to"',
+        querystring: queryOf({ from: TIME, to: TIME }),
+        response: documentOf('EPCISDocument'),
+      },
+    },
+    async (request, reply) => {
+      const from = instant(request.query.from, 'from');
+      const before = instant(request.query.to, 'to');
+      if (from > before) {
+        throw badRequest('"from" is later than "to".');
+      }
+      const reader = readerOf(request);
+      const pages = allPages(reader, { from, before });
+      return reply
+        .type(JSON_FORMAT.type)
+        .header('content-disposition', 'attachment; filename="epcis.jsonld"')
+        .send(recordStream(reader, epcisDocument([], app.now()), pages));
+    },
+  );
 }
-
-/** An EPCISDocument, one event to a line, read only as fast as it is sent. */
-export const documentStream = (app, tenantId, filter) =>
-  Readable.from(documentText(app, tenantId, filter), { objectMode: false });

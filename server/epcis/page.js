@@ -5,27 +5,46 @@ export const MAX_PER_PAGE = 1000;
 /** An event is never split, so a larger one gets a page of its own. */
 export const MAX_CODES_PER_PAGE = 10000;
 
-export const PAGE_TOKEN = '^\\d{1,15}$';
+export const PAGE_TOKEN = '^\\d{1,15}_-?\\d{1,15}_\\d{1,15}$';
 
-/** `{ events, nextPageToken }`, with no token on the last page. */
-export async function readPage(app, tenantId, filter, { perPage, token }) {
+const tokenOf = ({ upTo, eventTime, sequence }) =>
+  [upTo, eventTime, sequence].join('_');
+
+function placeOf(token) {
+  const [upTo, eventTime, sequence] = token.split('_').map(Number);
+  return { upTo, eventTime, sequence };
+}
+
+/** `{ rows, nextPageToken }`, with no token on the last page. Rows have no bodies. */
+export async function readPage(
+  reader,
+  filter,
+  { perPage = MAX_PER_PAGE, token },
+) {
   const limit = Math.min(perPage, MAX_PER_PAGE);
-  const events = [];
+  const rows = [];
   let codes = 0;
-  for await (const record of walkRecords(
-    app,
-    tenantId,
+  for await (const row of walkRecords(
+    reader,
     filter,
-    Number(token ?? 0),
+    token && placeOf(token),
   )) {
-    codes += record.codeCount;
+    codes += row.codeCount;
     const isFull =
-      events.length === limit ||
-      (events.length > 0 && codes > MAX_CODES_PER_PAGE);
+      rows.length === limit || (rows.length > 0 && codes > MAX_CODES_PER_PAGE);
     if (isFull) {
-      return { events, nextPageToken: String(record.sequence) };
+      return { rows, nextPageToken: tokenOf(row) };
     }
-    events.push(JSON.parse(record.body));
+    rows.push(row);
   }
-  return { events };
+  return { rows };
+}
+
+/** The rows of each page in turn. */
+export async function* allPages(reader, filter) {
+  let page = {};
+  do {
+    page = await readPage(reader, filter, { token: page.nextPageToken });
+    yield page.rows;
+  } while (page.nextPageToken);
 }

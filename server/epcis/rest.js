@@ -1,4 +1,5 @@
 import { STATUS_CODES } from 'node:http';
+import { OUR_NAMESPACE } from '../../core/epcis/documents.js';
 import { ApiError } from '../errors.js';
 import { prepareRefusal } from '../http/errorReplies.js';
 
@@ -11,7 +12,7 @@ const HEADERS = {
       ['Version', 'Min', 'Max'].map(end => [`GS1-${standard}-${end}`, VERSION]),
     ),
   ),
-  'GS1-Extensions': 'sct=urn:supply-chain-tracking:epcis:',
+  'GS1-Extensions': `sct=${OUR_NAMESPACE}`,
 };
 
 const EXCEPTIONS = {

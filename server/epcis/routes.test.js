@@ -8,6 +8,7 @@ import {
 } from '../../core/epcis/testing/conformance.js';
 import { referenceMissing } from '../../core/gs1/testing/reference.js';
 import { eventBody, item, sscc, uriOf } from '../ledger/testing/events.js';
+import { standing } from '../shipments/testing/trader.js';
 import {
   addCompany,
   call,
@@ -41,9 +42,10 @@ beforeEach(async () => {
   session = await enrolOperator(server, 0);
 });
 
-/** Uploads an event and gives its eventID. */
+/** Uploads an event whose scans are all at its own time, and gives its eventID. */
 async function record(op, keys, options) {
-  const body = eventBody(session, op, keys, options);
+  const label = () => ({ scannedAt: iso(options.at) });
+  const body = eventBody(session, op, keys, { ...options, label });
   const reply = await call(server, 'POST', '/events', {
     token: session.accessToken,
     body,
@@ -232,10 +234,10 @@ describe('GET /epcis/events', () => {
         });
       }
     });
-    assert.equal(idsOf(events)[5], shipment);
-    assert.equal(new Set(idsOf(events)).size, 9);
+    assert.equal(idsOf(events)[6], shipment);
+    assert.deepEqual(events, await eventsOf());
     assert.equal(
-      (await eventsOf()).filter(event => event['sct:impliedBy']).length,
+      standing(events).filter(event => event['sct:impliedBy']).length,
       0,
     );
   });
@@ -276,8 +278,8 @@ describe('GET /epcis/events', () => {
 
   test('any other parameter or bad value is refused by name', async () => {
     for (const query of [
-      'EQ_bizStep=shipping',
-      'LT_recordTime=2027-01-01T00:00:00Z',
+      'WD_readPoint=urn:epc:id:sgln:9521141.00001.0',
+      'EQ_bizStep=',
       'GE_eventTime=2027-01-01',
       'GE_eventTime=2027-01-01T00:00:00',
       'LT_eventTime=2027-02-30T00:00:00Z',

@@ -22,4 +22,71 @@ const labels = ({ clustered, key }) => [
   `create index labels_by_batch on labels (batch_id)`,
 ];
 
-export default types => [...labels(types)];
+const shipments = ({ clustered }) => [
+  // The ledger's upgrade adds the rows of earlier shipments.
+  `create table shipments (
+    ${TENANT},
+    id text not null,
+    dest_gln text not null,
+    event_time bigint not null,
+    version bigint not null,
+    published_version bigint not null default 0,
+    fetched_at bigint,
+    fetched_digest text,
+    compared_version bigint,
+    compared_digest text,
+    dismissed_digest text,
+    primary key (tenant_id, id)
+  )`,
+  `create index shipments_by_time on shipments (tenant_id, event_time)`,
+  `create index shipments_to_publish on shipments (tenant_id, dest_gln, event_time)
+    where published_version < version`,
+  `create index shipments_to_compare on shipments (tenant_id)
+    where compared_version < version`,
+  `create index shipments_changed on shipments (tenant_id)
+    where compared_digest != fetched_digest`,
+  // Finds the records of a partner that list a code.
+  `create table partner_codes (
+    code_id bigint not null,
+    partner_gln text not null,
+    sequence bigint not null,
+    primary key (code_id, partner_gln, sequence)
+  ) ${clustered}`,
+];
+
+const records = [
+  'drop table epcis_records',
+  // Append only. A record that is declared in error has a second row with its id.
+  // Each partner has a sequence of its own, and the company's has the GLN ''.
+  `create table epcis_records (
+    tenant_id text not null references tenants (id),
+    partner_gln text not null,
+    sequence bigint not null,
+    id text not null,
+    event_id text not null,
+    digest text not null,
+    is_declaration integer not null,
+    event_time bigint not null,
+    record_time bigint not null,
+    type text not null,
+    action text not null,
+    biz_step text not null,
+    disposition text,
+    read_point text,
+    biz_location text,
+    desadv text,
+    recadv text,
+    po text,
+    code_count integer not null,
+    body text not null,
+    primary key (tenant_id, partner_gln, sequence)
+  )`,
+  'create index epcis_records_by_event on epcis_records (event_id, partner_gln, tenant_id)',
+  'create index epcis_records_by_id on epcis_records (id, partner_gln, tenant_id)',
+  `create index epcis_records_by_time
+    on epcis_records (tenant_id, partner_gln, event_time, sequence)`,
+  `create index epcis_records_by_record_time
+    on epcis_records (tenant_id, partner_gln, record_time, sequence)`,
+];
+
+export default types => [...records, ...labels(types), ...shipments(types)];

@@ -1,0 +1,39 @@
+import { objectOf } from '../http/schemas.js';
+import { documentStream, JSON_FORMAT } from './documentStream.js';
+import { readBodies } from './recordTable.js';
+import { inTurn, turnsOf } from './turns.js';
+
+// Stored text is only copied, which is several times quicker than other work.
+const CODES_COPIED_PER_TURN = 2000;
+
+export const queryOf = parameters => ({
+  ...objectOf({}, parameters),
+  additionalProperties: false,
+});
+
+export const documentOf = type => ({
+  200: {
+    type: 'object',
+    additionalProperties: true,
+    description: `An ${type}`,
+  },
+});
+
+export function readerOf({ server: { db, dialect, now }, auth }) {
+  const { tenantId, partnerGln } = auth;
+  return { db, dialect, now, tenantId, partnerGln };
+}
+
+/** A document of the records on some pages, each passed through `translate`. */
+export function recordStream(reader, document, pages, translate = String) {
+  async function* bodies() {
+    for await (const rows of pages) {
+      for (const some of turnsOf(rows, CODES_COPIED_PER_TURN)) {
+        yield inTurn(async () =>
+          (await readBodies(reader, some)).map(translate),
+        );
+      }
+    }
+  }
+  return documentStream(JSON_FORMAT, document, bodies());
+}

@@ -1,0 +1,134 @@
+import { sql } from 'kysely';
+import { chunksOf, stepsOf } from '../../core/index.js';
+import { CODES_PER_TURN, inTurn } from '../epcis/turns.js';
+import { jsonRows, selectArrays } from '../ledger/json.js';
+import { readStock } from '../ledger/stockTable.js';
+
+const NOTHING = Object.freeze([]);
+
+const byKey = (a, b) => (a.key < b.key ? -1 : 1);
+
+/** The codes that a shipment took, by the time at which they left. */
+function departuresOf(event) {
+  const departures = new Map();
+  for (const { position } of event.voided ? [] : stepsOf(event)) {
+    const { listed, leftAt = event.eventTime } = event.outcomes[position];
+    if (listed) {
+      const keys = departures.get(leftAt) ?? [];
+      keys.push(listed);
+      departures.set(leftAt, keys);
+    }
+  }
+  return departures;
+}
+
+/**
+ * For each code, its row of history once the shipment's steps at a time are
+ * taken, with the event that last moved it and the step that first named it.
+ */
+function readRows(scope, ids, time, eventId) {
+  const { amongIds, lookUp } = jsonRows(scope.dialect);
+  const first = column => sql`(select ${sql.ref(column)} from history
+    where code_id = s.id order by time, event_id limit 1)`;
+  const movedBy = sql`(select max(event_id) from history where code_id = s.id
+    and time = h.updated_at and parent_id = h.parent_id)`;
+  return selectArrays(
+    scope,
+    sql`s.id, h.parent_id, s.levels_inside, s.key, h.lot, h.expiry,
+      h.content_gtin, h.content_count, h.updated_at, ${movedBy},
+      ${first('time')}, ${first('event_id')}, h.contents_known`,
+    sql`from stock s cross join ${lookUp(
+      'history',
+      'h',
+      sql`h.code_id = s.id and (h.time, h.event_id, h.position) = (
+        select time, event_id, position from history
+        where code_id = s.id and (time, event_id) <= (${time}, ${eventId})
+        order by time desc, event_id desc, position desc limit 1)`,
+    )} where s.id ${amongIds(ids)}`,
+  );
+}
+
+const codeOf = row => ({
+  id: row[0],
+  key: row[3],
+  lot: row[4] ?? undefined,
+  expiry: row[5] ?? undefined,
+  // What a label says is no longer true of a container that has been emptied.
+  contentGtin: row[12] ? null : row[6],
+  contentCount: row[7],
+  packedAt: row[8],
+  packedBy: row[9],
+  firstSeenAt: row[10],
+  firstSeenBy: row[11],
+  commissioning: undefined,
+  children: row[2] > 0 ? [] : NOTHING,
+});
+
+/** Lists of the ids of codes that were in some containers, or moved, at a time. */
+async function* idsInside(scope, containers, time) {
+  const { amongIds } = jsonRows(scope.dialect);
+  // A container may hold one code or thousands, so each read goes by the last.
+  for (let next = 0, size = 1; next < containers.length;) {
+    const ids = containers.slice(next, next + size).map(code => code.id);
+    const found = await inTurn(() =>
+      selectArrays(
+        scope,
+        sql`code_id`,
+        sql`from history where parent_id ${amongIds(ids)}
+          and until >= ${time} and time <= ${time}`,
+      ),
+    );
+    yield* chunksOf(found.flat(), CODES_PER_TURN);
+    next += ids.length;
+    size = Math.ceil(ids.length * Math.min(2, CODES_PER_TURN / found.length));
+  }
+}
+
+/**
+ * A shipment's goods as they stood when they left: the `outermost` codes with
+ * their `children`, all `codes` in one list, and `leftAt`.
+ */
+export async function readContents(scope, event) {
+  const found = new Map();
+  const outermost = [];
+  let leftAt;
+  for (const [time, keys] of departuresOf(event)) {
+    const containers = [];
+    const add = (ids, at, listFor) =>
+      inTurn(async () => {
+        for (const row of await readRows(scope, ids, at, event.id)) {
+          const code = codeOf(row);
+          const list = !found.has(code.id) && listFor(row[1]);
+          if (list) {
+            list.push(code);
+            found.set(code.id, code);
+          }
+          if (list && code.children !== NOTHING) {
+            containers.push(code);
+          }
+        }
+      });
+
+    for (const some of chunksOf(keys, CODES_PER_TURN)) {
+      const rows = await inTurn(() => readStock(scope, some, ['id']));
+      // Their own labels go on record at Confirm, even if they had left by then.
+      await add(
+        rows.map(row => row.id),
+        event.eventTime,
+        () => outermost,
+      );
+    }
+    for await (const ids of idsInside(scope, containers, time)) {
+      await add(ids, time, parentId => found.get(parentId)?.children);
+    }
+    for (const some of chunksOf(containers, CODES_PER_TURN)) {
+      await inTurn(() => some.forEach(code => code.children.sort(byKey)));
+    }
+    leftAt = Math.max(leftAt ?? time, time);
+  }
+  return {
+    outermost: outermost.sort(byKey),
+    codes: [...found.values()],
+    leftAt: leftAt ?? event.eventTime,
+  };
+}

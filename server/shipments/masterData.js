@@ -1,0 +1,105 @@
+import { sql } from 'kysely';
+import { epcUri, glnUri, partsOf, sgtinKey } from '../../core/index.js';
+import { listLocations } from '../company/locations.js';
+import { listPartners } from '../company/partners.js';
+import { inTurn } from '../epcis/turns.js';
+import { jsonRows } from '../ledger/json.js';
+
+/** `{ gtin, name }` for those of some GTINs that are in the catalogue, as main or alternate. */
+async function readProducts({ db, dialect }, tenantId, gtins) {
+  const products = db
+    .selectFrom('products')
+    .select(['gtin', 'name', 'altGtins'])
+    .where('tenantId', '=', tenantId);
+  const wanted = jsonRows(dialect).texts(JSON.stringify(gtins));
+  const main = await products
+    .where('gtin', 'in', sql`(select value from ${wanted})`)
+    .execute();
+  const names = new Map(main.map(({ gtin, name }) => [gtin, name]));
+  if (names.size < gtins.length) {
+    for (const row of await products.where('altGtins', '!=', '[]').execute()) {
+      JSON.parse(row.altGtins).forEach(gtin => names.set(gtin, row.name));
+    }
+  }
+  return gtins
+    .filter(gtin => names.has(gtin))
+    .map(gtin => ({ gtin, name: names.get(gtin) }));
+}
+
+/** Who and what a shipment names: `companyName`, `source`, `destination` and `products`. */
+export const readMasterData = (app, tenantId, { event, codes }) =>
+  inTurn(async () => {
+    const { siteGln, counterpartGln } = event;
+    const { name: companyName } = await app.db
+      .selectFrom('tenants')
+      .select('name')
+      .where('id', '=', tenantId)
+      .executeTakeFirstOrThrow();
+    const sites = await listLocations(app, tenantId);
+    const known = sites.concat(
+      await listPartners(app, tenantId, [counterpartGln]),
+    );
+    const partyAt = gln => known.find(party => party.gln === gln) ?? { gln };
+    const gtins = new Set(
+      codes.map(code => partsOf(code.key).gtin ?? code.contentGtin),
+    );
+    gtins.delete(null);
+    return {
+      companyName,
+      sites,
+      source: partyAt(siteGln),
+      destination: partyAt(counterpartGln),
+      products: await readProducts(app, tenantId, [...gtins].sort()),
+    };
+  });
+
+/** All units of a product: an SGTIN pattern, or a Digital Link with no serial. */
+const classUri = (gtin, prefixes) =>
+  epcUri(sgtinKey(gtin, ''), prefixes)
+    .replace(/^urn:epc:id:(.+)/, 'urn:epc:idpat:$1*')
+    .replace(/\/21\/$/, '');
+
+const element = (id, values) => ({
+  id,
+  attributes: Object.entries(values)
+    .filter(([, attribute]) => attribute)
+    .map(([name, attribute]) => ({
+      id: `urn:epcglobal:cbv:mda#${name}`,
+      attribute,
+    })),
+});
+
+/** The vocabularies of a file's header. Of our sites it has those that the records name. */
+export function vocabulariesOf(masterData, { records, prefixes }) {
+  const { companyName, sites, destination, products } = masterData;
+  const named = new Set(records.map(record => record.siteGln));
+  const parties = new Set([
+    ...sites.filter(site => named.has(site.gln)),
+    destination,
+  ]);
+  const elements = {
+    EPCClass: products.map(({ gtin, name }) =>
+      element(classUri(gtin, prefixes), {
+        regulatedProductName: name,
+        descriptionShort: name,
+      }),
+    ),
+    Location: [...parties]
+      .filter(party => party.name)
+      .map(party =>
+        element(glnUri(party.gln, prefixes), {
+          // "Central warehouse" alone would tell a customer nothing.
+          name: sites.includes(party)
+            ? `${companyName}, ${party.name}`
+            : party.name,
+          ...party.address,
+        }),
+      ),
+  };
+  return Object.entries(elements)
+    .filter(([, list]) => list.length > 0)
+    .map(([type, vocabularyElementList]) => ({
+      type: `urn:epcglobal:epcis:vtype:${type}`,
+      vocabularyElementList,
+    }));
+}

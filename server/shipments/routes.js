@@ -1,0 +1,141 @@
+import { epcUri, glnUri } from '../../core/index.js';
+import { packingListOf } from '../../core/shipments/packingList.js';
+import { lacksCommissioning } from '../../core/shipments/records.js';
+import {
+  BOOLEAN,
+  BY_ID,
+  INTEGER,
+  orNull,
+  TIME_OR_NULL,
+  withIsoTimes,
+} from '../admin/schemas.js';
+import { inTurn } from '../epcis/turns.js';
+import { ApiError } from '../errors.js';
+import { listOf, objectOf, TEXT, TIME } from '../http/schemas.js';
+import { describeShipment } from './describe.js';
+import { dismissChange, listChanged, noteFetched } from './fetchedFiles.js';
+import { fileStream, FORMATS } from './file.js';
+import { readMasterData } from './masterData.js';
+
+const PARTY = objectOf(
+  { gln: TEXT },
+  { name: TEXT, address: { type: 'object', additionalProperties: TEXT } },
+);
+const LINES = listOf(
+  objectOf({ gtin: TEXT, quantity: INTEGER }, { lot: TEXT, expiry: TEXT }),
+);
+const SUMMARY = objectOf({
+  docNumber: TEXT,
+  orderNumber: orNull(TEXT),
+  eventTime: TIME,
+  companyName: TEXT,
+  source: PARTY,
+  destination: PARTY,
+  products: listOf(objectOf({ gtin: TEXT, name: TEXT })),
+  groups: listOf(
+    objectOf({ cases: INTEGER, unknown: INTEGER, lines: LINES }, { key: TEXT }),
+  ),
+  totals: LINES,
+  codeCount: INTEGER,
+  uncommissioned: INTEGER,
+  links: INTEGER,
+  fetchedAt: TIME_OR_NULL,
+  changed: BOOLEAN,
+});
+
+/** What the administrator should know before sending the file. */
+function notesOn({ event, codes, prefixes, digest, fetchedAt, fetchedDigest }) {
+  const isLink = uri => !uri.startsWith('urn:');
+  const glns = [event.siteGln, event.counterpartGln];
+  return {
+    codeCount: codes.length,
+    uncommissioned: codes.filter(lacksCommissioning).length,
+    links:
+      codes.filter(code => isLink(epcUri(code.key, prefixes))).length +
+      glns.filter(gln => isLink(glnUri(gln, prefixes))).length,
+    fetchedAt,
+    changed: fetchedDigest !== null && fetchedDigest !== digest,
+  };
+}
+
+export default function shipments(app, route) {
+  route(
+    'GET',
+    '/events/:id/shipment',
+    {
+      summary: "A shipment's packing list, and notes on its file",
+      params: BY_ID,
+      reply: SUMMARY,
+    },
+    async (tenantId, { params }) => {
+      const shipment = await describeShipment(app, tenantId, params.id);
+      const { docNumber, orderNumber, leftAt } = shipment.event;
+      return withIsoTimes({
+        docNumber,
+        orderNumber,
+        eventTime: leftAt,
+        ...(await readMasterData(app, tenantId, shipment)),
+        ...(await inTurn(() => packingListOf(shipment.outermost))),
+        ...(await inTurn(() => notesOn(shipment))),
+      });
+    },
+  );
+
+  route(
+    'GET',
+    '/events/:id/epcis',
+    {
+      summary: "A shipment's file for its customer: EPCIS 1.2 XML or 2.0 JSON",
+      params: BY_ID,
+      querystring: objectOf(
+        {},
+        { format: { ...TEXT, enum: Object.keys(FORMATS), default: 'xml' } },
+      ),
+      reply: TEXT,
+    },
+    async (tenantId, { method, params, query }, reply) => {
+      const shipment = await describeShipment(app, tenantId, params.id);
+      if (shipment.codes.length === 0) {
+        const cause = shipment.event.voided
+          ? 'This shipment has been voided'
+          : 'No goods left with this shipment';
+        throw new ApiError(
+          409,
+          'nothing_shipped',
+          `${cause}, so it has no file.`,
+        );
+      }
+      const format = FORMATS[query.format];
+      const name = shipment.event.docNumber.replace(/[^\w-]+/g, '_');
+      const stream = await fileStream(app, tenantId, shipment, {
+        format,
+        onWritten: () =>
+          method === 'GET' && noteFetched(app, tenantId, shipment),
+      });
+      reply
+        .type(format.type)
+        .header(
+          'content-disposition',
+          `attachment; filename="${name}.${query.format}"`,
+        );
+      return stream;
+    },
+  );
+
+  route(
+    'GET',
+    '/shipments/changed',
+    {
+      summary: 'Shipments that have changed since their file was fetched',
+      reply: listOf(objectOf({ id: TEXT, docNumber: TEXT })),
+    },
+    tenantId => listChanged(app, tenantId),
+  );
+
+  route(
+    'DELETE',
+    '/shipments/changed/:id',
+    { summary: 'Take a changed shipment off that list', params: BY_ID },
+    (tenantId, { params }) => dismissChange(app, tenantId, params.id),
+  );
+}
