@@ -18,6 +18,7 @@ const { aggregation, disaggregation } = OPERATIONS;
 
 /** For each kind of record but an operation's own. */
 const IMPLIED_TERMS = {
+  packing: aggregation.epcis,
   unpacking: disaggregation.epcis,
   emptying: {
     ...disaggregation.epcis,
