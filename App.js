@@ -7,7 +7,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import Toasts from './src/components/Toasts';
+import Overlays from './src/components/Overlays';
 import { useLanguage } from './src/i18n';
 import CodeDetail from './src/screens/CodeDetail';
 import Deliveries from './src/screens/Deliveries';
@@ -123,7 +123,7 @@ export default function App() {
         <SchemeContext value={scheme}>
           <StatusBar barStyle="light-content" />
           <Navigation />
-          <Toasts />
+          <Overlays />
         </SchemeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
