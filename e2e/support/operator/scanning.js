@@ -111,7 +111,8 @@ export function scanning(
     tickAll: () => role('checkbox', say('unpack.selectAll')).click(),
 
     async swipeAway(label) {
-      const row = role('listitem').filter({ hasText: label.name });
+      const name = say('common.removeNamed', { name: labelOf(label.key) });
+      const row = role('listitem').filter({ has: button(name) });
       const { x, y, width, height } = await row.boundingBox();
       const { mouse } = phone.page;
       await mouse.move(x + width * 0.8, y + height / 2);

@@ -193,6 +193,12 @@ export default {
       'This list has been finished or closed. Confirming flags the event.',
     closedGone: 'This list is open again.',
   },
+  draftLoss: {
+    allChildren:
+      '{{docNumber}}, which takes everything out of {{parent}}, will be lost.',
+    parent: '{{docNumber}} and the scan of its parent {{parent}} will be lost.',
+    form: '{{docNumber}} has no scans. What you filled in will be lost.',
+  },
   unpack: {
     noParent: 'No container yet',
     noParentHelp: 'Its contents will be listed here.',

@@ -200,6 +200,13 @@ export default {
       'Esta lista se completó o se cerró. Si confirmas, el evento quedará marcado.',
     closedGone: 'Esta lista vuelve a estar abierta.',
   },
+  draftLoss: {
+    allChildren:
+      'Se perderá {{docNumber}}, que saca todo el contenido de {{parent}}.',
+    parent:
+      'Se perderán {{docNumber}} y la lectura de su contenedor {{parent}}.',
+    form: '{{docNumber}} no tiene lecturas. Se perderá lo que rellenaste.',
+  },
   unpack: {
     noParent: 'Aún no hay contenedor',
     noParentHelp: 'Su contenido aparecerá aquí.',
