@@ -5,6 +5,9 @@ import { signOut } from './api.js';
 import Button from './components/Button.js';
 import Loaded from './components/Loaded.js';
 import CodeHistory from './pages/CodeHistory.js';
+import Deliveries from './pages/Deliveries.js';
+import Delivery from './pages/Delivery.js';
+import DeliveryFile from './pages/DeliveryFile.js';
 import Devices from './pages/Devices.js';
 import Epcis from './pages/Epcis.js';
 import EventDetail from './pages/EventDetail.js';
@@ -26,6 +29,9 @@ const PAGES = [
   { path: '/events/:id', Component: EventDetail },
   { path: '/stock', title: 'Stock', Component: Stock },
   { path: '/history', title: 'Code history', Component: CodeHistory },
+  { path: '/deliveries', title: 'Deliveries', Component: Deliveries },
+  { path: '/deliveries/:id', Component: Delivery },
+  { path: '/deliveries/files/:id', Component: DeliveryFile },
   { path: '/picking', title: 'Picking lists', Component: PickLists },
   { path: '/labels', title: 'Labels', Component: Labels },
   { path: '/labels/:id', Component: LabelBatch },

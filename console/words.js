@@ -19,6 +19,7 @@ export const FLAGS = {
   cycle: 'Inside itself',
   too_deep: 'Nested too deep',
   on_hold: 'On hold',
+  already_held: 'Not taken from the file',
   future_time: 'Clock ahead',
 };
 

@@ -1,5 +1,14 @@
+const SHIPPING = {
+  type: 'ObjectEvent',
+  action: 'OBSERVE',
+  bizStep: 'shipping',
+  disposition: 'in_transit',
+  staysHere: false,
+  documentType: 'desadv',
+};
+
 /**
- * All that differs among the seven operations.
+ * All that differs among the operations.
  *
  * counterpart       which of the event's two GLNs is the other party's
  * fields            Preparation's template: each control is required or optional
@@ -12,6 +21,8 @@
  * hasParent         the first scan is a container, and the rest are its children
  * packs, unpacks    the children go into that container, or come out of it
  * offersEmpty       when Review asks whether a container holds its recorded contents
+ * byOffice          the server makes it, and it is none of an operator's seven
+ * announces         each code names its own container, and belongs to `deliveryId`
  */
 export const OPERATIONS = {
   receipt: {
@@ -40,14 +51,7 @@ export const OPERATIONS = {
       pickList: 'optional',
     },
     effect: 'ship',
-    epcis: {
-      type: 'ObjectEvent',
-      action: 'OBSERVE',
-      bizStep: 'shipping',
-      disposition: 'in_transit',
-      staysHere: false,
-      documentType: 'desadv',
-    },
+    epcis: SHIPPING,
   },
   aggregation: {
     prefix: 'AGG',
@@ -131,9 +135,21 @@ export const OPERATIONS = {
       staysHere: true,
     },
   },
+  // A supplier's shipment to one of our sites, from its file.
+  delivery: {
+    byOffice: true,
+    counterpart: 'destGln',
+    effect: 'announce',
+    announces: true,
+    epcis: SHIPPING,
+  },
+  write_off: { byOffice: true, counterpart: 'sourceGln', effect: 'writeOff' },
 };
 
-export const OPERATION_NAMES = Object.keys(OPERATIONS);
+/** An operator's seven. */
+export const OPERATION_NAMES = Object.keys(OPERATIONS).filter(
+  op => !OPERATIONS[op].byOffice,
+);
 
 /** Which of an event's two GLNs names the site where it was scanned. */
 export const siteField = op =>

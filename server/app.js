@@ -6,6 +6,7 @@ import operatorRoutes from './accounts/operatorRoutes.js';
 import adminRoutes from './admin/routes.js';
 import catalogueRoutes from './catalogue/routes.js';
 import { contextOf } from './company/context.js';
+import deliveries from './deliveries/deliveries.js';
 import diagnosticsRoutes from './diagnostics/routes.js';
 import epcisRoutes from './epcis/routes.js';
 import { replyToClientError } from './http/clientErrors.js';
@@ -94,6 +95,7 @@ export function buildServer({
     .register(healthRoutes)
     .register(pages, { pagesDir })
     .register(ledgerRoutes)
+    .register(deliveries)
     .register(epcisRoutes)
     .register(adminRoutes);
 }

@@ -1,3 +1,4 @@
+import { DELIVERY_STEP_FUNCTIONS } from '../deliveries/stepFunctions.js';
 import { isSscc } from '../gs1/index.js';
 import { SSCC_REISSUE_MS } from '../limits.js';
 import { OPERATIONS } from '../operations.js';
@@ -226,4 +227,5 @@ export const STEP_FUNCTIONS = {
   ship: { scan: pick, confirm: ship },
   destroy: { scan: pick, confirm: destroy },
   count: { scan: count },
+  ...DELIVERY_STEP_FUNCTIONS,
 };

@@ -3,6 +3,7 @@ import {
   MAX_CLOCK_LEAD_MS,
   skippedKeysOf,
 } from '../../core/index.js';
+import { makeWayForReceipt } from '../deliveries/earlyReceipts.js';
 import { EVENT_CHECKS } from './eventChecks.js';
 import { getSummary, insertEvent } from './eventTable.js';
 import { malformed } from './readEvent.js';
@@ -97,8 +98,10 @@ export async function acceptEvent(scope, upload) {
   }
 
   await requireEnrolment(scope, upload);
+  const timed = await dated(scope, upload);
+  await makeWayForReceipt(scope, timed);
   const event = {
-    ...(await dated(scope, upload)),
+    ...timed,
     version: scope.version + 1,
     recordTime: scope.now,
     userId: await authorOf(scope, upload),

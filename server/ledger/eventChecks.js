@@ -1,3 +1,4 @@
+import { checkDelivery } from '../deliveries/counts.js';
 import { readDecided } from './decidedEvent.js';
 import { reviewFlags } from './flags.js';
 import { raiseVersion } from './scope.js';
@@ -8,7 +9,7 @@ import { raiseVersion } from './scope.js';
  * `async (scope, decided, { flags, checkAgain })`: it may add to `flags`, and
  * have other events checked by their ids.
  */
-export const EVENT_CHECKS = [];
+export const EVENT_CHECKS = [checkDelivery];
 
 /** Runs the checks on stored events, after a change to something that they read. */
 export async function checkEventsAgain(scope, ids) {

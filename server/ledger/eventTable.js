@@ -21,8 +21,8 @@ export function summaryOf({ tenantId, ...event }) {
 function encodeCode(code) {
   const { key, raw, level, scannedAt, manual, lot, expiry } = code;
   const values = [key, raw, level, scannedAt, Number(manual), lot, expiry];
-  return code.contentGtin || code.contentCount
-    ? [...values, code.contentGtin, code.contentCount]
+  return code.contentGtin || code.contentCount || code.parentKey
+    ? [...values, code.contentGtin, code.contentCount, code.parentKey]
     : values;
 }
 
@@ -36,6 +36,7 @@ const decodeCode = values => ({
   expiry: values[6],
   contentGtin: values[7] ?? null,
   contentCount: values[8] ?? null,
+  parentKey: values[9] ?? undefined,
 });
 
 export function decodeCodes(text) {

@@ -1,15 +1,18 @@
 import { isDeepStrictEqual } from 'node:util';
 import TinyQueue from 'tinyqueue';
-import { byStepOrder, decideStep } from '../../core/index.js';
+import { byStepOrder, decideStep, OPERATIONS } from '../../core/index.js';
 import { ChangedCodes } from './changedCodes.js';
 import { DecidedEvent, readDecided } from './decidedEvent.js';
 import { History, justAfter, sameRow } from './history.js';
 import { HistoryView } from './historyView.js';
 
+const parentOf = ({ code, event }) => code.parentKey ?? event.parentKey;
+
 /** The codes to which a step with this outcome may have given a row. */
-function keysWrittenBy({ key, event }, { listed, left } = {}) {
+function keysWrittenBy(step, { listed, left } = {}) {
+  const { key } = step;
   const keys = [key];
-  for (const other of [event.parentKey, listed]) {
+  for (const other of [parentOf(step), listed]) {
     if (other && other !== key) {
       keys.push(other);
     }
@@ -112,7 +115,10 @@ export class Replay {
 
     const containers = view
       .ancestorsOf(key)
-      .concat(event.parentKey ? view.ancestorsOf(event.parentKey) : []);
+      .concat(
+        event.parentKey ? view.ancestorsOf(event.parentKey) : [],
+        step.code.parentKey ?? [],
+      );
     if (containers.length > 0 && !event.voided) {
       outcome.containers = containers;
     }
@@ -141,7 +147,8 @@ export class Replay {
     const { key, placedBy, siteGln } = entry;
     const isNews = this.history.codes.get(key).record(step, entry);
     this.history.noteParent(entry);
-    if (placedBy !== event.id) {
+    const { announces } = OPERATIONS[event.op];
+    if (placedBy !== (announces ? event.deliveryId : event.id)) {
       return;
     }
     // The rest of a container's contents arrived when this step was first decided.

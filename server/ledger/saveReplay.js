@@ -1,4 +1,6 @@
+import { deliveryRecordsOf } from '../../core/deliveries/records.js';
 import { interruptionsOf, recordsOf } from '../../core/epcis/index.js';
+import { OPERATIONS } from '../../core/index.js';
 import { updateEvent } from './eventTable.js';
 import { reviewFlags } from './flags.js';
 import { writeHistory } from './historyTable.js';
@@ -47,7 +49,10 @@ async function reviseRecords(scope, replay) {
       });
     }
     const times = Object.values(interruptions).flatMap(some => some ?? []);
-    await publishRecords(scope, event, recordsOf(decided, times));
+    const records = OPERATIONS[event.op].announces
+      ? deliveryRecordsOf(decided)
+      : recordsOf(decided, times);
+    await publishRecords(scope, event, records);
   }
 }
 

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { countOnTheirWay } from '../deliveries/counts.js';
 import { jsonRows, selectArrays } from './json.js';
 
 export const LABEL_COLUMNS = [
@@ -78,4 +79,5 @@ export async function countInTotals({ db, dialect, tenantId }, ids, sign) {
     on conflict (tenant_id, site_gln, state, gtin, lot, expiry)
     do update set units = stock_totals.units + excluded.units
   `.execute(db);
+  await countOnTheirWay({ db, dialect, tenantId }, ids, sign);
 }

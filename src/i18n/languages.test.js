@@ -32,7 +32,7 @@ const namedKeys = wordsIn(UI, /\bt\(\s*'([\w.]+)'/g);
 const builtPrefixes = wordsIn(UI, /`(\w+\.[\w.]*)\$\{/g);
 
 const under = (prefix, names) => names.map(name => `${prefix}.${name}`);
-const operations = Object.values(OPERATIONS);
+const operations = Object.values(OPERATIONS).filter(each => !each.byOffice);
 
 test('both languages have the same keys', () => {
   expect([...spanish.keys()]).toEqual([...english.keys()]);

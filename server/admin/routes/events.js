@@ -79,6 +79,7 @@ export default function events(app, route) {
       await app.ledger.write(tenantId, scope =>
         voidEvent(scope, idIn(request), voided),
       );
+      await app.deliveries.settleVoids(tenantId);
     },
   );
 
