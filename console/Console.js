@@ -17,6 +17,7 @@ import Invitations from './pages/Invitations.js';
 import LabelBatch from './pages/LabelBatch.js';
 import Labels from './pages/Labels.js';
 import Locations from './pages/Locations.js';
+import PackingList from './pages/PackingList.js';
 import PickLists from './pages/PickLists.js';
 import Products from './pages/Products.js';
 import Settings from './pages/Settings.js';
@@ -27,6 +28,7 @@ import { useQuery } from './queries.js';
 const PAGES = [
   { path: '/events', title: 'Events', Component: Events },
   { path: '/events/:id', Component: EventDetail },
+  { path: '/events/:id/packing-list', Component: PackingList },
   { path: '/stock', title: 'Stock', Component: Stock },
   { path: '/history', title: 'Code history', Component: CodeHistory },
   { path: '/deliveries', title: 'Deliveries', Component: Deliveries },

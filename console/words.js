@@ -1,4 +1,5 @@
-export const capitalised = word => word[0].toUpperCase() + word.slice(1);
+export const capitalised = word =>
+  word[0].toUpperCase() + word.slice(1).replaceAll('_', ' ');
 
 export const optionsOf = words => words.map(word => [word, capitalised(word)]);
 

@@ -183,7 +183,7 @@ test('the socket outlives generated messages', async () => {
 
 test('no route answers generated input with a server error', async context => {
   // Reads follow writes, to meet what those stored.
-  const order = ['POST', 'PUT', 'PATCH', 'GET', 'HEAD', 'DELETE'];
+  const order = ['POST', 'PUT', 'PATCH', 'GET', 'HEAD', 'OPTIONS', 'DELETE'];
   const routes = order.flatMap(method =>
     server.routes.filter(route => route.method === method),
   );

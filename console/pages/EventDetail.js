@@ -7,6 +7,7 @@ import FlaggedCodes from '../components/FlaggedCodes.js';
 import KeyList from '../components/KeyList.js';
 import Loaded from '../components/Loaded.js';
 import Section from '../components/Section.js';
+import ShipmentPapers from '../components/ShipmentPapers.js';
 import Time from '../components/Time.js';
 import VoidEvent from '../components/VoidEvent.js';
 import { usePlaceNames, useQuery } from '../queries.js';
@@ -20,9 +21,7 @@ const SCAN_COLUMNS = {
 
 // A reason is one of the operation's own words, or the operator's text.
 const reasonOf = ({ op, reason }) =>
-  OPERATIONS[op].reasons?.includes(reason)
-    ? capitalised(reason.replaceAll('_', ' '))
-    : reason;
+  OPERATIONS[op].reasons?.includes(reason) ? capitalised(reason) : reason;
 
 export default function EventDetail() {
   const query = useQuery(`/events/${useParams().id}`);
@@ -56,6 +55,7 @@ export default function EventDetail() {
           Extra: report?.extraCount,
         }}
       />
+      {event.op === 'shipment' && <ShipmentPapers eventId={event.id} />}
       {flags.map(flag => (
         <FlaggedCodes key={flag.flag} eventId={event.id} {...flag} />
       ))}

@@ -1,5 +1,6 @@
 import { objectOf } from '../http/schemas.js';
 import labels from '../labels/routes.js';
+import shipments from '../shipments/routes.js';
 import codeHistory from './routes/codeHistory.js';
 import devices from './routes/devices.js';
 import diagnostics from './routes/diagnostics.js';
@@ -32,6 +33,7 @@ const GROUPS = [
   codeHistory,
   epcisTokens,
   labels,
+  shipments,
 ];
 
 export default async function adminRoutes(app) {

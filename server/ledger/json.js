@@ -48,7 +48,7 @@ export async function selectArrays({ db, dialect }, columns, rest) {
 }
 
 const NUMBER =
-  /_(id|at|time|count|known)$|^(id|time|until|position|version|levels_inside)$/;
+  /_(id|at|time|count|known)$|^(id|time|until|position|sequence|version|levels_inside)$/;
 const UUID = /^(event|shipment|tenant)_id$/;
 
 const unpacked = (from, columns) =>

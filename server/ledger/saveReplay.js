@@ -1,6 +1,10 @@
 import { deliveryRecordsOf } from '../../core/deliveries/records.js';
 import { interruptionsOf, recordsOf } from '../../core/epcis/index.js';
+<<<<<<< ours
 import { OPERATIONS } from '../../core/index.js';
+=======
+import { noteShipments } from '../shipments/revisions.js';
+>>>>>>> theirs
 import { updateEvent } from './eventTable.js';
 import { reviewFlags } from './flags.js';
 import { writeHistory } from './historyTable.js';
@@ -65,6 +69,7 @@ export async function saveReplay(scope, replay, checks) {
   await writeSteps(scope, replay);
   await spreadChanges(scope, replay, changed);
   await reviseRecords(scope, replay);
+  await noteShipments(scope, replay);
   await reviewFlags(
     scope,
     replay.decidedIds(),

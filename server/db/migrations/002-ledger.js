@@ -155,8 +155,10 @@ const history = ({ clustered }) => [
 
 const records = [
   // Append only. A record that is declared in error has a second row with its id.
+  // Each partner has a sequence of its own, and the company's has the GLN ''.
   `create table epcis_records (
     tenant_id text not null references tenants (id),
+    partner_gln text not null,
     sequence bigint not null,
     id text not null,
     event_id text not null,
@@ -168,17 +170,21 @@ const records = [
     action text not null,
     biz_step text not null,
     disposition text,
-    read_gln text not null,
-    biz_gln text,
+    read_point text,
+    biz_location text,
+    desadv text,
+    recadv text,
+    po text,
     code_count integer not null,
     body text not null,
-    primary key (tenant_id, sequence)
+    primary key (tenant_id, partner_gln, sequence)
   )`,
-  'create index epcis_records_by_event on epcis_records (tenant_id, event_id)',
+  'create index epcis_records_by_event on epcis_records (event_id, partner_gln, tenant_id)',
+  'create index epcis_records_by_id on epcis_records (id, partner_gln, tenant_id)',
   `create index epcis_records_by_time
-    on epcis_records (tenant_id, event_time, sequence)`,
+    on epcis_records (tenant_id, partner_gln, event_time, sequence)`,
   `create index epcis_records_by_record_time
-    on epcis_records (tenant_id, record_time, sequence)`,
+    on epcis_records (tenant_id, partner_gln, record_time, sequence)`,
 ];
 
 // ledger/upgrade.js fills the new tables from the events, and drops the earlier ones.
