@@ -1,10 +1,7 @@
 import { deliveryRecordsOf } from '../../core/deliveries/records.js';
 import { interruptionsOf, recordsOf } from '../../core/epcis/index.js';
-<<<<<<< ours
 import { OPERATIONS } from '../../core/index.js';
-=======
 import { noteShipments } from '../shipments/revisions.js';
->>>>>>> theirs
 import { updateEvent } from './eventTable.js';
 import { reviewFlags } from './flags.js';
 import { writeHistory } from './historyTable.js';
