@@ -18,6 +18,7 @@ import DropdownOption from './DropdownOption';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Labelled from './Labelled';
+import { noteTap } from './lastTap';
 
 const SEARCH_FROM = 9;
 
@@ -94,6 +95,7 @@ export default function Dropdown({
           accessibilityRole: 'button',
           role: 'button',
           'aria-label': `${label}: ${chosen?.label ?? placeholder}`,
+          onPressOut: noteTap,
         }}
         renderListItem={DropdownOption}
         flatListProps={{

@@ -2,18 +2,22 @@ import { sizes, space, themedStyles } from '../theme';
 import { Check } from '../theme/icons';
 import Column from './Column';
 import Icon from './Icon';
+import { useLastTap } from './lastTap';
 import Text from './Text';
 import Touchable from './Touchable';
 
 /** A row of Dropdown's list, with the props that the picker gives to `renderListItem`. */
 export default function DropdownOption({ item, isSelected, onPress }) {
   const styles = useStyles();
+  // The picker's modal covers the DoubleTapGuard, and has no place for another.
+  const isTooSoon = useLastTap(tap => tap !== null);
   return (
     <Touchable
       role="radio"
       aria-label={item.label}
       accessibilityHint={item.detail}
       aria-checked={isSelected}
+      disabled={isTooSoon}
       style={[styles.option, isSelected && styles.chosen]}
       onPress={() => onPress(item)}
     >
