@@ -1,8 +1,12 @@
+import etag from '@fastify/etag';
 import { CONFIG_SCHEMA, readConfig } from '../company/config.js';
 import { listLocations, LOCATION_SCHEMA } from '../company/locations.js';
 import { listPartners } from '../company/partners.js';
 import { listProducts, PRODUCT_SCHEMA } from '../company/products.js';
 import { listOf, objectOf, TEXT } from '../http/schemas.js';
+import { HOLD_FIELDS, standingHolds } from '../lots/holds.js';
+import { listRemainders } from '../pickLists/queries.js';
+import { VERSION } from '../version.js';
 
 const CONFIG = objectOf({ tenantId: TEXT, ...CONFIG_SCHEMA.properties });
 
@@ -11,18 +15,46 @@ const PICK_LIST = objectOf(
     id: TEXT,
     name: TEXT,
     op: TEXT,
-    lines: listOf(objectOf({ gtin: TEXT, expectedQty: { type: 'integer' } })),
+    lines: listOf(
+      objectOf({
+        gtin: TEXT,
+        expectedQty: { type: 'integer', description: 'What is left to pick' },
+      }),
+    ),
   },
-  { counterpartGln: TEXT },
+  {
+    counterpartGln: TEXT,
+    orderNumber: TEXT,
+    started: { type: 'boolean' },
+    eventIds: { ...listOf(TEXT), description: 'The events already taken off' },
+  },
 );
 
-/** What the administrator sets and phones only read. */
+/** What the administrator sets and phones only read. Each reply has an ETag. */
 export default async function catalogueRoutes(app) {
-  const offer = (url, summary, reply, read) =>
+  await app.register(etag);
+
+  /** A long list has its tag stored, so that an unchanged one is not even read. */
+  const unlessUnchanged = column => async (request, reply) => {
+    const { tenantId } = request.auth;
+    const stored = await app.db
+      .selectFrom('tenants')
+      .select(column)
+      .where('id', '=', tenantId)
+      .executeTakeFirstOrThrow();
+    const tag = `"${VERSION}-${stored[column]}"`;
+    reply.header('etag', tag);
+    if (request.headers['if-none-match']?.includes(tag)) {
+      return reply.code(304).send();
+    }
+  };
+
+  const offer = (url, summary, reply, read, preHandler) =>
     app.get(
       url,
       {
         onRequest: app.requireOperator,
+        preHandler,
         schema: { summary, response: { 200: reply } },
       },
       request => read(request.auth),
@@ -45,6 +77,7 @@ export default async function catalogueRoutes(app) {
     "The company's suppliers and customers",
     listOf(objectOf({ id: TEXT, gln: TEXT, name: TEXT })),
     ({ tenantId }) => listPartners(app, tenantId),
+    unlessUnchanged('partnersTag'),
   );
 
   offer(
@@ -52,27 +85,20 @@ export default async function catalogueRoutes(app) {
     "The company's products",
     listOf(PRODUCT_SCHEMA),
     ({ tenantId }) => listProducts(app, tenantId),
+    unlessUnchanged('productsTag'),
+  );
+
+  offer(
+    '/holds',
+    'The lots that are on hold',
+    listOf(objectOf(HOLD_FIELDS)),
+    ({ tenantId }) => standingHolds(app, tenantId),
   );
 
   offer(
     '/picklists',
     "The open picking lists of the device's location",
     listOf(PICK_LIST),
-    async ({ tenantId, locationId }) => {
-      const rows = await app.db
-        .selectFrom('pickLists')
-        .select(['id', 'name', 'op', 'counterpartGln', 'lines'])
-        .where('tenantId', '=', tenantId)
-        .where('locationId', '=', locationId)
-        .where('closedAt', 'is', null)
-        .orderBy('createdAt')
-        .orderBy('name')
-        .execute();
-      return rows.map(row => ({
-        ...row,
-        counterpartGln: row.counterpartGln ?? undefined,
-        lines: JSON.parse(row.lines),
-      }));
-    },
+    ({ tenantId, locationId }) => listRemainders(app, tenantId, locationId),
   );
 }

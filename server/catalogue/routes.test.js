@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { DEFAULT_CONFIG } from '../../core/config.js';
 import { MAX_CODES_PER_EVENT } from '../../core/limits.js';
+import { asAdmin } from '../admin/testing/console.js';
 import { updateConfig } from '../company/config.js';
 import { LOCATIONS, PRODUCTS } from '../demo/sample.js';
 import {
@@ -85,4 +86,68 @@ test('changes made together are all kept', async () => {
   );
   const config = await read('/config');
   assert.deepEqual(config, { ...config, ...changes });
+});
+
+const fetchAfter = (url, tag) =>
+  call(server, 'GET', url, { token, headers: tag && { 'if-none-match': tag } });
+
+test('a change is fetched again only in the list that it is in', async () => {
+  const admin = await asAdmin(server);
+  const urls = [
+    '/config',
+    '/locations',
+    '/partners',
+    '/products',
+    '/picklists',
+  ];
+  const tags = {};
+  async function changedUrls() {
+    const changed = [];
+    for (const url of urls) {
+      const { status, headers, body } = await fetchAfter(url, tags[url]);
+      assert.equal(status, body ? 200 : 304);
+      tags[url] = headers.etag;
+      changed.push(...(body ? [url] : []));
+    }
+    return changed;
+  }
+  assert.deepEqual(await changedUrls(), urls);
+  assert.deepEqual(await changedUrls(), []);
+
+  const gtin = '00000096385074';
+  const location = LOCATIONS.warehouse.gln;
+  const lines = [{ gtin, quantity: '1' }];
+  for (const [method, path, body] of [
+    ['POST', '/products', { gtin, name: 'Tape' }],
+    ['PUT', `/products/${gtin}`, { name: 'Tapes', altGtins: '' }],
+    ['POST', '/picklists', { name: 'A', op: 'shipment', location, lines }],
+    ['DELETE', `/products/${gtin}`],
+    ['POST', '/partners', { gln: '0614141000005', name: 'North' }],
+    [
+      'POST',
+      '/locations',
+      { gln: '9521141000045', name: 'B', type: 'factory' },
+    ],
+    ['PATCH', '/config', { maxUnitsPerEvent: 77 }],
+  ]) {
+    await admin.ok(method, path, body);
+    assert.deepEqual(await changedUrls(), [/^\/\w+/.exec(path)[0]]);
+  }
+});
+
+test('an unchanged catalogue is not read, whatever another company does to its own', async t => {
+  const { db } = server.app;
+  const { etag } = (await fetchAfter('/products')).headers;
+  await db
+    .deleteFrom('products')
+    .where('tenantId', '<>', server.demo.tenantId)
+    .execute();
+  const { mock } = t.mock.method(db, 'selectFrom');
+  const readsProducts = () =>
+    mock.calls.some(one => one.arguments[0] === 'products');
+  // A proxy that compresses replies makes their tags weak.
+  assert.equal((await fetchAfter('/products', `W/${etag}`)).status, 304);
+  assert.equal(readsProducts(), false);
+  assert.equal((await fetchAfter('/products', '"older"')).status, 200);
+  assert.equal(readsProducts(), true);
 });

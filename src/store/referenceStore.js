@@ -4,7 +4,7 @@ import { listsAfter } from '../../core/pickLists.js';
 import { coalesce } from './coalesce.js';
 
 /** The kinds that are small enough for an event to wait for. */
-export const KINDS_BEFORE_EVENT = ['config', 'locations', 'pickLists'];
+export const KINDS_BEFORE_EVENT = ['config', 'locations', 'pickLists', 'holds'];
 
 export const REFERENCE_KINDS = [...KINDS_BEFORE_EVENT, 'partners', 'products'];
 
