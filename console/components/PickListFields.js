@@ -12,7 +12,14 @@ const OPS = optionsOf(
 const SUGGESTIONS = 20;
 
 /** The request's body, from the values of these fields. */
-export function pickListOf({ name, op, location, counterpart, ...values }) {
+export function pickListOf({
+  name,
+  op,
+  location,
+  counterpart,
+  orderNumber,
+  ...values
+}) {
   const lines = [];
   for (let at = 0; `lines.${at}.gtin` in values; at++) {
     lines.push({
@@ -20,7 +27,7 @@ export function pickListOf({ name, op, location, counterpart, ...values }) {
       quantity: values[`lines.${at}.quantity`],
     });
   }
-  return { name, op, location, counterpart, lines };
+  return { name, op, location, counterpart, orderNumber, lines };
 }
 
 const suggestions = (id, pairs) => (
@@ -34,6 +41,7 @@ const suggestions = (id, pairs) => (
 export default function PickListFields({ list }) {
   const id = useId();
   const { data: locations = [] } = useQuery('/locations');
+  const { data: partners = [] } = useQuery('/partners');
   const products = useProductNames();
   const [op, setOp] = useState(list?.op ?? 'shipment');
   const [lines, setLines] = useState(
@@ -56,7 +64,7 @@ export default function PickListFields({ list }) {
         label="Name"
         name="name"
         defaultValue={list?.name}
-        hint="An order number, for example."
+        hint="Operators choose the list by it."
       />
       <Field
         label="Operation"
@@ -80,7 +88,16 @@ export default function PickListFields({ list }) {
           optional
           list={`${id}-places`}
           defaultValue={list?.counterpartGln}
-          hint="Optional: a GLN, or the name of one of your locations."
+          hint="Optional: a GLN, or the name of a partner or location."
+        />
+      )}
+      {OPERATIONS[op].fields.orderNumber && (
+        <Field
+          label="Order number"
+          name="orderNumber"
+          optional
+          defaultValue={list?.orderNumber}
+          hint="Optional: the customer’s own, for the shipment’s EPCIS file."
         />
       )}
       {lines.map((line, at) => (
@@ -115,7 +132,10 @@ export default function PickListFields({ list }) {
       >
         Add line
       </Button>
-      {suggestions(`${id}-places`, places)}
+      {suggestions(`${id}-places`, [
+        ...places,
+        ...placeOptions(partners, 'gln'),
+      ])}
       {suggestions(`${id}-products`, matching)}
     </>
   );

@@ -1,45 +1,32 @@
+import { Link } from 'react-router';
 import { send } from '../api.js';
 import Action from '../components/Action.js';
-import Chip from '../components/Chip.js';
 import Listing from '../components/Listing.js';
+import PickListActions from '../components/PickListActions.js';
 import PickListFields, { pickListOf } from '../components/PickListFields.js';
+import PickListStatus from '../components/PickListStatus.js';
 import Section from '../components/Section.js';
 import SpreadsheetImport from '../components/SpreadsheetImport.js';
-import Time from '../components/Time.js';
 import { usePlaceNames } from '../queries.js';
 import { capitalised } from '../words.js';
 
+const total = ({ lines }, field) =>
+  lines.reduce((sum, line) => sum + line[field], 0);
+
 const columnsOf = placeName => ({
-  Name: list => <strong>{list.name}</strong>,
+  Name: list => <Link to={`/picking/${list.id}`}>{list.name}</Link>,
   Operation: list => capitalised(list.op),
   Location: list => placeName(list.locationGln),
   Counterpart: list => placeName(list.counterpartGln),
   Lines: list => list.lines.length,
-  Units: list => list.lines.reduce((sum, line) => sum + line.expectedQty, 0),
-  Status: list =>
-    list.closedAt ? (
-      <Chip>
-        Picked <Time value={list.closedAt} />
-      </Chip>
-    ) : (
-      <Chip tone="success">Open</Chip>
-    ),
+  Picked: list =>
+    `${total(list, 'scannedQty')} of ${total(list, 'expectedQty')}`,
+  Status: list => <PickListStatus list={list} />,
 });
 
 const actions = list => (
   <>
-    {!list.closedAt && (
-      <Action
-        label="Edit"
-        title="Edit picking list"
-        submitLabel="Save"
-        onSubmit={values =>
-          send('PUT', `/picklists/${list.id}`, pickListOf(values))
-        }
-      >
-        <PickListFields list={list} />
-      </Action>
-    )}
+    <PickListActions list={list} />
     <Action
       label="Delete"
       title="Delete picking list"
@@ -64,8 +51,8 @@ export default function PickLists() {
         <>
           <SpreadsheetImport path="/picklists/import">
             Columns: List, Operation, Location, GTIN, Quantity and, if you wish,
-            Counterpart. Each row is one line. An open list of the same name,
-            operation and location is replaced.
+            Counterpart and Order number. Each row is one line. An open list of
+            the same name, operation and location is replaced.
           </SpreadsheetImport>
           <Action
             label="Add list"

@@ -3,6 +3,8 @@ import { chunksOf } from '../../../core/chunks.js';
 import { counted } from '../../../core/counted.js';
 import { listProducts } from '../../company/products.js';
 import { invalid, notFound } from '../../errors.js';
+import { countAgain } from '../../pickLists/changes.js';
+import { startedListIds } from '../../pickLists/queries.js';
 import { ROWS_PER_STATEMENT } from '../limits.js';
 import { quoted } from '../quoted.js';
 import { mapRows } from '../spreadsheets/rows.js';
@@ -78,6 +80,7 @@ async function contextOf(db, tenantId) {
     locationsByName: placesByName(locations),
     counterpartsByName: placesByName([...locations, ...partners]),
     lists: new Map(lists.map(list => [identityOf(list), list])),
+    started: await startedListIds({ db }, tenantId),
     owners: ownersOf(await listProducts({ db }, tenantId)),
   };
 }
@@ -91,7 +94,8 @@ function requireOpen(list) {
   }
 }
 
-async function write({ db, tenantId, now }, lists) {
+async function write(scope, lists, { started }) {
+  const { db, tenantId, now } = scope;
   const replaced = [
     'name',
     'op',
@@ -120,9 +124,13 @@ async function write({ db, tenantId, now }, lists) {
       )
       .execute();
   }
+  await countAgain(
+    scope,
+    lists.map(({ id }) => id).filter(id => started.has(id)),
+  );
 }
 
-/** `scope` is `{ db, tenantId, now }`. With an `id`, that list is replaced. */
+/** `scope` is `{ db, dialect, tenantId, now }`. With an `id`, that list is replaced. */
 export async function savePickList(scope, texts, id) {
   const context = await contextOf(scope.db, scope.tenantId);
   const current = [...context.lists.values()].find(l => l.id === id);
@@ -135,6 +143,15 @@ export async function savePickList(scope, texts, id) {
     ...readHeading(texts, context),
     lines: [],
   };
+  if (
+    context.started.has(id) &&
+    (list.op !== current.op || list.locationId !== current.locationId)
+  ) {
+    throw invalid(
+      'A list that has events keeps its operation and location.',
+      list.op === current.op ? 'location' : 'op',
+    );
+  }
   const namesake = context.lists.get(identityOf(list));
   if (namesake && namesake !== current) {
     throw invalid(
@@ -145,7 +162,7 @@ export async function savePickList(scope, texts, id) {
   texts.lines.forEach((line, at) =>
     addLine(`lines.${at}`, list.lines, readLine(`lines.${at}`, line, context)),
   );
-  await write(scope, [list]);
+  await write(scope, [list], context);
   return list;
 }
 
@@ -210,11 +227,9 @@ async function plan(scope, rows) {
     }
   });
   const read = [...lists.values()];
-  return {
-    changes: read.map(list => changeOf(list, context)),
-    warnings,
-    write: () => write(scope, read),
-  };
+  const changes = read.map(list => changeOf(list, context));
+  const differing = read.filter((_, at) => changes[at].action !== 'unchanged');
+  return { changes, warnings, write: () => write(scope, differing, context) };
 }
 
 export const PICK_LIST_IMPORT = { columns: COLUMNS, plan };

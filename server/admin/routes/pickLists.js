@@ -1,7 +1,14 @@
 import { listOf, objectOf, TEXT, TIME } from '../../http/schemas.js';
+import { closeShort } from '../../pickLists/changes.js';
+import {
+  findPickLines,
+  findProgress,
+  listProgress,
+} from '../../pickLists/queries.js';
 import { changeCatalogue, deleteFromCatalogue } from '../catalogue/change.js';
 import { PICK_LIST_IMPORT, savePickList } from '../catalogue/pickLists.js';
 import {
+  BOOLEAN,
   BY_ID,
   INTEGER,
   orNull,
@@ -11,18 +18,34 @@ import {
 } from '../schemas.js';
 import { offerImport } from './importing.js';
 
+const LINES = listOf(
+  objectOf({ gtin: TEXT, expectedQty: INTEGER, scannedQty: INTEGER }),
+);
+
 const PICK_LIST = objectOf({
   id: TEXT,
   name: TEXT,
   op: TEXT,
   locationGln: TEXT,
   counterpartGln: orNull(TEXT),
-  lines: listOf(objectOf({ gtin: TEXT, expectedQty: INTEGER })),
+  orderNumber: orNull(TEXT),
+  status: { ...TEXT, enum: ['open', 'picked', 'closed'] },
+  lines: LINES,
   createdAt: TIME,
   closedAt: TIME_OR_NULL,
 });
 
-const PLACE = { ...TYPED, description: "A GLN or a location's name" };
+const PICK = objectOf({
+  id: TEXT,
+  docNumber: TEXT,
+  eventTime: TIME,
+  lines: LINES,
+  unlisted: INTEGER,
+  closesList: BOOLEAN,
+  voided: BOOLEAN,
+});
+
+const PLACE = { ...TYPED, description: 'A GLN or a name' };
 
 const TYPED_LIST = objectOf(
   {
@@ -34,47 +57,52 @@ const TYPED_LIST = objectOf(
       minItems: 1,
     },
   },
-  { counterpart: PLACE },
+  { counterpart: PLACE, orderNumber: TYPED },
 );
 
-const PICKED_LISTS_SHOWN = 200;
-
-async function listPickLists(db, tenantId) {
-  const owned = db
-    .selectFrom('pickLists')
-    .innerJoin('locations', 'locations.id', 'pickLists.locationId')
-    .selectAll('pickLists')
-    .select('locations.gln as locationGln')
-    .where('pickLists.tenantId', '=', tenantId);
-  const open = await owned
-    .where('closedAt', 'is', null)
-    .orderBy('createdAt', 'desc')
-    .orderBy('pickLists.name')
-    .execute();
-  const picked = await owned
-    .where('closedAt', 'is not', null)
-    .orderBy('closedAt', 'desc')
-    .limit(PICKED_LISTS_SHOWN)
-    .execute();
-  return [...open, ...picked].map(row =>
-    withIsoTimes({ ...row, lines: JSON.parse(row.lines) }),
-  );
-}
-
 export default function pickLists(app, route) {
+  const { dialect } = app;
   const save = (tenantId, { body, params }) =>
     changeCatalogue(app, tenantId, scope =>
-      savePickList(scope, body, params.id),
+      savePickList({ ...scope, dialect }, body, params.id),
     );
 
   route(
     'GET',
     '/picklists',
     {
-      summary: 'List open picking lists, then the latest picked ones',
+      summary: 'List open picking lists, then the latest that have ended',
       reply: listOf(PICK_LIST),
     },
-    tenantId => listPickLists(app.db, tenantId),
+    async tenantId => (await listProgress(app, tenantId)).map(withIsoTimes),
+  );
+
+  route(
+    'GET',
+    '/picklists/:id',
+    {
+      summary: 'A picking list, with its events',
+      params: BY_ID,
+      reply: objectOf({ ...PICK_LIST.properties, events: listOf(PICK) }),
+    },
+    async (tenantId, { params }) => {
+      const list = await findProgress(app, tenantId, params.id);
+      return withIsoTimes({ ...list, events: list.events.map(withIsoTimes) });
+    },
+  );
+
+  route(
+    'GET',
+    '/events/:id/picklines',
+    {
+      summary: "An event's PickLines, and the list that it counts for",
+      params: BY_ID,
+      reply: objectOf(
+        { lines: LINES },
+        { list: objectOf({ id: TEXT, name: TEXT }) },
+      ),
+    },
+    (tenantId, { params }) => findPickLines(app, tenantId, params.id),
   );
 
   route(
@@ -97,6 +125,14 @@ export default function pickLists(app, route) {
   );
 
   route(
+    'POST',
+    '/picklists/:id/close',
+    { summary: 'Close a picking list short', params: BY_ID },
+    (tenantId, { params }) =>
+      changeCatalogue(app, tenantId, scope => closeShort(scope, params.id)),
+  );
+
+  route(
     'DELETE',
     '/picklists/:id',
     { summary: 'Delete a picking list', params: BY_ID },
@@ -112,6 +148,7 @@ export default function pickLists(app, route) {
   offerImport(app, route, {
     path: '/picklists/import',
     summary: 'Add and replace picking lists from a spreadsheet',
-    ...PICK_LIST_IMPORT,
+    columns: PICK_LIST_IMPORT.columns,
+    plan: (scope, rows) => PICK_LIST_IMPORT.plan({ ...scope, dialect }, rows),
   });
 }
