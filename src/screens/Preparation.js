@@ -19,12 +19,14 @@ import { showError } from '../utils/toast';
 import Page from './parts/Page';
 import ScanCatcher from './parts/ScanCatcher';
 import Counterpart from './preparation/Counterpart';
+import Delivery from './preparation/Delivery';
 import OrderNumber from './preparation/OrderNumber';
 import PickList from './preparation/PickList';
 import Reason from './preparation/Reason';
 
 const CONTROLS = {
   counterpart: Counterpart,
+  delivery: Delivery,
   orderNumber: OrderNumber,
   reason: Reason,
   pickList: PickList,
