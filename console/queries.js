@@ -12,7 +12,7 @@ const PAGED = { ...OPTIONS, revalidateAll: true };
 
 export const useQuery = path => useRefreshed(useSWR(path, read, OPTIONS));
 
-/** A list that the server pages by cursor, as `{ rows, onMore }`. */
+/** A list that the server pages by cursor, as `{ rows, total, onMore }`. */
 export function usePages(path, filters, field) {
   const query = useSWRInfinite(
     (_, last) =>
@@ -29,6 +29,7 @@ export function usePages(path, filters, field) {
     mutate: query.mutate,
     data: pages && {
       rows: pages.flatMap(page => page[field]),
+      total: pages[0].total,
       onMore: pages.at(-1).cursor
         ? () => query.setSize(pages.length + 1)
         : undefined,
@@ -53,10 +54,17 @@ export function useFilters() {
   return [filters, setFilters];
 }
 
-/** Returns a function from a GLN to its location's name, or the GLN itself. */
+/** The company's locations, and then its partners. */
+export function usePlaces() {
+  const { data: locations = [] } = useQuery('/locations');
+  const { data: partners = [] } = useQuery('/partners');
+  return [...locations, ...partners];
+}
+
+/** Returns a function from a GLN to its place's name, or the GLN itself. */
 export function usePlaceNames() {
-  const { data = [] } = useQuery('/locations');
-  return gln => data.find(place => place.gln === gln)?.name ?? gln;
+  const names = new Map(usePlaces().map(({ gln, name }) => [gln, name]));
+  return gln => names.get(gln) ?? gln;
 }
 
 // More would make an address longer than proxies take.

@@ -1,36 +1,43 @@
 import { labelOf, partsOf } from '../../core/gs1/index.js';
 import { withQuery } from '../api.js';
 import CodeLink from '../components/CodeLink.js';
+import Contents from '../components/Contents.js';
 import EventTable from '../components/EventTable.js';
 import Facts from '../components/Facts.js';
-import Field from '../components/Field.js';
-import Form from '../components/Form.js';
+import FilterForm from '../components/FilterForm.js';
 import Loaded from '../components/Loaded.js';
+import LotLink from '../components/LotLink.js';
 import Section from '../components/Section.js';
+import Whereabouts from '../components/Whereabouts.js';
 import {
   useFilters,
   usePlaceNames,
   useProductNames,
   useQuery,
 } from '../queries.js';
-import { STATES } from '../words.js';
 
-export default function CodeHistory() {
-  const [{ code }, setFilters] = useFilters();
-  const query = useQuery(code && withQuery('/history', { code }));
+function History({ history: { key, entry, events, contents } }) {
+  const gtin = partsOf(key).gtin ?? (!contents && entry?.contentGtin);
+  const products = useProductNames([gtin]);
   const placeName = usePlaceNames();
-  const products = useProductNames();
-
-  const history = ({ key, entry, events }) => (
+  const { data: locations } = useQuery('/locations');
+  return (
     <>
       <Facts
         facts={{
           Code: labelOf(key),
-          Product: products.get(partsOf(key).gtin),
-          State: STATES[entry?.state],
+          Product: products.get(gtin),
+          'Units, by its label': !contents && entry?.contentCount,
+          State: entry && (
+            <Whereabouts
+              state={entry.state}
+              gln={entry.siteGln}
+              locations={locations}
+            />
+          ),
           Location: placeName(entry?.siteGln),
           Inside: entry?.parentKey && <CodeLink value={entry.parentKey} />,
-          Lot: entry?.lot,
+          Lot: entry?.lot && <LotLink gtin={gtin} lot={entry.lot} />,
           Expiry: entry?.expiry,
         }}
       />
@@ -38,8 +45,14 @@ export default function CodeHistory() {
         rows={events}
         empty="No event at any location has handled this code."
       />
+      {contents && <Contents code={key} totals={contents} />}
     </>
   );
+}
+
+export default function CodeHistory() {
+  const [{ code }] = useFilters();
+  const query = useQuery(code && withQuery('/history', { code }));
 
   return (
     <Section
@@ -47,17 +60,14 @@ export default function CodeHistory() {
       title="Code history"
       about="Every event that handled one item, case or pallet, at any location."
     >
-      <Form inline submitLabel="Look up" onSubmit={setFilters}>
-        <Field
-          key={code}
-          label="Code"
-          name="code"
-          autoCapitalize="none"
-          defaultValue={code}
-        />
-      </Form>
+      <FilterForm
+        submitLabel="Look up"
+        fields={{ code: { label: 'Code', optional: false } }}
+      />
       {code ? (
-        <Loaded query={query}>{history}</Loaded>
+        <Loaded query={query}>
+          {history => <History history={history} />}
+        </Loaded>
       ) : (
         <p className="card empty">
           Scan or type a label, or paste a Digital Link or an EPC URN.

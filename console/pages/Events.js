@@ -1,10 +1,11 @@
+import moment from 'moment';
 import { Link } from 'react-router';
 import { OPERATION_NAMES } from '../../core/operations.js';
 import EventTable from '../components/EventTable.js';
-import Field from '../components/Field.js';
+import FilterForm from '../components/FilterForm.js';
 import Loaded from '../components/Loaded.js';
 import Section from '../components/Section.js';
-import { useFilters, usePages, useQuery } from '../queries.js';
+import { useFilters, usePages, usePlaces, useQuery } from '../queries.js';
 import { optionsOf, placeOptions } from '../words.js';
 
 const FIRST_STEPS = (
@@ -15,34 +16,54 @@ const FIRST_STEPS = (
   </>
 );
 
-export default function Events() {
-  const [{ op, siteGln, flagged }, setFilters] = useFilters();
-  const filters = { op, siteGln, flagged };
-  const { data: locations = [] } = useQuery('/locations');
+const FLAG_CHOICES = [
+  ['open', 'To deal with'],
+  ['any', 'Flagged only'],
+];
 
-  const filter = (label, name, options) => (
-    <Field
-      label={label}
-      optional
-      options={[['', 'All'], ...options]}
-      value={filters[name] ?? ''}
-      onChange={event => setFilters({ [name]: event.target.value })}
-    />
-  );
+const choice = (label, options) => ({
+  label,
+  options: [['', 'All'], ...options],
+});
+
+const queryOf = ({ flags, firstDay, lastDay, ...others }) => ({
+  ...others,
+  open: flags === 'open',
+  flagged: flags === 'any',
+  from: firstDay && moment(firstDay).toISOString(),
+  before: lastDay && moment(lastDay).add(1, 'day').toISOString(),
+});
+
+export default function Events() {
+  const [filters] = useFilters();
+  const places = usePlaces();
+  const { data: locations = [] } = useQuery('/locations');
+  const { data: users = [] } = useQuery('/users');
+  const operators = users.filter(user => user.role === 'operator');
 
   return (
     <Section main title="Events">
-      <div className="filters">
-        {filter('Operation', 'op', optionsOf(OPERATION_NAMES))}
-        {filter('Location', 'siteGln', placeOptions(locations, 'gln'))}
-        {filter('Flags', 'flagged', [['true', 'Flagged only']])}
-      </div>
-      <Loaded query={usePages('/events', filters, 'events')}>
+      <FilterForm
+        fields={{
+          op: choice('Operation', optionsOf(OPERATION_NAMES)),
+          siteGln: choice('Location', placeOptions(locations, 'gln')),
+          counterpartGln: choice('Counterpart', placeOptions(places, 'gln')),
+          userId: choice(
+            'Operator',
+            operators.map(({ id, name }) => [id, name]),
+          ),
+          flags: choice('Flags', FLAG_CHOICES),
+          firstDay: { label: 'First day', type: 'date', max: '9999-12-30' },
+          lastDay: { label: 'Last day', type: 'date', max: '9999-12-30' },
+          document: { label: 'Document or order number', type: 'search' },
+        }}
+      />
+      <Loaded query={usePages('/events', queryOf(filters), 'events')}>
         {page => (
           <EventTable
             {...page}
             empty={
-              op || siteGln || flagged
+              Object.values(filters).some(Boolean)
                 ? 'No event matches these filters.'
                 : FIRST_STEPS
             }

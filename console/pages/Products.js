@@ -1,7 +1,7 @@
 import { send } from '../api.js';
 import Action from '../components/Action.js';
 import Field from '../components/Field.js';
-import Form from '../components/Form.js';
+import FilterForm from '../components/FilterForm.js';
 import Loaded from '../components/Loaded.js';
 import Section from '../components/Section.js';
 import SpreadsheetImport from '../components/SpreadsheetImport.js';
@@ -59,7 +59,7 @@ const actions = product => (
 );
 
 export default function Products() {
-  const [{ search }, setFilters] = useFilters();
+  const [{ search }] = useFilters();
   const query = usePages('/products/search', { search }, 'products');
 
   return (
@@ -83,16 +83,9 @@ export default function Products() {
         </>
       }
     >
-      <Form inline submitLabel="Search" onSubmit={setFilters}>
-        <Field
-          key={search}
-          label="Name or GTIN"
-          name="search"
-          type="search"
-          optional
-          defaultValue={search}
-        />
-      </Form>
+      <FilterForm
+        fields={{ search: { label: 'Name or GTIN', type: 'search' } }}
+      />
       <Loaded query={query}>
         {page => (
           <Table

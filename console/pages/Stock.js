@@ -1,8 +1,8 @@
 import { Link } from 'react-router';
+import { counted } from '../../core/counted.js';
 import CodeLink from '../components/CodeLink.js';
 import CodeTable from '../components/CodeTable.js';
-import Field from '../components/Field.js';
-import Form from '../components/Form.js';
+import FilterForm from '../components/FilterForm.js';
 import Loaded from '../components/Loaded.js';
 import Section from '../components/Section.js';
 import Time from '../components/Time.js';
@@ -15,36 +15,32 @@ const COLUMNS = {
 };
 
 function StockAt({ locations }) {
-  const [{ siteGln = locations[0].gln, search }, setFilters] = useFilters();
+  const [{ siteGln = locations[0].gln, search }] = useFilters();
   return (
     <>
-      <Form inline submitLabel="Search" onSubmit={setFilters}>
-        <Field
-          label="Location"
-          options={placeOptions(locations, 'gln')}
-          value={siteGln}
-          onChange={event => setFilters({ siteGln: event.target.value })}
-        />
-        <Field
-          key={search}
-          label="GTIN or code"
-          name="search"
-          type="search"
-          optional
-          defaultValue={search}
-        />
-      </Form>
+      <FilterForm
+        fields={{
+          siteGln: {
+            label: 'Location',
+            options: placeOptions(locations, 'gln'),
+          },
+          search: { label: 'Product, lot or code', type: 'search' },
+        }}
+      />
       <Loaded query={usePages('/stock', { siteGln, search }, 'entries')}>
-        {page => (
-          <CodeTable
-            {...page}
-            columns={COLUMNS}
-            empty={
-              search
-                ? 'That is not in stock here.'
-                : 'Nothing is in stock here. Goods appear once a phone receives them.'
-            }
-          />
+        {({ total, ...page }) => (
+          <>
+            {total > 0 && <p role="status">{counted(total, 'code')} found.</p>}
+            <CodeTable
+              {...page}
+              columns={COLUMNS}
+              empty={
+                search
+                  ? 'Not in stock here.'
+                  : 'Nothing is in stock here. Goods appear once a phone receives them.'
+              }
+            />
+          </>
         )}
       </Loaded>
     </>

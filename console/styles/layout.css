@@ -36,6 +36,11 @@
   background: var(--color-slate);
   scrollbar-width: thin;
 }
+@media (min-width: 1100px) {
+  .sections {
+    flex-wrap: wrap;
+  }
+}
 .sections a {
   display: flex;
   align-items: center;

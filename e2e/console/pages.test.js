@@ -58,7 +58,7 @@ test('a flagged event leads to its code, and typed markup stays text', async () 
 
 test("stock leads to a code's history across locations", async () => {
   await admin.open('Stock');
-  await admin.submit({ 'GTIN or code': '9521141001011' }, admin.page);
+  await admin.submit({ 'Product, lot or code': '9521141001011' }, admin.page);
   await admin.row('Pallet').waitFor({ state: 'detached' });
   await admin.page.getByRole('link', { name: labelOf(ITEM) }).click();
   await admin.row('AGG-1').getByText('North factory').waitFor();

@@ -34,3 +34,19 @@ export function readCode(app, field, text) {
   }
   return reading;
 }
+
+/** The key of one item, case or pallet. */
+export function readKey(app, field, text) {
+  const { key } = readCode(app, field, text);
+  if (!key) {
+    throw invalid(
+      'This is a product with no serial number. Search for it under Stock.',
+      field,
+    );
+  }
+  return key;
+}
+
+/** Whether a text is meant as a label, however mistyped, and not as a name or a lot. */
+export const looksLikeLabel = text =>
+  /^(\(0\d\)|\]|urn:|https?:|(\d ?){12}|\d{8}$)/i.test(text.trim());

@@ -3,7 +3,7 @@ import { routeOf } from '../../core/index.js';
 import { summaryOf } from '../ledger/eventTable.js';
 import { jsonRows } from '../ledger/json.js';
 import { readStock } from '../ledger/stockTable.js';
-import { PRODUCT_OF_CODE, UNITS_OF_CODE } from '../stock/columns.js';
+import { PRODUCT_OF_CODE, UNITS_OF_CODE } from '../reports/stockColumns.js';
 import { summed } from './summed.js';
 
 const FOREVER = sql.lit(Number.MAX_SAFE_INTEGER);
@@ -50,7 +50,7 @@ export async function unitsOfLot(scope, lot) {
   const { rows } = await sql`
     select unit.*, (select event_id from history where code_id = unit.id
       order by time, event_id, position limit 1) as first_event_id
-    from (${codesOfLot(scope, lot)}) as unit
+    from (${codesOfLot(scope, lot)}) as unit order by state, gln, key
   `.execute(scope.db);
   const nesting = await nestingOf(
     scope,
@@ -97,6 +97,19 @@ async function movementsOf(scope, lot) {
     .sort((a, b) => a.eventTime - b.eventTime || a.version - b.version);
 }
 
+/** Lots that a keyboard's Caps Lock may have parted from this one. */
+async function similarLots({ db, tenantId }, { gtins, lot }) {
+  const rows = await db
+    .selectFrom('stockTotals')
+    .select('lot')
+    .distinct()
+    .where('tenantId', '=', tenantId)
+    .where('gtin', 'in', gtins)
+    .where(sql`lot <> ${lot} and lower(lot) = lower(${lot})`)
+    .execute();
+  return rows.map(row => row.lot);
+}
+
 export async function traceLot(scope, lot) {
   const units = await unitsOfLot(scope, lot);
   return {
@@ -110,5 +123,6 @@ export async function traceLot(scope, lot) {
       ({ gln, state, containers }) => ({ gln, state, keys: containers }),
     ),
     movements: await movementsOf(scope, lot),
+    similarLots: await similarLots(scope, lot),
   };
 }

@@ -1,24 +1,41 @@
 import { ENTRY_FIELDS } from '../ledger/stockTable.js';
+import { testsFor } from './stockSearch.js';
 
-// Sorts after every character that a key may hold.
-const END = '~';
+const owned = ({ db, tenantId }) =>
+  db.selectFrom('stock').where('tenantId', '=', tenantId);
 
-const entriesOf = ({ db }, tenantId) =>
-  db.selectFrom('stock').select(ENTRY_FIELDS).where('tenantId', '=', tenantId);
+async function countOf(query) {
+  const { count } = await query
+    .select(eb => eb.fn.countAll().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
 
-/** What is in stock at a site, by key. `prefix` is the start of a key. */
-export async function listStock(app, tenantId, filter) {
-  const { siteGln, prefix = '', cursor = '', limit } = filter;
-  const rows = await entriesOf(app, tenantId)
-    .where('siteGln', '=', siteGln)
-    .where('state', '=', 'inStock')
-    .where('key', ...(cursor < prefix ? ['>=', prefix] : ['>', cursor]))
-    .where('key', '<', prefix + END)
-    .orderBy('key')
-    .limit(limit + 1)
+const someOf = (query, { offset, limit }) =>
+  query
+    .select(ENTRY_FIELDS)
+    .orderBy('id')
+    .limit(limit)
+    .offset(offset)
     .execute();
+
+/** Part of what is in stock at a site, by product. A search also gives its `total`. */
+export async function codesInStock(scope, filter, range) {
+  const query = owned(scope)
+    .where('siteGln', '=', filter.siteGln)
+    .where('state', '=', 'inStock')
+    .where((await testsFor(scope, filter)).ofCodes);
   return {
-    entries: rows.slice(0, limit),
-    cursor: rows.length > limit ? rows[limit - 1].key : undefined,
+    rows: await someOf(
+      query.orderBy('gtin', order => order.nullsFirst()),
+      range,
+    ),
+    total: filter.search ? await countOf(query) : undefined,
   };
+}
+
+/** Part of what is directly inside a container, and the `total`. */
+export async function codesInside(scope, key, range) {
+  const query = owned(scope).where('parentKey', '=', key);
+  return { rows: await someOf(query, range), total: await countOf(query) };
 }

@@ -1,8 +1,8 @@
-import { invalid } from '../../errors.js';
 import { listOf, objectOf, TEXT } from '../../http/schemas.js';
 import { historyOfCode } from '../../ledger/codeHistory.js';
+import { totalsInside } from '../../reports/stockTotals.js';
 import { RECORD, shownEvent } from '../pages.js';
-import { CODE, readCode } from '../readCode.js';
+import { CODE, readKey } from '../readCode.js';
 import { withIsoTimes } from '../schemas.js';
 
 export default function codeHistory(app, route) {
@@ -12,22 +12,22 @@ export default function codeHistory(app, route) {
     {
       summary: "One code's state and events, across locations",
       querystring: objectOf({ code: CODE }),
-      reply: objectOf({ key: TEXT, events: listOf(RECORD) }, { entry: RECORD }),
+      reply: objectOf(
+        { key: TEXT, events: listOf(RECORD) },
+        { entry: RECORD, contents: listOf(RECORD) },
+      ),
     },
     async (tenantId, { query }) => {
-      const { key } = readCode(app, 'code', query.code);
-      if (!key) {
-        throw invalid(
-          'This is a product with no serial number. Search for it under Stock.',
-          'code',
-        );
-      }
+      const key = readKey(app, 'code', query.code);
       const { entry, events } = await app.ledger.read(tenantId, scope =>
         historyOfCode(scope, key),
       );
       return {
         key,
         entry: entry ? withIsoTimes(entry) : undefined,
+        contents: entry?.contentsKnown
+          ? await app.ledger.read(tenantId, scope => totalsInside(scope, key))
+          : undefined,
         events: events.map(shownEvent),
       };
     },

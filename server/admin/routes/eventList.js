@@ -1,5 +1,5 @@
 import { OPERATION_NAMES } from '../../../core/operations.js';
-import { objectOf, TEXT } from '../../http/schemas.js';
+import { objectOf, TEXT, TIME } from '../../http/schemas.js';
 import { listEvents } from '../../reports/listEvents.js';
 import { PAGE_SIZE, pageOf, shownEvent } from '../pages.js';
 import { BOOLEAN, TYPED } from '../schemas.js';
@@ -15,6 +15,14 @@ export default function eventList(app, route) {
         {
           op: { ...TEXT, enum: OPERATION_NAMES },
           siteGln: TYPED,
+          counterpartGln: TYPED,
+          userId: TYPED,
+          document: {
+            ...TYPED,
+            description: 'Part of a document or order number',
+          },
+          from: TIME,
+          before: TIME,
           flagged: BOOLEAN,
           open: {
             ...BOOLEAN,

@@ -8,7 +8,7 @@ import {
 import { listOf, objectOf, TEXT } from '../../http/schemas.js';
 import { changeCatalogue, deleteFromCatalogue } from '../catalogue/change.js';
 import { PRODUCT_IMPORT, saveProduct } from '../catalogue/products.js';
-import { PAGE_SIZE } from '../limits.js';
+import { PAGE_SIZE } from '../pages.js';
 import { TYPED } from '../schemas.js';
 import { offerImport } from './importing.js';
 

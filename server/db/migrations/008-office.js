@@ -36,9 +36,12 @@ const holds = [
   'create index holds_by_tenant on holds (tenant_id, lifted_at)',
 ];
 
-// A site's totals keep a row of zero for every lot that it has ever had.
-const totals = `create index totals_in_stock
-  on stock_totals (tenant_id, site_gln, state, gtin, lot, expiry, units)
-  where state = 'inStock' and units > 0`;
+const totals = [
+  // A site's totals keep a row of zero for every lot that it has ever had.
+  `create index totals_in_stock
+    on stock_totals (tenant_id, site_gln, state, gtin, lot, expiry, units)
+    where state = 'inStock' and units > 0`,
+  'create index totals_by_lot on stock_totals (tenant_id, lower(lot), gtin)',
+];
 
-export default () => [...deviceUsers, ...holds, totals];
+export default () => [...deviceUsers, ...holds, ...totals];

@@ -3,7 +3,7 @@ import { holdsWordsOf } from '../../core/folded.js';
 import { readScan } from '../../core/gs1/index.js';
 import { findOwners, gtinsOf, productOf } from '../company/products.js';
 import { jsonRows } from '../ledger/json.js';
-import { PRODUCT_OF_CODE } from './columns.js';
+import { PRODUCT_OF_CODE } from './stockColumns.js';
 
 /** The totals of what is in stock at one site, or at all. The literals match an index. */
 export const totalsInStock = ({ db, tenantId }, siteGln) =>

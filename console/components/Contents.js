@@ -1,0 +1,25 @@
+import { usePages } from '../queries.js';
+import CodeTable from './CodeTable.js';
+import Loaded from './Loaded.js';
+import Section from './Section.js';
+import TotalsTable from './TotalsTable.js';
+
+/** A container's `totals` at every depth, and the codes that are directly inside it. */
+export default function Contents({ code, totals }) {
+  return (
+    <Loaded query={usePages('/stock/contents', { code }, 'entries')}>
+      {({ total, ...page }) => (
+        <>
+          {totals.length > 0 && (
+            <Section title="Contents">
+              <TotalsTable rows={totals} />
+            </Section>
+          )}
+          <Section title={`Directly inside: ${total.toLocaleString('en')}`}>
+            <CodeTable {...page} empty="This container is empty." />
+          </Section>
+        </>
+      )}
+    </Loaded>
+  );
+}
