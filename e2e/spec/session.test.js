@@ -62,7 +62,6 @@ test('from an invitation to a revoked phone', async t => {
     'five minutes away lock the app, and its scanner with it',
     async () => {
       await operator.start('receipt', { from: FACTORY });
-      await operator.useHardwareScanner();
       await operator.pullTrigger(item('BEFORE'));
       await operator.seesCount(1);
       await beAwayFor(phone, 5 * 60 * 1000);
