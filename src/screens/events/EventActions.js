@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Footer from '../../components/Footer';
 import { useEvents } from '../../store';
+import { draftLoss } from '../../utils/draftLoss';
 import { showToast } from '../../utils/toast';
 import useAction from '../hooks/useAction';
 import useOpenEvent from '../hooks/useOpenEvent';
 import Question from '../parts/Question';
 
 /** Delete and Edit for a draft, Retry and Edit for a failed event, and nothing for the rest. */
-export default function EventActions({
-  event: { id, status, editable, docNumber, codeCount },
-}) {
+export default function EventActions({ event }) {
+  const { id, status, editable, docNumber } = event;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [asking, setAsking] = useState(false);
@@ -50,7 +50,7 @@ export default function EventActions({
         <Question
           tone="danger"
           title={t('event.deleteTitle')}
-          text={t('event.deleteText', { count: codeCount, docNumber })}
+          text={draftLoss(t, event)}
           confirm={{
             kind: 'danger',
             label: t('event.deleteYes'),
