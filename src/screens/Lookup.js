@@ -3,6 +3,7 @@ import EmptyBody from '../components/EmptyBody';
 import ManualEntry from '../components/ManualEntry';
 import Strip from '../components/Strip';
 import { ScanBarcode } from '../theme/icons';
+import ReceiveFooter from './deliveries/ReceiveFooter';
 import useCameraAction from './hooks/useCameraAction';
 import useReader from './hooks/useReader';
 import CodeTree from './parts/CodeTree';
@@ -12,9 +13,9 @@ import Scanner from './parts/Scanner';
 export default function Lookup({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   // In the route, so that it outlasts a lock.
-  const { scanned } = params;
-  const onRead = useReader(({ key, kind }) =>
-    key ? navigation.setParams({ scanned: key }) : kind,
+  const { scanned, read } = params;
+  const onRead = useReader(({ key, kind }, taken) =>
+    key ? navigation.setParams({ scanned: key, read: taken }) : kind,
   );
 
   return (
@@ -40,6 +41,7 @@ export default function Lookup({ navigation, route: { params = {} } }) {
           text={t('lookup.emptyHelp')}
         />
       )}
+      {scanned && <ReceiveFooter code={scanned} read={read} />}
     </Page>
   );
 }

@@ -124,6 +124,9 @@ export async function startSyncer(app, workspace, show) {
     let failures = 0;
     try {
       await runBoth(() => sendQueue().finally(pullStock), refreshReference);
+      if (await app.useDeliveries.getState().hasUnlisted()) {
+        await pullReference(['deliveries']);
+      }
       sendDiagnosticsAside();
     } catch (error) {
       log.write(`sync: ${error.code} ${error.message}`);

@@ -35,6 +35,11 @@ export default function EventSummary({ event, parentLink, more = [] }) {
             onPress: parentLink?.onPress,
             wide: true,
           },
+          {
+            label: t('preparation.orderNumber'),
+            value: event.orderNumber,
+            wide: true,
+          },
           { label: t('event.pickList'), value: listName, wide: true },
           {
             label: t('event.reason'),
