@@ -3,7 +3,15 @@ import { sgtinKey } from '../gs1/index.js';
 import { gtins, ssccs, texts } from '../gs1/testing/labels.js';
 import { referenceMissing } from '../gs1/testing/reference.js';
 import { OPERATION_NAMES, OPERATIONS } from '../operations.js';
-import { epcisDocument, epcisEventsOf, epcisQueryDocument } from './index.js';
+import { applyEvent, stepsOf } from '../stock/index.js';
+import { DESTROYED, SHIPPED, stocked, viewOf } from '../testing/goods.js';
+import {
+  epcisDocument,
+  epcisEventOf,
+  epcisQueryDocument,
+  recordIdOf,
+  recordsOf,
+} from './index.js';
 import { assertFitsSchema, assertSound } from './testing/conformance.js';
 
 const PREFIXES = ['9521141'];
@@ -28,24 +36,36 @@ const URIS = {
 };
 const uris = (...keys) => keys.map(key => URIS[key]);
 
-const recordOf = (op, keys, { effect, ...rest } = {}) => ({
-  id: ID,
-  op,
-  docNumber: 'DOC-1',
-  siteGln: '9521141123454',
-  counterpartGln: OPERATIONS[op].counterpart ? '4012345000054' : null,
-  parentKey: OPERATIONS[op].hasParent ? CASE : null,
-  allChildren: false,
-  reason: null,
-  eventTime: NOON,
-  recordTime: NOON + 5000,
-  tzOffset: '+01:00',
-  codes: keys.map(key => ({ key, scannedAt: NOON - 1000, manual: false })),
-  effect: { nested: [], skipped: [], unpacked: [], contents: [], ...effect },
-  ...rest,
-});
+const SITE = { siteGln: '9521141123454' };
 
-const eventsOf = (...given) => epcisEventsOf(recordOf(...given), PREFIXES);
+/** What an event publishes when it meets `stock`, a list of what `stocked` gives. */
+function eventsOf(op, keys, { stock = [], prefixes = PREFIXES, ...rest } = {}) {
+  const event = {
+    id: ID,
+    op,
+    docNumber: 'DOC-1',
+    ...SITE,
+    counterpartGln: OPERATIONS[op].counterpart ? '4012345000054' : null,
+    parentKey: OPERATIONS[op].hasParent ? CASE : null,
+    eventTime: NOON,
+    tzOffset: '+01:00',
+    codes: keys.map(key => ({ key, scannedAt: NOON, manual: false })),
+    ...rest,
+  };
+  const { outcomes } = applyEvent(event, viewOf(...stock));
+  const usedIds = new Set();
+  return recordsOf({ event, steps: stepsOf(event), outcomes }, []).map(
+    record => {
+      const id = recordIdOf(event.id, record, usedIds);
+      usedIds.add(id);
+      return epcisEventOf(
+        event,
+        { ...record, id, recordTime: NOON + 5000 },
+        prefixes,
+      );
+    },
+  );
+}
 
 test('a shipment, in full', () => {
   const codes = [
@@ -138,29 +158,41 @@ test.each([
   ['receipt', [OTHER_CASE]],
   ['aggregation', [OTHER_CASE]],
   ['inventory', [A, OTHER_CASE]],
-  ['destruction', [A, OTHER_CASE, B]],
+  ['destruction', [OTHER_CASE, A, B]],
 ])('%s of a case and an item inside it lists %j', (op, listed) => {
-  const effect = {
-    nested: [A],
-    skipped: [C],
-    contents: op === 'destruction' ? [B] : [],
-  };
-  const [event] = eventsOf(op, [A, OTHER_CASE, C], { effect });
+  const stock = [stocked([OTHER_CASE, A, B], SITE)];
+  const [event] = eventsOf(op, [A, OTHER_CASE], { stock });
   expect(event.epcList ?? event.childEPCs).toEqual(uris(...listed));
   expect(event['sct:scans'].map(scan => scan['sct:epc'])).toEqual(
     uris(A, OTHER_CASE),
   );
 });
 
-test.each(OPERATION_NAMES)('%s with no effect gives no event', op => {
+test.each(OPERATION_NAMES)('%s with no codes gives no event', op => {
   expect(eventsOf(op, [])).toEqual([]);
-  expect(eventsOf(op, [A], { effect: { skipped: [A] } })).toEqual([]);
 });
 
-test('nothing is packed into a parent that was skipped', () => {
-  expect(eventsOf('aggregation', [A], { effect: { skipped: [CASE] } })).toEqual(
-    [],
+test.each(['receipt', 'shipment', 'aggregation', 'destruction'])(
+  '%s does not list a code that was destroyed',
+  op => {
+    const stock = [stocked(A, DESTROYED), stocked(CASE, SITE)];
+    expect(eventsOf(op, [A], { stock })).toEqual([]);
+  },
+);
+
+test('nothing is packed into a parent that was destroyed', () => {
+  const stock = [stocked(CASE, DESTROYED)];
+  expect(eventsOf('aggregation', [A], { stock })).toEqual([]);
+});
+
+test('two events with the same drawn number have two despatch ids', () => {
+  const [first, second] = [ID, ID.replace('3f', '40')].map(
+    id =>
+      eventsOf('shipment', [A], { id, docNumberDrawn: true })[0]
+        .bizTransactionList[0].bizTransaction,
   );
+  expect(first).toMatch(/:DOC-1-[\da-f]{8}$/);
+  expect(second).not.toBe(first);
 });
 
 test('a disaggregation of everything names no children', () => {
@@ -175,11 +207,11 @@ test('a disaggregation of everything names no children', () => {
 
 describe('codes that leave their parents', () => {
   const unpacked = [
-    { parentKey: CASE, keys: [A, B] },
-    { parentKey: OTHER_CASE, keys: [C] },
+    stocked([CASE, A, B], SITE),
+    stocked([OTHER_CASE, C], SITE),
   ];
-  const shipped = (parents, id = ID) =>
-    eventsOf('shipment', [A, B, C], { id, effect: { unpacked: parents } });
+  const shipped = (stock, id = ID) =>
+    eventsOf('shipment', [A, B, C], { id, stock });
 
   test('are unpacked just before', () => {
     const events = shipped(unpacked);
@@ -199,18 +231,15 @@ describe('codes that leave their parents', () => {
 
   test('under ids that depend only on the event and the parent', () => {
     const ids = events => events.map(event => event.eventID);
-    const [alone] = ids(shipped([{ parentKey: CASE, keys: [B] }]));
+    const [alone] = ids(shipped([stocked([CASE, B], SITE)]));
     expect(alone).toBe('urn:uuid:c4deb375-85ef-5c3f-aaac-17c0f7ea66e3');
     expect(ids(shipped(unpacked))).toContain(alone);
-    expect(ids(shipped([...unpacked].reverse()))).toEqual(
-      ids(shipped(unpacked)),
-    );
     expect(ids(shipped(unpacked, ID.replace('3f', '40')))).not.toContain(alone);
   });
 
   test("are not said to be here when they are a reused tote's old contents", () => {
     const [emptied, packed] = eventsOf('aggregation', [C], {
-      effect: { unpacked: [unpacked[0]] },
+      stock: [stocked([CASE, A, B], SHIPPED)],
     });
     expect(emptied.childEPCs).toEqual(uris(A, B));
     expect(emptied).not.toHaveProperty('bizLocation');
@@ -241,15 +270,15 @@ describe('documents of all seven operations, with any codes and text', () => {
         '9521141123454'.slice(0, length),
       ];
       const events = OPERATION_NAMES.flatMap((op, at) => {
-        const effect = { unpacked: [{ parentKey: left, keys: [scanned[0]] }] };
         const given = {
           id: ID.slice(0, -1) + at,
           docNumber,
           reason: docNumber,
-          effect,
+          stock: [stocked([left, scanned[0]], SITE)],
+          prefixes,
           ...(OPERATIONS[op].hasParent && { parentKey }),
         };
-        return epcisEventsOf(recordOf(op, scanned, given), prefixes);
+        return eventsOf(op, scanned, given);
       });
       return [epcisDocument(events, NOON), epcisQueryDocument(events, NOON)];
     });

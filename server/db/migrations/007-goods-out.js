@@ -54,39 +54,4 @@ const shipments = ({ clustered }) => [
   ) ${clustered}`,
 ];
 
-const records = [
-  'drop table epcis_records',
-  // Append only. A record that is declared in error has a second row with its id.
-  // Each partner has a sequence of its own, and the company's has the GLN ''.
-  `create table epcis_records (
-    tenant_id text not null references tenants (id),
-    partner_gln text not null,
-    sequence bigint not null,
-    id text not null,
-    event_id text not null,
-    digest text not null,
-    is_declaration integer not null,
-    event_time bigint not null,
-    record_time bigint not null,
-    type text not null,
-    action text not null,
-    biz_step text not null,
-    disposition text,
-    read_point text,
-    biz_location text,
-    desadv text,
-    recadv text,
-    po text,
-    code_count integer not null,
-    body text not null,
-    primary key (tenant_id, partner_gln, sequence)
-  )`,
-  'create index epcis_records_by_event on epcis_records (event_id, partner_gln, tenant_id)',
-  'create index epcis_records_by_id on epcis_records (id, partner_gln, tenant_id)',
-  `create index epcis_records_by_time
-    on epcis_records (tenant_id, partner_gln, event_time, sequence)`,
-  `create index epcis_records_by_record_time
-    on epcis_records (tenant_id, partner_gln, record_time, sequence)`,
-];
-
-export default types => [...records, ...labels(types), ...shipments(types)];
+export default types => [...labels(types), ...shipments(types)];
