@@ -6,7 +6,12 @@ import { coalesce } from './coalesce.js';
 /** The kinds that are small enough for an event to wait for. */
 export const KINDS_BEFORE_EVENT = ['config', 'locations', 'pickLists', 'holds'];
 
-export const REFERENCE_KINDS = [...KINDS_BEFORE_EVENT, 'partners', 'products'];
+export const REFERENCE_KINDS = [
+  ...KINDS_BEFORE_EVENT,
+  'deliveries',
+  'partners',
+  'products',
+];
 
 const byGtin = products =>
   new Map([
