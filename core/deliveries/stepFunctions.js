@@ -42,10 +42,11 @@ function announce(step, view, decision) {
     decision.takeOut(key, view.childrenOf(key));
   }
   // The contents of a container that was skipped come by themselves.
-  const parentKey =
-    code.parentKey && isOnItsWay(view.get(code.parentKey), event)
-      ? code.parentKey
-      : null;
+  const isPacked =
+    code.parentKey &&
+    isOnItsWay(view.get(code.parentKey), event) &&
+    !(before && view.ancestorsOf(code.parentKey).includes(key));
+  const parentKey = isPacked ? code.parentKey : null;
   const entry = decision.place(key, 'shipped', event.counterpartGln, parentKey);
   entry.placedBy = event.deliveryId;
   if (listsContents(code)) {

@@ -30,7 +30,13 @@ export const setAnnounced = ({ db, tenantId }, { id, destGln }, announced) =>
 /** Voiding any part of a supplier's delivery voids it all, and lets it be sent again. */
 async function noteVoid(scope, { id, deliveryId, voided, counterpartGln }) {
   const { db } = scope;
-  await db.deleteFrom('deliveryParts').where('id', '=', id).execute();
+  const { numDeletedRows } = await db
+    .deleteFrom('deliveryParts')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!numDeletedRows) {
+    return;
+  }
   await db
     .updateTable('supplierDeliveries')
     .set({ voided: JSON.stringify(voided), fingerprint: null, isSettled: 0 })

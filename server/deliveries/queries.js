@@ -2,21 +2,21 @@ import { sql } from 'kysely';
 import { NOWHERE } from '../../core/deliveries/stepFunctions.js';
 import { notFound } from '../errors.js';
 
+const matching = (table, column, ownColumn) => join =>
+  join
+    .onRef(`${table}.tenantId`, '=', 'counts.tenantId')
+    .onRef(`${table}.${column}`, '=', `counts.${ownColumn}`);
+
 /** Shipments to the company's sites, from suppliers' files and from its other sites. */
 const deliveriesOf = ({ db }, tenantId) =>
   db
     .selectFrom('deliveryCounts as counts')
-    .innerJoin('events', join =>
-      join
-        .onRef('events.tenantId', '=', 'counts.tenantId')
-        .onRef('events.id', '=', 'counts.id'),
+    .innerJoin('events', matching('events', 'id', 'id'))
+    .innerJoin('locations', matching('locations', 'gln', 'siteGln'))
+    .leftJoin(
+      'supplierDeliveries as supplier',
+      matching('supplier', 'id', 'id'),
     )
-    .innerJoin('locations', join =>
-      join
-        .onRef('locations.tenantId', '=', 'counts.tenantId')
-        .onRef('locations.gln', '=', 'counts.siteGln'),
-    )
-    .leftJoin('supplierDeliveries as supplier', 'supplier.id', 'counts.id')
     .select([
       'counts.id',
       'counts.outstanding',
