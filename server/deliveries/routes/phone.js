@@ -1,14 +1,15 @@
+import etag from '@fastify/etag';
 import { withIsoTimes } from '../../admin/schemas.js';
 import { listOf, objectOf } from '../../http/schemas.js';
 import { openDeliveries } from '../queries.js';
 import { DELIVERY_FIELDS } from './schemas.js';
 
 export default async function phoneRoutes(app) {
+  await app.register(etag);
   app.get(
     '/deliveries',
     {
       onRequest: app.requireOperator,
-      config: { etag: true },
       schema: {
         summary:
           "The deliveries on their way to the device's location. Counts include containers",
