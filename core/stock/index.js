@@ -1,5 +1,6 @@
 export { applyEvent, applyEvents } from './applyEvent.js';
 export { contentsOf, isEmpty, levelFrom, levelOf } from './contents.js';
+export { Count } from './count.js';
 export { copyOf, inside } from './entry.js';
 export { addFlag, flagsOf, skippedKeysOf } from './flags.js';
 export { compareInventory } from './inventory.js';

@@ -21,23 +21,22 @@ export class ChangedCodes {
   /** Moves on to a moment, after a step that concerned these codes. */
   advance(moment, keys) {
     this.moment = moment;
-    const seen = new Set();
     for (const key of keys) {
       const code = this.history.codes.get(key);
       if (code.differsAt(moment)) {
         this.follow(code, 'container');
-      }
-      if (this.matters(code, 'scanned')) {
-        this.followUpwards(code, seen);
+        this.followUpwards(code);
+      } else if (this.matters(code, 'scanned')) {
+        this.followUpwards(code);
       }
     }
   }
 
-  followUpwards(code, seen) {
+  followUpwards(code, below = []) {
     const { history, holding, moment } = this;
     this.follow(code, 'scanned');
     const entry = entryBefore(code.rows, moment);
-    for (const parentKey of this.parentsOf(code)) {
+    for (const parentKey of code.parentsAt(moment)) {
       const parent = history.codes.get(parentKey);
       holding.set(parentKey, (holding.get(parentKey) ?? new Set()).add(code));
       if (parentKey === entry?.parentKey) {
@@ -45,18 +44,10 @@ export class ChangedCodes {
       }
       // Old and new links together can form a loop, or lead to a container
       // that holds the code in neither history and has not been read.
-      if (parent && !seen.has(parent)) {
-        this.followUpwards(parent, seen.add(code));
-        seen.delete(code);
+      if (parent && !below.includes(parent)) {
+        this.followUpwards(parent, [...below, code]);
       }
     }
-  }
-
-  /** Its parent now, and its parent in the stored history. */
-  parentsOf({ rows, storedRows }) {
-    const now = entryBefore(rows, this.moment)?.parentKey;
-    const stored = entryBefore(storedRows, this.moment)?.parentKey;
-    return (now === stored ? [now] : [now, stored]).filter(Boolean);
   }
 
   matters(code, role) {
@@ -66,7 +57,7 @@ export class ChangedCodes {
     const children = role === 'scanned' && this.holding.get(code.key);
     for (const child of children || []) {
       if (
-        this.parentsOf(child).includes(code.key) &&
+        child.parentsAt(this.moment).includes(code.key) &&
         this.matters(child, role)
       ) {
         return true;

@@ -2,40 +2,16 @@ import { byStepOrder, chunksOf } from '../../core/index.js';
 import { summaryOf } from './eventTable.js';
 import { History, PRESENT, samePlace } from './history.js';
 import { ENTRY_FIELDS, readStock } from './stockTable.js';
-
-/** Notes when each event moved a code between two moments, by itself or in a container. */
-async function addMoves(history, key, from, to, times) {
-  await history.readUntilFound(
-    missing => history.codes.has(key) || missing.add(key),
-  );
-  const { rows } = history.codes.get(key);
-  for (const [at, row] of rows.entries()) {
-    const { entry } = row;
-    const start = from && byStepOrder(row, from) <= 0 ? from : row;
-    const end = byStepOrder(rows[at + 1] ?? to, to) < 0 ? rows[at + 1] : to;
-    if (byStepOrder(start, end) < 0) {
-      if (
-        start === row &&
-        !samePlace(entry, rows[at - 1]?.entry) &&
-        entry.updatedAt === row.time
-      ) {
-        times.set(row.eventId, row.time);
-      }
-      if (entry.parentKey) {
-        await addMoves(history, entry.parentKey, start, end, times);
-      }
-    }
-  }
-}
+import { storiesOf } from './story.js';
 
 /** A code's entry, and the events that scanned or moved it, oldest first. */
 export async function historyOfCode(scope, key) {
   const { db, tenantId } = scope;
-  const [row] = await readStock(scope, [key], ['id', ...ENTRY_FIELDS]);
-  if (!row) {
+  const [stored] = await readStock(scope, [key], ['id', ...ENTRY_FIELDS]);
+  if (!stored) {
     return { events: [] };
   }
-  const { id, ...entry } = row;
+  const { id, ...entry } = stored;
   const scans = await db
     .selectFrom('steps')
     .select(['eventId', 'lastTime'])
@@ -43,7 +19,14 @@ export async function historyOfCode(scope, key) {
     .where('role', 'in', ['scanned', 'counted'])
     .execute();
   const times = new Map(scans.map(scan => [scan.eventId, scan.lastTime]));
-  await addMoves(new History(scope, 0), key, undefined, PRESENT, times);
+  const history = new History(scope, 0);
+  const [story] = await storiesOf(history, [key], undefined, PRESENT);
+  for (const { row, before } of story) {
+    // Other rows only fill in a label or a level.
+    if (row.entry.updatedAt === row.time && !samePlace(row.entry, before)) {
+      times.set(row.eventId, row.time);
+    }
+  }
 
   const events = [];
   for (const ids of chunksOf(Array.from(times.keys()), 1000)) {

@@ -1,12 +1,8 @@
-import {
-  byStepOrder,
-  chunksOf,
-  inside,
-  MAX_NESTING,
-} from '../../core/index.js';
+import { byStepOrder, chunksOf, inside } from '../../core/index.js';
 import { readByKeys, readByParents } from './historyTable.js';
 
-const NONE = Object.freeze([]);
+// Not frozen, since a second kind of array would slow every loop over rows.
+const NONE = [];
 const KEYS_AT_ONCE = 20000;
 
 /** A moment is a step, or anything else with a place in the order of steps. */
@@ -77,6 +73,16 @@ class Code {
     );
   }
 
+  /** Its parent before a moment, and the one that the stored history gives it. */
+  parentsAt(moment) {
+    const now = entryBefore(this.rows, moment)?.parentKey;
+    const stored = entryBefore(this.storedRows, moment)?.parentKey;
+    if (now && stored && now !== stored) {
+      return [now, stored];
+    }
+    return now || stored ? [now || stored] : NONE;
+  }
+
   /** Sets what a step gives this code, or that it gives nothing. True if that is news. */
   record(step, entry) {
     const { time, eventId, position } = step;
@@ -133,21 +139,15 @@ export class History {
     }
   }
 
-  /** Adds to `missing` the code, or the nearest container above it, that is not read yet. */
-  findMissing(key, moment, missing) {
+  /** Adds to `missing` the code, or the nearest containers above it, that are not read yet. */
+  findMissing(key, moment, missing, below = NONE) {
     const code = this.codes.get(key);
     if (!code) {
-      missing.add(key);
-      return;
-    }
-    for (const rows of ['rows', 'storedRows']) {
-      // Rows ahead of the replay are out of date, and can form a loop.
-      for (let above = code, depth = 0; above && depth < MAX_NESTING; depth++) {
-        const parentKey = entryBefore(above[rows], moment)?.parentKey;
-        above = parentKey && this.codes.get(parentKey);
-        if (parentKey && !above) {
-          missing.add(parentKey);
-        }
+      missing.push(key);
+    } else if (!below.includes(key)) {
+      // Old and new links together can form a loop.
+      for (const parentKey of code.parentsAt(moment)) {
+        this.findMissing(parentKey, moment, missing, [...below, key]);
       }
     }
   }
@@ -155,12 +155,12 @@ export class History {
   /** Reads codes until `find(missing)` adds no more. */
   async readUntilFound(find) {
     for (;;) {
-      const missing = new Set();
+      const missing = [];
       find(missing);
-      if (missing.size === 0) {
+      if (missing.length === 0) {
         return;
       }
-      for (const keys of chunksOf(Array.from(missing), KEYS_AT_ONCE)) {
+      for (const keys of chunksOf(Array.from(new Set(missing)), KEYS_AT_ONCE)) {
         const found = await readByKeys(this.scope, this.since, keys);
         found.forEach(code => this.add(code));
         keys.forEach(key => this.codes.has(key) || this.add({ key }));
@@ -186,7 +186,7 @@ export class History {
 
   /** Frees codes that were only looked at, so that memory holds one container at a time. */
   forgetUnchanged(keys) {
-    for (const key of keys) {
+    for (const key of keys.filter(one => this.codes.has(one))) {
       const { rows, storedRows, heldMore } = this.codes.get(key);
       if (rows === storedRows && !heldMore) {
         this.codes.delete(key);

@@ -11,14 +11,18 @@ export class HistoryView extends StockView {
     super();
     this.history = history;
     this.isWholeCompany = true;
-    this.moveTo(moment);
-  }
-
-  moveTo(moment) {
     this.moment = moment;
     this.unread = [];
     this.readKeys = [];
-    this.children.clear();
+  }
+
+  /** Also frees the contents that were read, which hold for one moment alone. */
+  moveTo(moment) {
+    if (moment !== this.moment && this.children.size > 0) {
+      this.history.forgetUnchanged(this.readKeys.splice(0));
+      this.children.clear();
+    }
+    this.moment = moment;
   }
 
   get(key) {
@@ -59,21 +63,24 @@ export class HistoryView extends StockView {
     return !this.history.scope.sites.has(gln);
   }
 
+  async readContents() {
+    const { history, moment } = this;
+    const keys = Array.from(new Set(this.unread.splice(0)));
+    const fresh = await history.readChildren(keys, moment.time);
+    this.readKeys = this.readKeys.concat(fresh);
+    keys.forEach(key =>
+      this.children.set(key, history.childrenAt(key, moment)),
+    );
+  }
+
   /** Asks a question again until every container that it looks into has been read. */
   async answer(question) {
-    for (;;) {
-      const result = question(this);
-      if (this.unread.length === 0) {
-        return result;
-      }
-      const { history, moment } = this;
-      const keys = Array.from(new Set(this.unread.splice(0)));
-      const fresh = await history.readChildren(keys, moment.time);
-      this.readKeys = this.readKeys.concat(fresh);
-      keys.forEach(key =>
-        this.children.set(key, history.childrenAt(key, moment)),
-      );
+    let result = question(this);
+    while (this.unread.length > 0) {
+      await this.readContents();
+      result = question(this);
     }
+    return result;
   }
 }
 

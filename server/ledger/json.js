@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 // all that SQLite and PostgreSQL spell differently.
 //
 // elements, texts  a JSON array as rows with a column `value`
+// element          one of such a `value`, still as JSON
 // gathered         rows as the text of an array of arrays
 // nested           the same, from a subquery, as a value inside another array
 // amongIds         follows a column: it is one of these ids
@@ -13,7 +14,8 @@ import { sql } from 'kysely';
 //                  table; `offset 0` keeps it from making the lookup that join
 const SPELLINGS = {
   sqlite: {
-    elements: json => sql`json_each(${json})`,
+    elements: json => sql`jsonb_each(${json})`,
+    element: at => `jsonb_extract(value, '$[${at}]')`,
     texts: json => sql`json_each(${json})`,
     gathered: columns => sql`json_group_array(json_array(${columns}))`,
     nested: (columns, rest) =>
@@ -25,6 +27,7 @@ const SPELLINGS = {
   },
   postgres: {
     elements: json => sql`jsonb_array_elements(cast(${json} as jsonb))`,
+    element: at => `value -> ${at}`,
     texts: json => sql`jsonb_array_elements_text(cast(${json} as jsonb))`,
     gathered: columns =>
       sql`coalesce(cast(json_agg(json_build_array(${columns})) as text), '[]')`,
@@ -82,14 +85,14 @@ export class Rows {
     if (runs.length === 0) {
       return;
     }
-    const { elements } = jsonRows(dialect);
+    const { element, elements } = jsonRows(dialect);
     const onConflict =
       updated.length > 0
         ? `(${key}) do update set ${updated.map(name => `${name} = excluded.${name}`)}`
         : 'do nothing';
     await sql`
       with runs as materialized (
-        select ${sql.raw(`${unpacked('value', shared)}, value -> ${shared.length}`)} as members
+        select ${sql.raw(`${unpacked('value', shared)}, ${element(shared.length)}`)} as members
         from ${elements(JSON.stringify(runs))}
       )
       insert into ${sql.raw(`${table} (${shared}, ${own})`)}

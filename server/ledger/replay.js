@@ -60,7 +60,13 @@ export class Replay {
           steps.filter(step => byStepOrder(step, changed.moment) > 0),
         );
       } else if (queue.length > 0) {
-        await this.decide(queue.pop());
+        // Most steps need nothing read, and awaiting each would slow a large event.
+        const reading = this.tryToDecide(queue.peek());
+        if (reading) {
+          await reading;
+        } else {
+          queue.pop();
+        }
       } else {
         return;
       }
@@ -88,31 +94,39 @@ export class Replay {
       decided.queued.add(step);
       this.queue.push(step);
     }
-    await this.readFor(decided, fresh);
+    await this.history.readUntilFound(missing =>
+      fresh.forEach(step => this.findMissing(step, missing)),
+    );
   }
 
-  readFor({ outcomes }, steps) {
-    const { history } = this;
-    return history.readUntilFound(missing => {
-      for (const step of steps) {
-        for (const key of keysWrittenBy(step, outcomes[step.position])) {
-          history.findMissing(key, step, missing);
-        }
-      }
-    });
+  findMissing(step, missing) {
+    const earlier = this.events.get(step.eventId).outcomes[step.position];
+    for (const key of keysWrittenBy(step, earlier)) {
+      this.history.findMissing(key, step, missing);
+    }
+    return missing;
   }
 
-  async decide(step) {
+  /** Decides a step, or else gives the promise of reading what it needs first. */
+  tryToDecide(step) {
+    const { history, view } = this;
+    if (this.findMissing(step, []).length > 0) {
+      return history.readUntilFound(missing => this.findMissing(step, missing));
+    }
+    view.moveTo(step);
+    const decision = step.event.voided
+      ? { changes: [], outcome: {} }
+      : decideStep(step, view);
+    return view.unread.length > 0
+      ? view.readContents()
+      : this.apply(step, decision);
+  }
+
+  apply(step, { changes, outcome }) {
     const { history, view } = this;
     const { event, key, position } = step;
     const decided = this.events.get(event.id);
     const earlier = decided.outcomes[position];
-    await this.readFor(decided, [step]);
-    view.moveTo(step);
-    const { changes, outcome } = event.voided
-      ? { changes: [], outcome: {} }
-      : await view.answer(() => decideStep(step, view));
-
     const containers = view
       .ancestorsOf(key)
       .concat(
@@ -139,7 +153,7 @@ export class Replay {
     }
     unwritten.forEach(other => history.codes.get(other).record(step));
     this.changed.advance(justAfter(step), touched);
-    history.forgetUnchanged(view.readKeys);
+    view.moveTo(this.changed.moment);
   }
 
   record(step, entry, from) {

@@ -23,11 +23,14 @@ const events = [
   // elsewhere came without its contents.
   `update events set moves_at_confirm = 1,
     keep_contents = case when op = 'aggregation' then 0 end,
+    count_id = case when op = 'inventory' then id end,
     has_open_flags = case when flags = '[]' then 0 else 1 end`,
   `create index events_with_open_flags on events (tenant_id, event_time, version)
     where has_open_flags = 1`,
   `create index events_by_revision on events (tenant_id, device_id, revised_version)
     where revised_version is not null`,
+  `create index events_by_count on events (tenant_id, site_gln, count_id)
+    where count_id is not null`,
   `create table earlier_effects as
     select tenant_id, version, effect from event_details`,
   `create index earlier_effects_by_version on earlier_effects (tenant_id, version)`,

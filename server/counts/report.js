@@ -1,0 +1,102 @@
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+import { chunksOf, Count, MAX_CLOCK_LEAD_MS } from '../../core/index.js';
+import { readDecided } from '../ledger/decidedEvent.js';
+import { endOf, History } from '../ledger/history.js';
+import { HistoryView } from '../ledger/historyView.js';
+import { storiesOf } from '../ledger/story.js';
+
+// A report reads history each time, so it follows late events and voids. It
+// does so in short transactions, to let the phones' requests in between.
+
+const CODES_AT_ONCE = 5000;
+const PARTS_AT_ONCE = 50;
+
+/** Adds an event's scans to the count. Resolves to the time of its first. */
+async function addScans(scope, id, count) {
+  const { steps, firstTime } = await readDecided(scope, id);
+  const history = new History(scope, firstTime);
+  await history.readUntilFound(missing =>
+    steps.forEach(step => history.findMissing(step.key, step, missing)),
+  );
+  const view = new HistoryView(history);
+  for (const step of steps) {
+    view.moveTo(step);
+    await view.answer(() => view.descendantsOf(step.key));
+    count.add(step.key, view);
+  }
+  return firstTime;
+}
+
+/** What is in stock at the site and has not moved since the count began. */
+const unmoved = ({ db, tenantId }, { siteGln, gtins }, start) =>
+  db
+    .selectFrom('stock')
+    .select(['key', 'parentKey'])
+    .where(eb => eb.and({ siteGln, state: 'inStock', tenantId }))
+    .$if(Boolean(gtins), query => query.where('gtin', 'in', gtins))
+    .where('updatedAt', '<', start)
+    .execute();
+
+/** The site's uncounted codes that have changed since then, from its log. */
+async function changedKeys(read, count, start) {
+  const keys = new Set();
+  const since = start - MAX_CLOCK_LEAD_MS;
+  for (let last = { version: Number.MAX_SAFE_INTEGER, part: 0 }; last;) {
+    const { version, part } = last;
+    const parts = await read(({ db, tenantId }) =>
+      db
+        .selectFrom('stockChanges')
+        .select(['version', 'part', 'writtenAt', 'keys'])
+        .where(eb => eb.and({ tenantId, siteGln: count.siteGln }))
+        .where(({ eb, refTuple, tuple }) =>
+          eb(refTuple('version', 'part'), '<', tuple(version, part)),
+        )
+        .orderBy('version', 'desc')
+        .orderBy('part', 'desc')
+        .limit(PARTS_AT_ONCE)
+        .execute(),
+    );
+    const recent = parts.filter(({ writtenAt }) => writtenAt >= since);
+    for (const key of recent.flatMap(row => JSON.parse(row.keys))) {
+      if (count.awaits(key)) {
+        keys.add(key);
+      }
+    }
+    last = recent[PARTS_AT_ONCE - 1];
+  }
+  return keys;
+}
+
+/** Those of some codes that were in stock at the site from `start` to `end`. */
+async function inStockThroughout(scope, keys, siteGln, start, end) {
+  const history = new History(scope, start);
+  const [from, to] = [endOf(start - 1), endOf(end)];
+  const isHere = ({ row: { entry } }) =>
+    entry.parentKey || (entry.state === 'inStock' && entry.siteGln === siteGln);
+  const stories = await storiesOf(history, keys, from, to);
+  return keys
+    .filter((key, at) => stories[at][0]?.isNew === false && stories[at].every(isHere))
+    .map(key => ({ key, parentKey: history.entryAt(key, to).parentKey }));
+}
+
+/** `events` are one count's, oldest first. It lasts from its first scan to its last Confirm. */
+export async function reportOfCount(app, tenantId, events, gtins) {
+  const read = work => nextLoopTurn().then(() => app.ledger.read(tenantId, work));
+  const { siteGln, eventTime: end } = events.at(-1);
+  const count = new Count(siteGln, gtins);
+  let start = end;
+  for (const { id } of events) {
+    start = Math.min(start, await read(scope => addScans(scope, id, count)));
+  }
+
+  const inStock = await read(scope => unmoved(scope, count, start));
+  const changed = await changedKeys(read, count, start);
+  inStock.forEach(({ key }) => changed.delete(key));
+  for (const keys of chunksOf(Array.from(changed), CODES_AT_ONCE)) {
+    inStock.push(...(await read(scope => inStockThroughout(scope, keys, siteGln, start, end))));
+  }
+  const report = count.report(inStock);
+  report.missing.sort();
+  report.extra.sort();
+  return { ...report, startedAt: start, endedAt: end };
+}
