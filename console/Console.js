@@ -17,11 +17,13 @@ import Invitations from './pages/Invitations.js';
 import LabelBatch from './pages/LabelBatch.js';
 import Labels from './pages/Labels.js';
 import Locations from './pages/Locations.js';
+import Lots from './pages/Lots.js';
 import PackingList from './pages/PackingList.js';
 import PickLists from './pages/PickLists.js';
 import Products from './pages/Products.js';
 import Settings from './pages/Settings.js';
 import Stock from './pages/Stock.js';
+import Totals from './pages/Totals.js';
 import Users from './pages/Users.js';
 import { useQuery } from './queries.js';
 
@@ -30,6 +32,8 @@ const PAGES = [
   { path: '/events/:id', Component: EventDetail },
   { path: '/events/:id/packing-list', Component: PackingList },
   { path: '/stock', title: 'Stock', Component: Stock },
+  { path: '/totals', title: 'Totals', Component: Totals },
+  { path: '/lots', title: 'Lots', Component: Lots },
   { path: '/history', title: 'Code history', Component: CodeHistory },
   { path: '/deliveries', title: 'Deliveries', Component: Deliveries },
   { path: '/deliveries/:id', Component: Delivery },

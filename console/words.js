@@ -23,9 +23,3 @@ export const FLAGS = {
   already_held: 'Not taken from the file',
   future_time: 'Clock ahead',
 };
-
-export const STATES = {
-  inStock: 'In stock',
-  shipped: 'Shipped',
-  destroyed: 'Destroyed',
-};

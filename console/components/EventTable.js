@@ -25,7 +25,7 @@ const columnsOf = placeName => ({
     ),
 });
 
-export default function EventTable(table) {
+export default function EventTable({ columns, ...table }) {
   const placeName = usePlaceNames();
-  return <Table {...table} columns={columnsOf(placeName)} />;
+  return <Table {...table} columns={{ ...columnsOf(placeName), ...columns }} />;
 }

@@ -7,9 +7,11 @@ import diagnostics from './routes/diagnostics.js';
 import epcisTokens from './routes/epcisTokens.js';
 import eventList from './routes/eventList.js';
 import events from './routes/events.js';
+import holds from './routes/holds.js';
 import { acceptSpreadsheets } from './routes/importing.js';
 import invitations from './routes/invitations.js';
 import locations from './routes/locations.js';
+import lots from './routes/lots.js';
 import partners from './routes/partners.js';
 import pickLists from './routes/pickLists.js';
 import products from './routes/products.js';
@@ -31,6 +33,8 @@ const GROUPS = [
   events,
   stock,
   codeHistory,
+  lots,
+  holds,
   epcisTokens,
   labels,
   shipments,

@@ -33,6 +33,7 @@ const TABLES_WITH_IDS = [
   'epcisTokens',
   'pickLists',
   'diagnostics',
+  'holds',
   'labelBatches',
   'events',
 ];
@@ -100,6 +101,11 @@ function examplesFor({ demo, phone, ids, serial }) {
     'POST /admin/api/events/:id/void': [{ reason: 'Wrong pallet' }],
     'POST /admin/api/events/:id/flags': [{ flag: 'expired', note: 'Seen' }],
     'GET /admin/api/stock': [{ siteGln: LOCATIONS.warehouse.gln }],
+    'GET /admin/api/stock/contents': [{ code: uriOf(sscc(1)) }],
+    'GET /admin/api/lots': [{ gtin, lot: 'L1' }],
+    'GET /admin/api/lots.csv': [{ gtin, lot: 'L1' }],
+    'POST /admin/api/holds': [{ gtin, lot: 'L2', reason: 'Recall' }],
+    'PATCH /admin/api/holds/:id': [{ allowedGlns: [place.gln] }],
     'GET /admin/api/history': [{ code: uriOf(item(serial)) }],
   };
 }
@@ -114,10 +120,17 @@ export async function furnish(company, mark) {
   const phone = await enrolOperator(company, 0, `phone-${mark}`);
   await enrolOperator(company, 2, `spare-${mark}`);
   const token = phone.accessToken;
-  const body = eventBody(phone, 'receipt', [item(mark)], { docNumber: mark });
+  const body = eventBody(phone, 'receipt', [item(mark)], {
+    docNumber: mark,
+    label: () => ({ lot: 'L1' }),
+  });
   const admin = (await signInAdmin(company)).token;
   const replies = [
     await call(company, 'POST', '/events', { token, body }),
+    await call(company, 'POST', '/admin/api/holds', {
+      token: admin,
+      body: { gtin: PRODUCTS[0].gtin, lot: 'L1', reason: mark },
+    }),
     await uploadDiagnostics(company, token, zipOfSize(100)),
     await call(company, 'POST', '/admin/api/labels', {
       token: admin,
