@@ -68,6 +68,10 @@ test('every route is listed as open, or has a token in the OpenAPI document', ()
 test('no route opens without a token, or with one of another kind', async () => {
   for (const route of guarded) {
     const { [tokenKindOf(server, route)]: right, ...wrong } = owner.tokens;
+    if (route.url.startsWith('/epcis/')) {
+      delete wrong.epcis;
+      delete wrong.partner;
+    }
     for (const token of [
       undefined,
       right.slice(0, -4),
@@ -112,6 +116,26 @@ const shows = (replies, text) =>
     // The history of a code repeats the code that was asked for.
     .filter(({ body }) => JSON.stringify({ ...body, key: null }).includes(text))
     .map(({ route }) => route.name);
+
+test("the company's EPCIS token announces nothing", async () => {
+  const replies = await walk(
+    { partner: owner.tokens.epcis },
+    route => tokenKindOf(server, route) === 'partner',
+  );
+  assert.deepEqual(
+    new Set(replies.map(({ status }) => status)),
+    new Set([403]),
+  );
+});
+
+test("a partner's token reads nothing of goods that it was not sent", async () => {
+  const isQuery = route => tokenKindOf(server, route) === 'epcis';
+  assert.notDeepEqual(shows(await walk(owner.tokens, isQuery), MARK), []);
+  assert.deepEqual(
+    shows(await walk({ epcis: owner.tokens.partner }, isQuery), MARK),
+    [],
+  );
+});
 
 test("another company's tokens read nothing of this one", async () => {
   const isRead = ({ method }) => method === 'GET';

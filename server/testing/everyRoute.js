@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { OPERATION_NAMES, OPERATIONS } from '../../core/operations.js';
+import { addEpcisToken } from '../company/epcisTokens.js';
 import { addPartner } from '../company/partners.js';
+import { fileOf, shipping, unit } from '../deliveries/testing/files.js';
 import { COMPANY_PREFIX, LOCATIONS, PRODUCTS } from '../demo/sample.js';
 import { eventBody, item, sscc, uriOf } from '../ledger/testing/events.js';
 import { call, enrolOperator, signInAdmin, startTestServer } from './index.js';
@@ -35,6 +37,8 @@ const TABLES_WITH_IDS = [
   'diagnostics',
   'holds',
   'labelBatches',
+  'deliveryFiles',
+  'supplierDeliveries',
   'events',
 ];
 
@@ -138,9 +142,18 @@ export async function furnish(company, mark) {
     }),
   ];
   replies.forEach(reply => assert.equal(reply.status, 200));
-  await addPartner(company.app, demo.tenantId, {
+  const supplier = await addPartner(company.app, demo.tenantId, {
     gln: '4012345000009',
     name: mark,
+  });
+  const partner = await addEpcisToken(company.app, demo.tenantId, {
+    name: mark,
+    partnerId: supplier.id,
+  });
+  await call(company, 'POST', '/epcis/capture', {
+    token: partner.token,
+    body: fileOf([shipping(Date.now(), [unit(mark)], { from: supplier.gln })]),
+    headers: { 'content-type': 'application/xml' },
   });
   const ids = await idsOf(company);
   return {
@@ -149,6 +162,7 @@ export async function furnish(company, mark) {
       operator: token,
       admin,
       epcis: demo.epcisToken,
+      partner: partner.token,
     },
     examples: examplesFor({ demo, phone, ids, serial: mark }),
   };
