@@ -63,7 +63,8 @@ const PLACE_WARNINGS = {
   unpack(key, event, view) {
     const { parentKey } = event;
     if (key === parentKey) {
-      return absence(key, event, view);
+      // What did not come is taken off a pallet just before it is received.
+      return !view.isInbound(key, event.siteGln) && absence(key, event, view);
     }
     const above = view.ancestorsOf(key);
     // Nothing can be said against a pallet whose contents are unknown.
