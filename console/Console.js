@@ -5,6 +5,8 @@ import { signOut } from './api.js';
 import Button from './components/Button.js';
 import Loaded from './components/Loaded.js';
 import CodeHistory from './pages/CodeHistory.js';
+import Count from './pages/Count.js';
+import Counts from './pages/Counts.js';
 import Deliveries from './pages/Deliveries.js';
 import Delivery from './pages/Delivery.js';
 import DeliveryFile from './pages/DeliveryFile.js';
@@ -34,6 +36,8 @@ const PAGES = [
   { path: '/stock', title: 'Stock', Component: Stock },
   { path: '/totals', title: 'Totals', Component: Totals },
   { path: '/lots', title: 'Lots', Component: Lots },
+  { path: '/counts', title: 'Counts', Component: Counts },
+  { path: '/counts/:id', Component: Count },
   { path: '/history', title: 'Code history', Component: CodeHistory },
   { path: '/deliveries', title: 'Deliveries', Component: Deliveries },
   { path: '/deliveries/:id', Component: Delivery },

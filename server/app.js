@@ -6,6 +6,7 @@ import operatorRoutes from './accounts/operatorRoutes.js';
 import adminRoutes from './admin/routes.js';
 import catalogueRoutes from './catalogue/routes.js';
 import { contextOf } from './company/context.js';
+import { phoneCountRoutes } from './counts/routes.js';
 import deliveries from './deliveries/deliveries.js';
 import diagnosticsRoutes from './diagnostics/routes.js';
 import epcisRoutes from './epcis/routes.js';
@@ -96,6 +97,7 @@ export function buildServer({
     .register(pages, { pagesDir })
     .register(ledgerRoutes)
     .register(deliveries)
+    .register(phoneCountRoutes)
     .register(epcisRoutes)
     .register(adminRoutes);
 }

@@ -16,7 +16,11 @@ const COLUMNS = {
 const findings = (title, meaning, count, rows) => (
   <Section
     title={`${title}: ${count}`}
-    about={rows.length < count ? `${meaning} The first ${rows.length} are listed, and the download has them all.` : meaning}
+    about={
+      rows.length < count
+        ? `${meaning} The first ${rows.length} are listed, and the download has them all.`
+        : meaning
+    }
   >
     <CodeTable rows={rows} columns={COLUMNS} empty="None." />
   </Section>
@@ -40,8 +44,18 @@ export default function Count() {
           Extra: count.extraCount,
         }}
       />
-      {findings('Missing', 'In stock throughout the count, and not counted.', count.missingCount, count.missing)}
-      {findings('Extra', 'Not in stock at this location when scanned.', count.extraCount, count.extra)}
+      {findings(
+        'Missing',
+        'In stock throughout the count, and not counted.',
+        count.missingCount,
+        count.missing,
+      )}
+      {findings(
+        'Extra',
+        'Not in stock at this location when scanned.',
+        count.extraCount,
+        count.extra,
+      )}
       <Section title="Events">
         <EventTable rows={count.events} />
       </Section>
@@ -49,7 +63,13 @@ export default function Count() {
   );
 
   return (
-    <Section main title={`Count ${query.data?.name ?? ''}`} actions={query.data && <Download path={`${path}.csv`} filename="count.csv" />}>
+    <Section
+      main
+      title={`Count ${query.data?.name ?? ''}`}
+      actions={
+        query.data && <Download path={`${path}.csv`} filename="count.csv" />
+      }
+    >
       <Loaded query={query}>{report}</Loaded>
     </Section>
   );

@@ -19,10 +19,19 @@ export default function Counts() {
   const placeName = usePlaceNames();
   const products = useProductNames(query.data?.rows.map(row => row.gtin) ?? []);
   return (
-    <Section main title="Counts" about="A count is one or more inventories, from any phones at one location.">
+    <Section
+      main
+      title="Counts"
+      about="A count is one or more inventories, from any phones at one location."
+    >
       <Loaded query={query}>
         {page => (
-          <Table {...page} rowKey={count => count.eventId} columns={columnsOf(placeName, products)} empty="No counts yet. Start one with Inventory on a phone." />
+          <Table
+            {...page}
+            rowKey={count => count.eventId}
+            columns={columnsOf(placeName, products)}
+            empty="No counts yet. Start one with Inventory on a phone."
+          />
         )}
       </Loaded>
     </Section>

@@ -1,10 +1,9 @@
-import { useParams } from 'react-router';
+import { Link, useParams } from 'react-router';
 import { OPERATIONS } from '../../core/operations.js';
 import CodeLink from '../components/CodeLink.js';
 import CodeTable from '../components/CodeTable.js';
 import Facts from '../components/Facts.js';
 import FlaggedCodes from '../components/FlaggedCodes.js';
-import KeyList from '../components/KeyList.js';
 import Loaded from '../components/Loaded.js';
 import Section from '../components/Section.js';
 import ShipmentPapers from '../components/ShipmentPapers.js';
@@ -27,7 +26,7 @@ export default function EventDetail() {
   const query = useQuery(`/events/${useParams().id}`);
   const placeName = usePlaceNames();
 
-  const detail = ({ report, flags, ...event }) => (
+  const detail = ({ flags, ...event }) => (
     <>
       {event.voided && (
         <p className="notice danger" role="status">
@@ -50,21 +49,18 @@ export default function EventDetail() {
           Operator: event.userName,
           'Device ID': event.deviceId,
           Flags: flags.map(({ flag }) => FLAGS[flag]).join(', '),
-          Expected: report?.expected,
-          Missing: report?.missingCount,
-          Extra: report?.extraCount,
+          'The phone reported':
+            report &&
+            `${report.missingCount} missing, ${report.extraCount} extra`,
+          Count: event.countId && !event.voided && (
+            <Link to={`/counts/${event.id}`}>Missing and extra</Link>
+          ),
         }}
       />
       {event.op === 'shipment' && <ShipmentPapers eventId={event.id} />}
       {flags.map(flag => (
         <FlaggedCodes key={flag.flag} eventId={event.id} {...flag} />
       ))}
-      <KeyList
-        title="Missing"
-        count={report?.missingCount}
-        keys={report?.missing}
-      />
-      <KeyList title="Extra" count={report?.extraCount} keys={report?.extra} />
       <Section title={`Scanned codes: ${event.codeCount}`}>
         <CodeTable
           rows={event.codes}

@@ -1,3 +1,4 @@
+import { adminCountRoutes } from '../counts/routes.js';
 import { objectOf } from '../http/schemas.js';
 import labels from '../labels/routes.js';
 import shipments from '../shipments/routes.js';
@@ -35,6 +36,7 @@ const GROUPS = [
   codeHistory,
   lots,
   holds,
+  adminCountRoutes,
   epcisTokens,
   labels,
   shipments,

@@ -75,13 +75,16 @@ async function inStockThroughout(scope, keys, siteGln, start, end) {
     entry.parentKey || (entry.state === 'inStock' && entry.siteGln === siteGln);
   const stories = await storiesOf(history, keys, from, to);
   return keys
-    .filter((key, at) => stories[at][0]?.isNew === false && stories[at].every(isHere))
+    .filter(
+      (key, at) => stories[at][0]?.isNew === false && stories[at].every(isHere),
+    )
     .map(key => ({ key, parentKey: history.entryAt(key, to).parentKey }));
 }
 
 /** `events` are one count's, oldest first. It lasts from its first scan to its last Confirm. */
 export async function reportOfCount(app, tenantId, events, gtins) {
-  const read = work => nextLoopTurn().then(() => app.ledger.read(tenantId, work));
+  const read = work =>
+    nextLoopTurn().then(() => app.ledger.read(tenantId, work));
   const { siteGln, eventTime: end } = events.at(-1);
   const count = new Count(siteGln, gtins);
   let start = end;
@@ -93,7 +96,11 @@ export async function reportOfCount(app, tenantId, events, gtins) {
   const changed = await changedKeys(read, count, start);
   inStock.forEach(({ key }) => changed.delete(key));
   for (const keys of chunksOf(Array.from(changed), CODES_AT_ONCE)) {
-    inStock.push(...(await read(scope => inStockThroughout(scope, keys, siteGln, start, end))));
+    inStock.push(
+      ...(await read(scope =>
+        inStockThroughout(scope, keys, siteGln, start, end),
+      )),
+    );
   }
   const report = count.report(inStock);
   report.missing.sort();

@@ -20,10 +20,17 @@ export async function phoneCountRoutes(app) {
     {
       onRequest: app.requireOperator,
       schema: {
-        summary: "The recent counts at the device's location, which it can join",
+        summary:
+          "The recent counts at the device's location, which it can join",
         response: {
           200: listOf(
-            objectOf({ id: TEXT, name: TEXT, gtin: orNull(TEXT), startedAt: TIME, codeCount: INTEGER }),
+            objectOf({
+              id: TEXT,
+              name: TEXT,
+              gtin: orNull(TEXT),
+              startedAt: TIME,
+              codeCount: INTEGER,
+            }),
           ),
         },
       },
@@ -53,7 +60,12 @@ async function countWith(app, tenantId, eventId) {
     siteGln,
     product,
     events: events.map(shownEvent),
-    ...(await reportOfCount(app, tenantId, events, product && gtinsOf(product))),
+    ...(await reportOfCount(
+      app,
+      tenantId,
+      events,
+      product && gtinsOf(product),
+    )),
   };
 }
 
@@ -71,7 +83,10 @@ export function adminCountRoutes(app, route) {
     },
     async (tenantId, { query }) => {
       const offset = Number(query.cursor ?? 0);
-      const counts = await listCounts({ db: app.db, tenantId }, { offset, limit: PAGE_SIZE + 1 });
+      const counts = await listCounts(
+        { db: app.db, tenantId },
+        { offset, limit: PAGE_SIZE + 1 },
+      );
       return {
         counts: counts.slice(0, PAGE_SIZE).map(withIsoTimes),
         cursor: counts[PAGE_SIZE] && String(offset + PAGE_SIZE),
@@ -100,12 +115,24 @@ export function adminCountRoutes(app, route) {
   route(
     'GET',
     '/events/:id/count.csv',
-    { summary: 'All its missing and extra codes', params: BY_ID, reply: CSV_FILE },
+    {
+      summary: 'All its missing and extra codes',
+      params: BY_ID,
+      reply: CSV_FILE,
+    },
     async (tenantId, { params }, reply) => {
-      const { name, missing, extra } = await countWith(app, tenantId, params.id);
+      const { name, missing, extra } = await countWith(
+        app,
+        tenantId,
+        params.id,
+      );
       const rows = await entriesOf(tenantId, missing.concat(extra));
       const gtinOf = row => partsOf(row.key).gtin;
-      const products = await findOwners(app, tenantId, rows.map(gtinOf).filter(Boolean));
+      const products = await findOwners(
+        app,
+        tenantId,
+        rows.map(gtinOf).filter(Boolean),
+      );
       const isExtra = new Set(extra);
       const columns = {
         Finding: row => (isExtra.has(row.key) ? 'Extra' : 'Missing'),

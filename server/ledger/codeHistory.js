@@ -21,9 +21,13 @@ export async function historyOfCode(scope, key) {
   const times = new Map(scans.map(scan => [scan.eventId, scan.lastTime]));
   const history = new History(scope, 0);
   const [story] = await storiesOf(history, [key], undefined, PRESENT);
-  for (const { row, before } of story) {
+  for (const { row, before, isNew } of story) {
     // Other rows only fill in a label or a level.
-    if (row.entry.updatedAt === row.time && !samePlace(row.entry, before)) {
+    if (
+      isNew &&
+      row.entry.updatedAt === row.time &&
+      !samePlace(row.entry, before)
+    ) {
       times.set(row.eventId, row.time);
     }
   }

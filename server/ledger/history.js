@@ -23,7 +23,7 @@ export function entryBefore(rows, moment) {
   while (at < rows.length && byStepOrder(rows[at], moment) < 0) {
     at += 1;
   }
-  return rows[at - 1]?.entry;
+  return at > 0 ? rows[at - 1].entry : undefined;
 }
 
 export const samePlace = (a, b) =>
