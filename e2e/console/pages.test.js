@@ -125,7 +125,10 @@ test('a picking list is corrected beside its field, saved and edited', async () 
 test('a token is issued and revoked', async () => {
   await admin.open('EPCIS');
   await admin.button('Issue token').click();
-  await admin.submit({ Name: 'Partner' });
+  await admin.submit({
+    Name: 'Partner',
+    For: { label: 'The whole company: your own systems only' },
+  });
   const token = await admin.dialog.getByRole('status').textContent();
   await admin.button('Done').click();
   assert.equal(await statusWith(token, '/epcis/events'), 200);
