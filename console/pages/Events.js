@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { Link } from 'react-router';
 import { OPERATION_NAMES } from '../../core/operations.js';
+import ChangedShipments from '../components/ChangedShipments.js';
 import EventTable from '../components/EventTable.js';
 import FilterForm from '../components/FilterForm.js';
 import Loaded from '../components/Loaded.js';
@@ -43,6 +44,7 @@ export default function Events() {
 
   return (
     <Section main title="Events">
+      <ChangedShipments />
       <FilterForm
         fields={{
           op: choice('Operation', optionsOf(OPERATION_NAMES)),

@@ -11,7 +11,7 @@ import { useFilters, useProductNames, useQuery } from '../queries.js';
 
 const FILTERS = {
   code: { label: 'Product, GTIN or label', optional: false },
-  lot: { label: 'Lot', placeholder: 'Not needed with a label' },
+  lot: { label: 'Lot' },
 };
 
 const byWhom = (time, name) =>
@@ -58,7 +58,7 @@ export default function Lots() {
     <Section
       main
       title="Lots"
-      about="Where every unit of a lot came from, and where it is now."
+      about="Where a lot came from and where it is now. Give the product and the lot, or just one of its labels."
     >
       <FilterForm fields={FILTERS} submitLabel="Trace" />
       {code ? (

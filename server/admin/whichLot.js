@@ -55,11 +55,18 @@ export async function whichLot(app, tenantId, { code, gtin = '', lot = '' }) {
   const given = code
     ? await find(app, tenantId, code)
     : { gtin: readGtin('gtin', gtin) };
+  // The form may still hold the last lot when the next label is scanned.
+  if (given.lot && lot.trim() && given.lot !== lot.trim()) {
+    throw invalid(
+      `This label is of lot ${quoted(given.lot)}. Clear the lot to trace that one.`,
+      'lot',
+    );
+  }
   const product = await productOf(app, tenantId, given.gtin);
   return {
     gtin: product.gtin,
     name: product.name,
     gtins: gtinsOf(product),
-    lot: readLot('lot', lot.trim() || (given.lot ?? '')),
+    lot: readLot('lot', given.lot || lot),
   };
 }

@@ -77,6 +77,7 @@ test('a name, an alternate GTIN or any label of the lot gives the same trace', a
 
 test('a question that fits no one lot is refused with its cause', async () => {
   for (const [query, cause] of [
+    [{ code: labelOf(A), lot: 'L2' }, /label is of lot "L1"/],
     [{ gtin }, /Give the lot/],
     [{ code: labelOf(PALLET) }, /several lots/],
     [{ code: labelOf(sscc(99)) }, /No goods are known/],

@@ -13,7 +13,11 @@ export async function sendEvent(server, phone, { op, keys, ...options }) {
   lastTime = Math.max(lastTime + 1, Date.now());
   const { status, body } = await call(server, 'POST', '/events', {
     token: phone.accessToken,
-    body: eventBody(phone, op, keys, { at: lastTime, ...options }),
+    body: eventBody(phone, op, keys, {
+      at: lastTime,
+      label: () => ({ scannedAt: new Date(lastTime).toISOString() }),
+      ...options,
+    }),
   });
   assert.equal(status, 200, body.error);
 }
