@@ -1,17 +1,46 @@
-import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+import {
+  setImmediate as nextLoopTurn,
+  setTimeout as sleep,
+} from 'node:timers/promises';
+import fp from 'fastify-plugin';
 import { createInOrder } from '../../core/inOrder.js';
 
-/** About a millisecond's work. */
+/** A few milliseconds' work. */
 export const CODES_PER_TURN = 500;
 
+// Readers must get on too, even if phones never pause.
+const MOST_GIVEN_WAY_MS = 20;
+
 const inOrder = createInOrder();
+const phoneRequests = new Set();
+
+/** Lets readers know when a phone is waiting for its reply. */
+export const phonesFirst = fp(async app => {
+  app.addHook('preValidation', async request => {
+    if (request.auth?.deviceId && !request.ws) {
+      phoneRequests.add(request);
+    }
+  });
+  app.addHook('onSend', (request, reply, payload, done) => {
+    phoneRequests.delete(request);
+    done();
+  });
+});
+
+async function giveWay() {
+  await nextLoopTurn();
+  const until = performance.now() + MOST_GIVEN_WAY_MS;
+  while (phoneRequests.size > 0 && performance.now() < until) {
+    await sleep(1);
+  }
+}
 
 /**
- * Runs one short piece of a long read. All readers share one queue, and the
- * event loop turns between pieces. So however many there are, they use one
- * database connection, and a phone's request waits for one piece at a time.
+ * Runs one short piece of a long read. All readers share one queue, and give way
+ * between pieces. So however many there are, they use one database connection,
+ * and a phone waits for little more than the piece that is under way.
  */
-export const inTurn = work => inOrder(() => nextLoopTurn().then(work));
+export const inTurn = work => inOrder(() => giveWay().then(work));
 
 /** Cuts things that have a `codeCount` into lists of a size for one turn. */
 export function* turnsOf(things, most = CODES_PER_TURN) {

@@ -1,4 +1,5 @@
 import { chunksOf, partsOf } from '../../core/index.js';
+import { commissioningOf } from '../deliveries/commissioning.js';
 import { CODES_PER_TURN, inTurn } from '../epcis/turns.js';
 
 // Customers' systems want a unit to exist before it is packed.
@@ -60,7 +61,26 @@ export async function addOrigins(scope, codes) {
 
   async function addTo(some) {
     await linkEvents(scope, some, events);
-    some.filter(code => code.firstSeenBy.makesUnits).forEach(commissionHere);
+    const others = new Map();
+    for (const code of some) {
+      if (code.firstSeenBy.makesUnits) {
+        commissionHere(code);
+      } else {
+        others.set(code.key, code);
+      }
+    }
+    for (const found of await commissioningOf(scope, [...others.keys()])) {
+      const { keys, eventTime, tzOffset, readPoint, bizLocation } = found;
+      const theirs = shared({
+        time: eventTime,
+        tzOffset,
+        readPoint,
+        bizLocation,
+        lot: found.lot ?? undefined,
+        expiry: found.expiry ?? undefined,
+      });
+      keys.forEach(key => (others.get(key).commissioning = theirs));
+    }
   }
 
   for (const some of chunksOf(codes, CODES_PER_TURN)) {

@@ -3,7 +3,6 @@ import { eventsIn } from '../../../core/epcis/testing/conformance.js';
 import { checkDigit, keyFromUri } from '../../../core/index.js';
 import { addInvitation } from '../../company/invitations.js';
 import { eventBody } from '../../ledger/testing/events.js';
-import { voidEvent } from '../../ledger/voidEvent.js';
 import {
   addCompany,
   call,
@@ -13,7 +12,7 @@ import {
 
 let drawn = 0;
 
-export function newGln() {
+function newGln() {
   const digits = `9528888${String(++drawn).padStart(5, '0')}`;
   return digits + checkDigit(digits);
 }
@@ -57,10 +56,7 @@ export async function addTrader(root, name = `Trader ${++drawn}`) {
     query: filters => query(server.demo.epcisToken, filters),
     /** Takes what `eventBody` does, and gives the event's id. */
     record: (phone, ...event) => upload(phone, eventBody(phone, ...event)),
-    void: id =>
-      server.app.ledger.write(server.demo.tenantId, scope =>
-        voidEvent(scope, id, { reason: 'A mistake' }),
-      ),
+    void: id => admin('POST', `/events/${id}/void`, { reason: 'A mistake' }),
     file: (id, format = 'json') =>
       admin('GET', `/events/${id}/epcis?format=${format}`),
     summary: id => admin('GET', `/events/${id}/shipment`),
@@ -99,6 +95,19 @@ export async function addTrader(root, name = `Trader ${++drawn}`) {
       });
     },
   };
+}
+
+/** A trader whose sites are not the sample company's, so that it can buy from one. */
+export async function addBuyer(root) {
+  const buyer = await addTrader(root);
+  for (const { id } of await buyer.admin('GET', '/locations')) {
+    await root.app.db
+      .updateTable('locations')
+      .set({ gln: newGln() })
+      .where('id', '=', id)
+      .execute();
+  }
+  return buyer;
 }
 
 /** The events that nothing has declared in error, as a file would have them. */
