@@ -76,14 +76,15 @@ export function rowOf(code, draft, asParent = false) {
   const { view } = draft;
   const { key } = code;
   const event = asParent ? { ...draft.event, parentKey: key } : draft.event;
-  const { onlyCounts, packs } = OPERATIONS[event.op];
+  const { onlyCounts, packs, unpacks } = OPERATIONS[event.op];
   const isParent = key === event.parentKey;
   const entry = view.get(key);
   const insideKey = draft.containerOf(key);
   const day = dayOfScan(code);
   const warnings = warningsFor(code, event, view, {
     day,
-    anywhere: insideKey !== undefined || draft.comesWithParent(key),
+    // Its container answers for where it is.
+    anywhere: (insideKey && !unpacks) || draft.comesWithParent(key),
   });
   const forbidding = holdAgainst(code, draft);
   const hold = forbidding ?? holdOn(code, draft);

@@ -96,6 +96,20 @@ test('every button from Home to Confirm is tapped twice, and acts once', async t
     await save();
   });
 
+  await t.test('a draft of “Select all” that is deleted', async () => {
+    await begin('disaggregation', [BOX]);
+    await operator.tickAll();
+    await tap('scan.saveDraft');
+    await operator.openEvent('disaggregation', 'draft');
+    await tap('event.delete');
+    const parent = labelOf(BOX.key);
+    const hasText = say('draftLoss.allChildren', { docNumber: '', parent });
+    await operator.role('dialog').filter({ hasText }).waitFor();
+    await tap('event.deleteYes');
+    await operator.seesToast(say('event.deleted'));
+    await tap('common.dismiss');
+  });
+
   await t.test('a shipment, with a short pick', async () => {
     await begin('shipment', [BOX], { pickList: 'Order 2001' });
     await operator.finish();

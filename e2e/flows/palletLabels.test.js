@@ -5,7 +5,6 @@ import {
   container,
   FACTORY,
   item,
-  misprinted,
   openCompany,
   say,
 } from '../support/index.js';
@@ -71,10 +70,10 @@ test('labels of several barcodes', async t => {
       await receive();
       await camera.showAll(tray(items));
       await operator.seesCount(12);
-      await operator.scanRefused(
-        misprinted(container(4)),
-        say('reason.check_digit'),
-      );
+      // The tray is still in view, and none of it is refused as a duplicate.
+      await operator.phone.page.waitForTimeout(500);
+      await operator.pullTrigger({ elementString: '00395212340000000220' });
+      await operator.seesToast(say('reason.check_digit'));
       await notAdded(1).waitFor();
     },
   );
