@@ -7,7 +7,7 @@ import Text from '../../components/Text';
 import { useDraft } from '../../store';
 import { showToast } from '../../utils/toast';
 import useAction from '../hooks/useAction';
-import Question from '../parts/Question';
+import PickQuestion from '../parts/PickQuestion';
 
 export default function ReviewFooter({ event, review }) {
   const { t } = useTranslation();
@@ -17,10 +17,12 @@ export default function ReviewFooter({ event, review }) {
   // `{ packNext }` while a short or over pick waits for the operator's word.
   const [question, setQuestion] = useState(null);
 
-  const [save, busy] = useAction(async ({ packNext }) => {
+  const [save, busy] = useAction(async ({ packNext, fields }) => {
     setQuestion(null);
     const { confirm, confirmAndPackNext } = useDraft.getState();
-    const saved = await (packNext ? confirmAndPackNext() : confirm());
+    const saved = await (packNext
+      ? confirmAndPackNext(fields)
+      : confirm(fields));
     if (saved) {
       showToast('success', t('review.saved'), { text: saved.docNumber });
       navigation.popTo(packNext ? 'Scan' : 'Home');
@@ -57,19 +59,10 @@ export default function ReviewFooter({ event, review }) {
         />
       )}
       {question && (
-        <Question
-          tone="warning"
-          title={picking.short ? t('review.shortTitle') : t('review.overTitle')}
-          text={[
-            picking.short && t('review.short'),
-            picking.over && t('review.over'),
-          ]
-            .filter(Boolean)
-            .join('\n')}
-          confirm={{
-            label: t('review.confirmAnyway'),
-            onPress: () => save(question),
-          }}
+        <PickQuestion
+          event={event}
+          picking={picking}
+          onConfirm={fields => save({ ...question, fields })}
           onCancel={() => setQuestion(null)}
         />
       )}

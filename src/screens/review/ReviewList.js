@@ -9,6 +9,10 @@ import OffList from '../../components/OffList';
 import ProductTotal from '../../components/ProductTotal';
 import { useDraft, useReference } from '../../store';
 import { formatLevels } from '../../utils/format';
+import DeclareMissing from '../deliveries/DeclareMissing';
+import DeliveryNotices from '../deliveries/DeliveryNotices';
+import { deliveryReviewSections } from '../deliveries/sections';
+import useComparison from '../deliveries/useComparison';
 import useCodeLinks from '../hooks/useCodeLinks';
 import EventSummary from '../parts/EventSummary';
 import RemoveButton from '../parts/RemoveButton';
@@ -29,6 +33,7 @@ export default function ReviewList({ event, review }) {
   const parent = useDraft(draft => draft.parent);
   const picking = useDraft(draft => draft.picking);
   const productsByGtin = useReference(reference => reference.productsByGtin);
+  const { data: comparison } = useComparison();
   const { toContents, toDetail } = useCodeLinks();
 
   const removable = row => ({
@@ -50,6 +55,7 @@ export default function ReviewList({ event, review }) {
       ),
     },
     ...reportSections(t, report, toDetail),
+    ...deliveryReviewSections(t, comparison),
     pickSection(picking, t('event.pickList')),
     unitSection(
       'containers',
@@ -57,7 +63,11 @@ export default function ReviewList({ event, review }) {
       containers,
       row => ({
         link: toContents(row),
-        footer: row.mayBeEmpty && <DeclareEmpty container={row} />,
+        footer: row.mayBeEmpty ? (
+          <DeclareEmpty container={row} />
+        ) : (
+          comparison && <DeclareMissing container={row} />
+        ),
       }),
     ),
     {
@@ -106,6 +116,7 @@ export default function ReviewList({ event, review }) {
               text={listChanges.join('\n')}
             />
           )}
+          {comparison && <DeliveryNotices comparison={comparison} />}
           {picking?.short && (
             <Notice tone="warning" title={t('review.short')} />
           )}

@@ -3,17 +3,21 @@ import { useTranslation } from 'react-i18next';
 import RadioGroup from '../../components/RadioGroup';
 import Strip from '../../components/Strip';
 import { useDraft } from '../../store';
+import Outstanding from '../deliveries/Outstanding';
 import ExpectedList from './ExpectedList';
 import ScannedList from './ScannedList';
 
-/** The scanned codes and, with a picking list, a switch to its expected lines. */
+/** The scanned codes and, with a picking list or a delivery, a switch to what is expected. */
 export default function ScanLists() {
   const { t } = useTranslation();
   const hasList = useDraft(draft => draft.picking !== null);
+  const hasDelivery = useDraft(draft => Boolean(draft.event?.deliveryId));
+  const expects = hasList || hasDelivery;
+  const Expected = hasList ? ExpectedList : Outstanding;
   const [shown, setShown] = useState('expected');
   return (
     <>
-      {hasList && (
+      {expects && (
         <Strip flush>
           <RadioGroup
             label={t('scan.show')}
@@ -26,7 +30,7 @@ export default function ScanLists() {
           />
         </Strip>
       )}
-      {hasList && shown === 'expected' ? <ExpectedList /> : <ScannedList />}
+      {expects && shown === 'expected' ? <Expected /> : <ScannedList />}
     </>
   );
 }
