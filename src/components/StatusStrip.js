@@ -17,10 +17,10 @@ export default function StatusStrip({ tone, title, text, onPress }) {
       <Line accessible style={styles.line} {...(onPress && { onPress })}>
         <Icon glyph={icon} color={ink} />
         <View style={styles.message}>
-          <Text variant="value" color={ink} numberOfLines={1}>
+          <Text variant="value" color={ink} numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="label" numberOfLines={onPress ? 1 : 2}>
+          <Text variant="label" numberOfLines={2}>
             {text}
           </Text>
         </View>

@@ -116,7 +116,7 @@ export default {
     pulling: 'Fetching the latest settings and stock…',
     skipPull: 'Start with the saved copy',
     otherFields: 'Further fields of a label',
-    lapsed: 'The rest of its label was not scanned in time',
+    lapsed: 'Part of a label only: scan all its barcodes, one after another',
     notAdded: '{{count, number}} scans not added',
     notAdded_one: '{{count, number}} scan not added',
     aimAtParent: 'Aim at the container’s label',

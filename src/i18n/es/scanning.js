@@ -123,7 +123,7 @@ export default {
     pulling: 'Obteniendo los últimos ajustes y el stock…',
     skipPull: 'Empezar con la copia guardada',
     otherFields: 'Otros campos de una etiqueta',
-    lapsed: 'El resto de su etiqueta no se escaneó a tiempo',
+    lapsed: 'Solo parte de una etiqueta: escanea todos sus códigos seguidos',
     notAdded: '{{count, number}} lecturas sin añadir',
     notAdded_one: '{{count, number}} lectura sin añadir',
     aimAtParent: 'Apunta a la etiqueta del contenedor',

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import StatusStrip from '../../components/StatusStrip';
+import { useDraft } from '../../store';
 import Question from '../parts/Question';
 import { onRead } from './onRead';
 
@@ -12,6 +13,8 @@ export default function NewsStrip({
   ...heading
 }) {
   const [isOpen, setOpen] = useState(false);
+  // iOS presents one modal at a time, and a question comes first.
+  const isAsking = useDraft(draft => draft.prompt !== null);
   useEffect(() => {
     if (!isOpen) {
       return undefined;
@@ -22,7 +25,7 @@ export default function NewsStrip({
   return (
     <>
       <StatusStrip text={text} onPress={() => setOpen(true)} {...heading} />
-      {isOpen && (
+      {isOpen && !isAsking && (
         <Question
           confirm={confirm}
           onCancel={() => setOpen(false)}
