@@ -33,6 +33,7 @@ const RARE_COUNTS = {
 const lineColumnsOf = (lines, products) => ({
   Product: ({ gtin }) =>
     gtin ? (products.get(gtin) ?? gtin) : 'Pallets and cases',
+  GTIN: line => line.gtin,
   Lot: line => line.lot,
   Expiry: line => line.expiry && <time>{line.expiry}</time>,
   ...Object.fromEntries(
