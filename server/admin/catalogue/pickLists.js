@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { chunksOf } from '../../../core/chunks.js';
 import { counted } from '../../../core/counted.js';
-import { listProducts } from '../../company/products.js';
+import { listProducts, ownersOf } from '../../company/products.js';
 import { invalid, notFound } from '../../errors.js';
 import { countAgain } from '../../pickLists/changes.js';
 import { startedListIds } from '../../pickLists/queries.js';
@@ -14,7 +14,6 @@ import {
   readHeading,
   readLine,
 } from './pickListValues.js';
-import { ownersOf } from './products.js';
 import { GTIN_COLUMN } from './titles.js';
 
 const COLUMNS = {
