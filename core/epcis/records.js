@@ -60,7 +60,8 @@ const stretchOf = (time, interruptions) =>
  *
  * own        the operation itself
  * unpacking  codes left a container without a disaggregation
- * emptying   a container turned up without contents, which nobody saw here
+ * emptying   a container turned up without contents, which nobody saw here.
+ *            `contentsStayAt` is the site that still has them in stock, if any
  * presence   an aggregation's parent was here before anything went into it
  */
 export function recordsOf({ event, steps, outcomes }, interruptions) {
@@ -81,14 +82,18 @@ export function recordsOf({ event, steps, outcomes }, interruptions) {
   const lastKind = steps[steps.length - 1]?.kind;
   const scans = event.allChildren ? event.codes.map(code => ({ code })) : [];
   for (const step of steps) {
-    const { listed, left, leftAt, broughtParent } = outcomes[step.position];
+    const { listed, left, leftAt, broughtParent, contentsStayAt } =
+      outcomes[step.position];
     const time = leftAt ?? step.time;
     const stretch = stretchOf(time, interruptions);
     let own;
     for (const { parentKey, keys } of left ?? []) {
       if (!unpacks) {
         const kind = parentKey === step.key ? 'emptying' : 'unpacking';
-        add(kind, stretch, parentKey, time, keys);
+        const record = add(kind, stretch, parentKey, time, keys);
+        if (kind === 'emptying' && contentsStayAt) {
+          record.contentsStayAt = contentsStayAt;
+        }
       } else if (parentKey !== event.parentKey) {
         own = add('own', stretch, parentKey, time, keys);
       }

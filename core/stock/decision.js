@@ -7,13 +7,14 @@ import { copyOf, handledElsewhereAt } from './entry.js';
  * `changes` are the new entries of the codes that it acts on; their contents
  * follow them. `outcome` is what the event's flags and records need:
  *
- * flags     the step's warnings
- * skipped   why it was impossible: 'destroyed', 'cycle' or 'too_deep'
- * listed    the key that the event's own record lists for it
- * left      `{ parentKey, keys }` for each container that codes came out of
- * contents  the codes that were destroyed inside the listed one
- * leftAt    when shipped goods left, if they had gone before Confirm
- * broughtParent  the event's parent was elsewhere until this step
+ * flags           the step's warnings
+ * skipped         why it was impossible: 'destroyed', 'cycle' or 'too_deep'
+ * listed          the key that the event's own record lists for it
+ * left            `{ parentKey, keys }` for each container that codes came out of
+ * contents        the codes that were destroyed inside the listed one
+ * leftAt          when shipped goods left, if they had gone before Confirm
+ * broughtParent   the event's parent was elsewhere until this step
+ * contentsStayAt  the site where what that parent held is still in stock
  */
 export class Decision {
   constructor(step, view) {

@@ -90,6 +90,10 @@ function bringParent({ key, event }, view, decision) {
     : view.isInbound(key, event.siteGln);
   const staying = keeps ? [] : view.childrenOf(key);
   decision.takeOut(key, staying);
+  const { state, siteGln } = view.get(key) ?? {};
+  if (staying.length > 0 && state === 'inStock' && !event.movesAtConfirm) {
+    decision.outcome.contentsStayAt = siteGln;
+  }
   if (staying.length > 0 && !wasAsked) {
     (decision.outcome.flags ??= []).push('contents_left');
   }

@@ -5,6 +5,11 @@ import { getEvent } from './eventTable.js';
 const affectedBy = ({ left = [], contents = [] }) =>
   contents.concat(...left.map(link => link.keys));
 
+function keysMovedBy({ key, event }, { listed, broughtParent } = {}) {
+  const other = broughtParent ? event.parentKey : listed;
+  return other && other !== key ? [key, other] : [key];
+}
+
 /** An event with its steps, the outcome of each, and what a replay has done to them. */
 export class DecidedEvent {
   constructor({ sites }, { outcomes = [], interruptions = {}, ...event }) {
@@ -28,19 +33,23 @@ export class DecidedEvent {
     this.affected = [];
   }
 
+  /** The steps that scan a code, or that move it for the sake of another. */
   stepsOn(key) {
     if (!this.stepsByKey) {
       this.stepsByKey = new Map();
       for (const step of this.steps) {
-        const others = this.stepsByKey.get(step.key) ?? [];
-        this.stepsByKey.set(step.key, [...others, step]);
+        for (const moved of keysMovedBy(step, this.outcomes[step.position])) {
+          const others = this.stepsByKey.get(moved) ?? [];
+          this.stepsByKey.set(moved, [...others, step]);
+        }
       }
     }
     return this.stepsByKey.get(key) ?? [];
   }
 
   /** Takes a step's first outcome, or one that differs from the stored one. */
-  revise({ key, position }, outcome, { codes }) {
+  revise(step, outcome, { codes }) {
+    const { key, position } = step;
     const { op, parentKey } = this.event;
     const earlier = this.outcomes[position];
     this.outcomes[position] = outcome;
@@ -49,17 +58,17 @@ export class DecidedEvent {
       return;
     }
     const { moved, containers, affected } = this;
-    // No other event can have met a code that is new.
-    const noteMoved = code => code.id && moved.push(code);
-    noteMoved(codes.get(key));
     if (parentKey) {
       containers.add(codes.get(parentKey));
     }
     for (const one of earlier ? [earlier, outcome] : [outcome]) {
       one.containers?.forEach(above => containers.add(codes.get(above)));
-      for (const other of [one.listed, one.broughtParent && parentKey]) {
-        if (other && other !== key) {
-          noteMoved(codes.get(other));
+      for (const code of keysMovedBy(step, one).map(other =>
+        codes.get(other),
+      )) {
+        // No other event can have met a code that is new.
+        if (code.id) {
+          moved.push(code);
         }
       }
       for (const code of affectedBy(one).map(other => codes.get(other))) {

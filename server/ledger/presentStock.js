@@ -108,6 +108,12 @@ async function widenViews(scope, { history, subject, arrivals }, changed) {
       }
     }
   }
+  for (const code of changed) {
+    const siteGln = history.entryAt(code.key, PRESENT)?.siteGln;
+    if (scope.sites.has(siteGln)) {
+      add(siteGln, code, null);
+    }
+  }
   for (const { key, time, siteGln } of arrivals) {
     const code = history.codes.get(key);
     // Contents are shown to the site where their container is when they follow it.
