@@ -26,7 +26,7 @@ export default function EventDetail() {
   const query = useQuery(`/events/${useParams().id}`);
   const placeName = usePlaceNames();
 
-  const detail = ({ flags, ...event }) => (
+  const detail = ({ report, flags, ...event }) => (
     <>
       {event.voided && (
         <p className="notice danger" role="status">
