@@ -10,6 +10,7 @@ import { phoneCountRoutes } from './counts/routes.js';
 import deliveries from './deliveries/deliveries.js';
 import diagnosticsRoutes from './diagnostics/routes.js';
 import epcisRoutes from './epcis/routes.js';
+import { phonesFirst } from './epcis/turns.js';
 import { replyToClientError } from './http/clientErrors.js';
 import { replyNotFound, replyWithError } from './http/errorReplies.js';
 import safeHeaders from './http/headers.js';
@@ -80,6 +81,7 @@ export function buildServer({
   return app
     .register(shutdown)
     .register(pacing)
+    .register(phonesFirst)
     .register(safeHeaders)
     .register(largeUploads)
     .register(jsonBody)
