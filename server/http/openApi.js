@@ -9,7 +9,10 @@ const SECURITY_SCHEMES = {
   operator: bearer('The access token from /enrol, /login or /refresh'),
   operatorSocket: { type: 'apiKey', in: 'query', name: 'token' },
   admin: bearer('The token from /admin/api/login'),
-  epcis: bearer('A read-only token from the console'),
+  epcis: bearer(
+    'A token from the console, for one partner or the whole company',
+  ),
+  partner: bearer('A token from the console for one partner'),
 };
 
 // The first match names the token that an address takes. A test holds every
@@ -17,6 +20,7 @@ const SECURITY_SCHEMES = {
 const ACCESS = [
   [/^\/(enrol|login|logout|refresh|health|openapi\.json|admin\/api\/login)$/],
   [/^\/admin\/api\//, 'admin'],
+  [/^\/epcis\/capture/, 'partner'],
   [/^\/epcis\//, 'epcis'],
   [/^\/ws$/, 'operatorSocket'],
   [/^\//, 'operator'],
