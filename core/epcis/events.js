@@ -113,11 +113,15 @@ export function basicsOf(terms, record, prefixes) {
 
 /** One of an event's records, with its `id` and `recordTime`, as an EPCIS 2.0 event. */
 export function epcisEventOf(event, record, prefixes) {
-  const { kind } = record;
+  const { kind, contentsStayAt } = record;
   const { op, siteGln, tzOffset } = event;
   const terms = IMPLIED_TERMS[kind] ?? OPERATIONS[op].epcis;
   return {
     ...basicsOf(terms, { ...record, siteGln, tzOffset }, prefixes),
+    ...(contentsStayAt && {
+      disposition: disaggregation.epcis.disposition,
+      bizLocation: { id: glnUri(contentsStayAt, prefixes) },
+    }),
     ...(kind === 'own'
       ? ownFieldsOf(event, record, prefixes)
       : { 'sct:impliedBy': `urn:uuid:${event.id}` }),

@@ -12,9 +12,13 @@ import {
 } from '../epcis/recordTable.js';
 
 /** The same for two records that say the same of the same goods. */
-const digestOf = ({ kind, time, parentKey, keys }) =>
+const digestOf = ({ kind, time, parentKey, contentsStayAt, keys }) =>
   createHash('sha256')
-    .update([kind, time, parentKey, keys.toSorted().join(' ')].join(' '))
+    .update(
+      [kind, time, parentKey, contentsStayAt, keys.toSorted().join(' ')].join(
+        ' ',
+      ),
+    )
     .digest('base64url');
 
 /**
