@@ -6,7 +6,7 @@ import { reasonText, subjectText } from '../../utils/scanMessages';
 import { showToast } from '../../utils/toast';
 
 /**
- * Reads labels outside an event. `take(reading)` returns the reason for which a
+ * Reads labels outside an event. `take(reading, read)` returns the reason for which a
  * valid label is of no use here, or nothing. The result says if it was taken.
  */
 export default function useReader(take) {
@@ -18,7 +18,9 @@ export default function useReader(take) {
     if (source === 'camera' && !isPresented(text, Date.now())) {
       return false;
     }
-    const reason = reading.ok ? take(reading) : reading.reason;
+    const reason = reading.ok
+      ? take(reading, { text, format, source })
+      : reading.reason;
     // A label's other barcodes are no fault of the operator's.
     if (reason && picture.length > 1) {
       return false;
