@@ -28,6 +28,7 @@ import Stock from './pages/Stock.js';
 import Totals from './pages/Totals.js';
 import Users from './pages/Users.js';
 import { useQuery } from './queries.js';
+import { refresh } from './refresh.js';
 
 const PAGES = [
   { path: '/events', title: 'Events', Component: Events },
@@ -88,7 +89,11 @@ export default function Console() {
         </div>
         <nav className="band sections">
           {PAGES.filter(page => page.title).map(({ path, title }) => (
-            <NavLink key={path} to={path}>
+            <NavLink
+              key={path}
+              to={path}
+              onClick={() => path === pathname && refresh()}
+            >
               {title}
             </NavLink>
           ))}
