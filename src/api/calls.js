@@ -38,6 +38,8 @@ export function sessionCalls(request) {
     holds: list('/holds'),
     products: list('/products', BULK_TIMEOUT_MS),
 
+    counts: () => request({ url: '/counts', expects: Array.isArray }),
+
     time: () => request({ url: '/health', expects: reply => reply.serverTime }),
 
     stock: (locationId, cursor, lastEventId) =>
@@ -54,10 +56,7 @@ export function sessionCalls(request) {
         url: '/events',
         headers: after(lastEventId),
         data,
-        timeout:
-          TIMEOUT_MS +
-          UPLOAD_MS_PER_CODE *
-            (data.codes.length + (data.report?.missing.length ?? 0)),
+        timeout: TIMEOUT_MS + UPLOAD_MS_PER_CODE * data.codes.length,
         expects: reply => reply.id === data.id && reply.status === 'synced',
       }),
 

@@ -2,9 +2,11 @@ import {
   epcUri,
   keyFromUri,
   MAX_CLOCK_LEAD_MS,
-  MAX_CODES_PER_EVENT,
   routeOf,
 } from '../../core/index.js';
+
+// The server works out a count's whole report itself.
+const REPORTED_KEYS = 1000;
 
 const iso = time => new Date(time).toISOString();
 
@@ -42,9 +44,11 @@ export function eventBody({ event, codes, report, device, prefixes }) {
     }),
     ...(report && {
       report: {
-        ...report,
-        missing: report.missing.slice(0, MAX_CODES_PER_EVENT),
-        extra: report.extra.slice(0, MAX_CODES_PER_EVENT),
+        expected: report.expected,
+        missingCount: report.missingCount,
+        extraCount: report.extraCount,
+        missing: report.missing.slice(0, REPORTED_KEYS),
+        extra: report.extra.slice(0, REPORTED_KEYS),
       },
     }),
     codes: codes.map(code => ({

@@ -1,13 +1,13 @@
 import moment from 'moment';
 import {
   applyEvent,
-  compareInventory,
   failure,
   keysOf,
   OPERATIONS,
   StockView,
 } from '../../core/index.js';
 import {
+  deleteMissing,
   insertCodes,
   insertEvent,
   insertFindings,
@@ -18,22 +18,18 @@ import { changesOnTop } from './localEvents.js';
 /** The part of the ledger that saves new events. */
 export function eventWrites({
   events,
-  stock,
-  siteGln,
+  counts,
   source,
+  meta,
   inOrder,
   commit,
   applyLocal,
 }) {
-  const inventoryOf = async ({ id }, codes, view) =>
-    compareInventory(
-      {
-        scannedKeys: codes.map(code => code.key),
-        unscannedKeys: await stock.unscannedKeys(id),
-        siteGln,
-      },
-      view,
-    );
+  async function reportOn(event, codes, view) {
+    const { report, others } = await counts.report(event, codes, view, source);
+    const facts = { eventCount: others.length + 1, stockAt: meta().lastSyncAt };
+    return { others, report: { ...report, ...facts } };
+  }
 
   /** Whether another local event has a step after this one's first. */
   async function overlapsOthers({ parent, codes, eventTime }) {
@@ -73,7 +69,7 @@ export function eventWrites({
 
   return {
     inventoryOf: (event, codes, view) =>
-      inOrder(() => inventoryOf(event, codes, view)),
+      inOrder(async () => (await reportOn(event, codes, view)).report),
 
     /** Makes a draft pending, with `edits` to its fields, in one transaction. */
     confirm: (event, codes, time, edits) =>
@@ -87,13 +83,12 @@ export function eventWrites({
         );
         let findings = [];
         if (OPERATIONS[event.op].onlyCounts) {
-          const { missing, extra, ...report } = await inventoryOf(
-            event,
-            codes,
-            view,
+          const { report, others } = await reportOn(event, codes, view);
+          const { missing, extra, ...totals } = report;
+          fields.report = totals;
+          findings = deleteMissing(others).concat(
+            insertFindings(event.id, { missing, extra }),
           );
-          fields.report = report;
-          findings = insertFindings(event.id, { missing, extra });
         }
         const saved = updateEvent(event.id, { ...edits, ...fields });
         await commit(changes, [saved, ...findings]);

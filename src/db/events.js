@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../core/index.js';
 import { whereEvents } from './eventFilters.js';
-import { replaceRows, statementsIn } from './sql.js';
+import { replaceRows, selectIn, statementsIn } from './sql.js';
 
 const JSON_FIELDS = [
   'parent',
@@ -100,6 +100,10 @@ export const insertFindings = (id, { missing, extra }) =>
       .concat(extra.map(key => [id, 'extra', key])),
   );
 
+/** What a count's earlier events had yet to find is of no use once it has gone on. */
+export const deleteMissing = ids =>
+  statementsIn(`DELETE FROM findings WHERE kind = 'missing' AND eventId`, ids);
+
 export function eventsTable(db) {
   const select = async (rest, params = []) =>
     (await db.query(`${SELECT_EVENTS} ${rest}`, params)).map(toEvent);
@@ -184,6 +188,16 @@ export function eventsTable(db) {
         rows.filter(row => row.kind === kind).map(row => row.key);
       return { ...report, missing: keys('missing'), extra: keys('extra') };
     },
+
+    /** The keys that any of these inventories found to be extra. */
+    extraKeys: async ids =>
+      (
+        await selectIn(
+          db,
+          `SELECT key FROM findings WHERE kind = 'extra' AND eventId`,
+          ids,
+        )
+      ).map(row => row.key),
 
     /** A number is never drawn twice, even if its draft is deleted. */
     async drawSequence(day) {

@@ -127,6 +127,7 @@ const MIGRATIONS = [
       'closesList TEXT',
       'deliveryId TEXT',
       'countId TEXT',
+      'countName TEXT',
       'countGtin TEXT',
       'totals TEXT',
       'voided TEXT',

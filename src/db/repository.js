@@ -1,3 +1,4 @@
+import { countQueries } from './counts.js';
 import { deliveryQueries } from './deliveries.js';
 import { eventsTable } from './events.js';
 import { openLedger } from './ledger.js';
@@ -15,16 +16,18 @@ export async function openRepository(db, { siteGln, onStockChange }) {
   await migrate(db);
   const events = eventsTable(db);
   const stock = stockQueries(db, siteGln);
+  const counts = countQueries({ db, events, stock, siteGln });
   return {
     events,
     stock,
+    counts,
     deliveries: deliveryQueries(db),
     pastEvents: pastEvents(db),
     reference: referenceTable(db),
     ledger: await openLedger({
       db,
       events,
-      stock,
+      counts,
       siteGln,
       onChange: onStockChange,
     }),

@@ -82,15 +82,13 @@ export function stockQueries(db, siteGln) {
     children: key =>
       rows('FROM stock s WHERE s.parentKey = ? ORDER BY s.key', [key]),
 
-    /** Keys in stock that are not among an event's codes. */
-    unscannedKeys: async eventId =>
-      (
-        await db.query(
-          `SELECT key FROM stock s WHERE state = 'inStock' AND NOT EXISTS
-            (SELECT 1 FROM codes c WHERE c.eventId = ? AND c.key = s.key)`,
-          [eventId],
-        )
-      ).map(row => row.key),
+    /** `{ key, parentKey }` of what has been in stock since before a time, and is not among an event's codes. */
+    unscanned: (eventId, time) =>
+      db.query(
+        `SELECT key, parentKey FROM stock s WHERE state = 'inStock' AND NOT EXISTS
+          (SELECT 1 FROM codes c WHERE c.eventId = ? AND c.key = s.key) AND updatedAt < ?`,
+        [eventId, time],
+      ),
 
     /** Keys in stock that Caps Lock or a Y/Z swap could turn into these. */
     lookalikes: async keys =>

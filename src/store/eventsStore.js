@@ -65,6 +65,15 @@ export function createEventsStore(app) {
       };
     },
 
+    /** The recent counts that this phone has confirmed an inventory of. */
+    async ownCounts() {
+      const { counts, now } = app.workspace();
+      return counts.recent(now());
+    },
+
+    /** Those that the server knows at this site. It fails offline. */
+    siteCounts: async () => app.workspace().api.counts(),
+
     async deleteDraft(id) {
       await app.workspace().events.deleteDraft(id);
       await get().refresh();

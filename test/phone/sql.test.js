@@ -24,7 +24,7 @@ const keysIn = rows => rows.map(row => row.key);
 /** The names of the repository's methods that have not been called yet. */
 function watchCalls(workspace) {
   const uncalled = new Set();
-  for (const part of ['events', 'stock', 'ledger']) {
+  for (const part of ['events', 'stock', 'counts', 'ledger']) {
     for (const [name, method] of Object.entries(workspace[part])) {
       uncalled.add(`${part}.${name}`);
       workspace[part][name] = (...args) => {
@@ -80,7 +80,11 @@ for (const platform of ['android', 'ios']) {
 
     test('a full receipt is stored offline, and syncs', async () => {
       phone.online = false;
-      const { id } = await perform(phone, 'receipt', UNITS);
+      const { id } = await perform(
+        phone,
+        'receipt',
+        UNITS.map(key => `${key}\u001d`),
+      );
       await perform(phone, 'receipt', [`${GLOVES}\u001d10Lot7\u001d17991200`]);
       assert.equal(phone.events.pendingCount, 2);
       const { codes, docNumber } = await phone.events.detail(id);
@@ -178,6 +182,8 @@ for (const platform of ['android', 'ios']) {
       const { report } = await phone.events.detail(id);
       assert.deepEqual(report.missing.sort(), expected.missing.sort());
       assert.deepEqual(report.extra, [item('stray')]);
+      const [count] = await phone.events.ownCounts();
+      assert.deepEqual([count.id, count.codeCount], [id, 3]);
     });
 
     test('a rejected event is edited and sent again', async () => {

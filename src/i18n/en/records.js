@@ -25,7 +25,21 @@ export default {
     too_deep: 'Nested too deep',
     future_time: 'Dated in the future: check the phone’s clock',
   },
+  count: {
+    label: 'Count',
+    new: 'A new count',
+    named: 'A count with a name',
+    name: 'Name of the count',
+    nameHelp:
+      'Colleagues join it, offline too, by typing the same name today and choosing the same goods.',
+    covers: 'Goods to count',
+    everything: 'Everything',
+  },
   report: {
+    events: 'This covers the count’s {{events, number}} events on this phone.',
+    stockAt: 'Stock is as of {{time}}.',
+    continued: 'The count went on: its last event lists what is missing.',
+    ownScans: 'Colleagues’ scans are only in the console’s report.',
     agrees: 'The count matches stock',
     differs: 'The count differs from stock',
     totals:

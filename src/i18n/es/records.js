@@ -25,7 +25,23 @@ export default {
     too_deep: 'Demasiados niveles de anidación',
     future_time: 'Tiene fecha futura: revisa el reloj del teléfono',
   },
+  count: {
+    label: 'Recuento',
+    new: 'Un recuento nuevo',
+    named: 'Un recuento con nombre',
+    name: 'Nombre del recuento',
+    nameHelp:
+      'Tus compañeros se unen, también sin conexión, si hoy escriben el mismo nombre y eligen la misma mercancía.',
+    covers: 'Mercancía que se cuenta',
+    everything: 'Todo',
+  },
   report: {
+    events:
+      'Incluye los {{events, number}} eventos del recuento en este teléfono.',
+    stockAt: 'El stock es el del {{time}}.',
+    continued: 'El recuento continuó: su último evento indica lo que falta.',
+    ownScans:
+      'Lo que escanean tus compañeros solo está en el informe de la consola.',
     agrees: 'El recuento coincide con el stock',
     differs: 'El recuento no coincide con el stock',
     totals:

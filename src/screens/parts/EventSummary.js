@@ -7,6 +7,7 @@ import { useReference } from '../../store';
 import { eventFacts } from '../../utils/eventFacts';
 import { formatReason } from '../../utils/format';
 import usePlaceName from '../hooks/usePlaceName';
+import useProductName from '../hooks/useProductName';
 
 /** An event's summary card, with all its fields. `more` are further facts. */
 export default function EventSummary({ event, parentLink, more = [] }) {
@@ -14,6 +15,7 @@ export default function EventSummary({ event, parentLink, more = [] }) {
   const { op, counterpartGln, parentKey } = event;
   const { counterpart } = OPERATIONS[op];
   const counterpartName = usePlaceName(counterpartGln);
+  const countedProduct = useProductName(event.countGtin);
   const listName = useReference(
     ({ pickLists }) =>
       pickLists.find(({ id }) => id === event.pickListId)?.name,
@@ -38,6 +40,16 @@ export default function EventSummary({ event, parentLink, more = [] }) {
           {
             label: t('preparation.orderNumber'),
             value: event.orderNumber,
+            wide: true,
+          },
+          {
+            label: t('count.label'),
+            value: event.countName?.trim(),
+            wide: true,
+          },
+          {
+            label: t('count.covers'),
+            value: countedProduct ?? event.countGtin,
             wide: true,
           },
           { label: t('event.pickList'), value: listName, wide: true },
