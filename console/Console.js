@@ -21,6 +21,8 @@ import Labels from './pages/Labels.js';
 import Locations from './pages/Locations.js';
 import Lots from './pages/Lots.js';
 import PackingList from './pages/PackingList.js';
+import Partners from './pages/Partners.js';
+import PickList from './pages/PickList.js';
 import PickLists from './pages/PickLists.js';
 import Products from './pages/Products.js';
 import Settings from './pages/Settings.js';
@@ -46,7 +48,9 @@ const PAGES = [
   { path: '/picking', title: 'Picking lists', Component: PickLists },
   { path: '/labels', title: 'Labels', Component: Labels },
   { path: '/labels/:id', Component: LabelBatch },
+  { path: '/picking/:id', Component: PickList },
   { path: '/products', title: 'Products', Component: Products },
+  { path: '/partners', title: 'Partners', Component: Partners },
   { path: '/locations', title: 'Locations', Component: Locations },
   { path: '/users', title: 'Users', Component: Users },
   { path: '/invitations', title: 'Invitations', Component: Invitations },

@@ -21,5 +21,8 @@ export const FLAGS = {
   too_deep: 'Nested too deep',
   on_hold: 'On hold',
   already_held: 'Not taken from the file',
+  over_pick: 'Over its list',
+  list_closed: 'List was closed',
+  other_counterpart: 'Not its list’s counterpart',
   future_time: 'Clock ahead',
 };

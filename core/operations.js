@@ -28,7 +28,11 @@ export const OPERATIONS = {
   receipt: {
     prefix: 'RCV',
     counterpart: 'sourceGln',
-    fields: { counterpart: 'required', pickList: 'optional' },
+    fields: {
+      counterpart: 'required',
+      delivery: 'optional',
+      pickList: 'optional',
+    },
     effect: 'receive',
     bringsIntoStock: true,
     refusesDestroyed: true,

@@ -2,6 +2,7 @@ import { Link, useParams } from 'react-router';
 import { OPERATIONS } from '../../core/operations.js';
 import CodeLink from '../components/CodeLink.js';
 import CodeTable from '../components/CodeTable.js';
+import EventPick from '../components/EventPick.js';
 import Facts from '../components/Facts.js';
 import FlaggedCodes from '../components/FlaggedCodes.js';
 import Loaded from '../components/Loaded.js';
@@ -61,6 +62,7 @@ export default function EventDetail() {
       {flags.map(flag => (
         <FlaggedCodes key={flag.flag} eventId={event.id} {...flag} />
       ))}
+      <EventPick eventId={event.id} />
       <Section title={`Scanned codes: ${event.codeCount}`}>
         <CodeTable
           rows={event.codes}

@@ -1,5 +1,6 @@
 import { checkDelivery } from '../deliveries/counts.js';
 import { flagHeld } from '../lots/flagHeld.js';
+import { countPick } from '../pickLists/countPick.js';
 import { readDecided } from './decidedEvent.js';
 import { reviewFlags } from './flags.js';
 import { raiseVersion } from './scope.js';
@@ -10,7 +11,7 @@ import { raiseVersion } from './scope.js';
  * `async (scope, decided, { flags, checkAgain })`: it may add to `flags`, and
  * have other events checked by their ids.
  */
-export const EVENT_CHECKS = [flagHeld, checkDelivery];
+export const EVENT_CHECKS = [flagHeld, checkDelivery, countPick];
 
 /** Runs the checks on stored events, after a change to something that they read. */
 export async function checkEventsAgain(scope, ids) {
