@@ -32,7 +32,7 @@ import Users from './pages/Users.js';
 import { useQuery } from './queries.js';
 import { refresh } from './refresh.js';
 
-const PAGES = [
+const GOODS = [
   { path: '/events', title: 'Events', Component: Events },
   { path: '/events/:id', Component: EventDetail },
   { path: '/events/:id/packing-list', Component: PackingList },
@@ -46,9 +46,12 @@ const PAGES = [
   { path: '/deliveries/:id', Component: Delivery },
   { path: '/deliveries/files/:id', Component: DeliveryFile },
   { path: '/picking', title: 'Picking lists', Component: PickLists },
+  { path: '/picking/:id', Component: PickList },
   { path: '/labels', title: 'Labels', Component: Labels },
   { path: '/labels/:id', Component: LabelBatch },
-  { path: '/picking/:id', Component: PickList },
+];
+
+const COMPANY = [
   { path: '/products', title: 'Products', Component: Products },
   { path: '/partners', title: 'Partners', Component: Partners },
   { path: '/locations', title: 'Locations', Component: Locations },
@@ -71,6 +74,19 @@ export default function Console() {
       ?.scrollIntoView({ inline: 'center', block: 'nearest' });
   }, [pathname, me.data]);
 
+  const linksTo = pages =>
+    pages
+      .filter(page => page.title)
+      .map(({ path, title }) => (
+        <NavLink
+          key={path}
+          to={path}
+          onClick={() => path === pathname && refresh()}
+        >
+          {title}
+        </NavLink>
+      ));
+
   if (!me.data) {
     return (
       <main className="band">
@@ -92,20 +108,13 @@ export default function Console() {
           </Button>
         </div>
         <nav className="band sections">
-          {PAGES.filter(page => page.title).map(({ path, title }) => (
-            <NavLink
-              key={path}
-              to={path}
-              onClick={() => path === pathname && refresh()}
-            >
-              {title}
-            </NavLink>
-          ))}
+          <div>{linksTo(GOODS)}</div>
+          <div>{linksTo(COMPANY)}</div>
         </nav>
       </header>
       <main className="band stack">
         <Routes>
-          {PAGES.map(({ path, Component }) => (
+          {[...GOODS, ...COMPANY].map(({ path, Component }) => (
             <Route key={path} path={path} Component={Component} />
           ))}
           <Route path="*" element={<Navigate to="/events" replace />} />
