@@ -7,17 +7,32 @@ import {
   SqliteDialect,
   SqliteDriver,
 } from 'kysely';
+import { LRUCache } from 'lru-cache';
 
 const BUSY_TIMEOUT_MS = 10000;
 const WATCH_INTERVAL_MS = 500;
+const CACHED_SQL_LENGTH = 500000;
 
 export const sqliteFile = dataDir => join(dataDir, 'sct.sqlite');
+
+// Kysely prepares each statement anew, which is a sixth of a small event's time.
+function reusingStatements(database) {
+  const statements = new LRUCache({
+    maxSize: CACHED_SQL_LENGTH,
+    sizeCalculation: (statement, sql) => sql.length,
+    memoMethod: sql => database.prepare(sql),
+  });
+  return {
+    prepare: sql => statements.memo(sql),
+    close: () => database.close(),
+  };
+}
 
 // A deferred transaction that reads and then writes fails at once, without
 // waiting, if another process wrote in between.
 class ImmediateDriver extends SqliteDriver {
   constructor({ database }) {
-    super({ database });
+    super({ database: reusingStatements(database) });
     this.database = database;
   }
 
@@ -92,6 +107,8 @@ export function connectSqlite(dataDir) {
   database.pragma('journal_mode = WAL');
   // The default in WAL mode does not sync at commit.
   database.pragma('synchronous = FULL');
+  // 64 MiB. An event that dirties more pages than the cache holds writes them twice.
+  database.pragma('cache_size = -65536');
   return {
     kyselyDialect: new EmbeddedDialect(database),
     channel: watchingChannel(database),

@@ -1,14 +1,10 @@
+import { sql } from 'kysely';
 import { copyOf, OPERATIONS, partsOf } from '../../core/index.js';
 import { entryBefore, PRESENT, samePlace } from './history.js';
-import { Rows } from './json.js';
+import { Rows, selectArrays } from './json.js';
 import { moveSomeContents, queueContents } from './moveContents.js';
 import { addToSite, logChanges, showToSite } from './siteViews.js';
-import {
-  countInTotals,
-  LABEL_COLUMNS,
-  labelValuesOf,
-  readStock,
-} from './stockTable.js';
+import { countInTotals, LABEL_COLUMNS, labelValuesOf } from './stockTable.js';
 
 const SHARED = [
   'parent_key',
@@ -74,9 +70,14 @@ export async function writeStock(scope, history, changed) {
 
   const fresh = Array.from(history.codes.values()).filter(code => !code.id);
   if (fresh.length > 0) {
+    const { lastId } = await scope.db
+      .selectFrom('stock')
+      .select(({ fn }) => fn.max('id').as('lastId'))
+      .executeTakeFirstOrThrow();
     await rowsOf(scope, history, fresh, [...TIMES, 'key']).insert(scope);
-    const keys = fresh.map(code => code.key);
-    for (const { key, id } of await readStock(scope, keys, ['key', 'id'])) {
+    // Adding '' keeps the database from reading all the tenant's keys instead.
+    const added = sql`from stock where id > ${lastId ?? 0} and tenant_id || '' = ${scope.tenantId}`;
+    for (const [key, id] of await selectArrays(scope, sql`key, id`, added)) {
       history.codes.get(key).id = id;
     }
   }
