@@ -38,8 +38,11 @@
 }
 @media (min-width: 1100px) {
   .sections {
-    flex-wrap: wrap;
+    flex-direction: column;
   }
+}
+.sections div {
+  display: flex;
 }
 .sections a {
   display: flex;
