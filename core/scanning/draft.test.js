@@ -1,5 +1,12 @@
-import { DESTROYED, item, sscc, stocked, TEA } from '../testing/goods.js';
-import { draftOf, rowIn, scan } from '../testing/scanning.js';
+import {
+  DESTROYED,
+  item,
+  SHIPPED,
+  sscc,
+  stocked,
+  TEA,
+} from '../testing/goods.js';
+import { draftOf, NOW, rowIn, scan } from '../testing/scanning.js';
 
 const [A, B] = ['A', 'B'].map(serial => item(serial));
 const [PALLET, CASE] = [1, 2].map(sscc);
@@ -67,6 +74,26 @@ describe('checked again after stock has changed, a row', () => {
   test('cannot be packed once it holds the parent', () => {
     const fields = { stock: stocked([PALLET, CASE]), parentKey: CASE };
     expect(problemOf('aggregation', PALLET, fields)).toBe('cycle');
+  });
+
+  test('is not held, nor warned of, for what a colleague did after its scan', () => {
+    const later = { updatedAt: NOW + 1 };
+    const draft = draftOf('aggregation', {
+      stock: [
+        ...stocked([PALLET, CASE], later),
+        ...stocked(A, { ...DESTROYED, ...later }),
+      ],
+      parentKey: CASE,
+      codes: [{ key: PALLET }, { key: A }],
+    });
+    const sound = { problem: undefined, warnings: [] };
+    expect(draft.rows).toMatchObject([sound, sound]);
+  });
+
+  test('of a shipment warns that a colleague has shipped it meanwhile', () => {
+    const stock = stocked(A, { ...SHIPPED, updatedAt: NOW + 1 });
+    const draft = draftOf('shipment', { stock, codes: [{ key: A }] });
+    expect(rowIn(draft, A).warnings).toEqual(['not_in_stock']);
   });
 
   test('of an edited event is not held by a later destruction', () => {

@@ -4,10 +4,12 @@ import { heldGoods } from '../holds.js';
 import { OPERATIONS } from '../operations.js';
 import {
   expiredInside,
+  isDestroyed,
   nestingObstacle,
   warningsFor,
 } from '../stock/checks.js';
 import { contentsOf, levelOf } from '../stock/contents.js';
+import { STEP_FUNCTIONS } from '../stock/stepFunctions.js';
 import { labelledContents } from './tally.js';
 
 // Midnight falls on a quarter of an hour in every time zone.
@@ -44,25 +46,33 @@ export function holdAgainst(code, draft) {
     : undefined;
 }
 
-/** An edit keeps the event's times, so what happened later is no obstacle. */
-export const movedSince = (key, { event, view }) =>
-  Boolean(event.eventTime) && view.get(key)?.updatedAt > event.eventTime;
+/** A scan counts from when it was made, so what a colleague did afterwards is no obstacle to it. */
+export function movedSince({ key, scannedAt }, { event, view }) {
+  const eventTime = event.eventTime ?? Infinity;
+  const time = event.movesAtConfirm
+    ? eventTime
+    : Math.min(scannedAt, eventTime);
+  return view.get(key)?.updatedAt > time;
+}
 
-export const isRefusedAsDestroyed = (key, draft) =>
+export const isRefusedAsDestroyed = (code, draft) =>
   Boolean(OPERATIONS[draft.event.op].refusesDestroyed) &&
-  draft.view.get(key)?.state === 'destroyed' &&
-  !movedSince(key, draft);
+  isDestroyed(code.key, draft.view) &&
+  !movedSince(code, draft);
 
 /** Why a row that was accepted can no longer be confirmed. */
-function problemWith(key, draft) {
+function problemWith(code, draft) {
   const { event, view, codes } = draft;
+  const { key, scannedAt } = code;
   // An edit that has removed every code does nothing to its parent.
   const doesNothing = Boolean(event.eventTime) && codes.size === 0;
-  if (!doesNothing && isRefusedAsDestroyed(key, draft)) {
+  if (!doesNothing && isRefusedAsDestroyed(code, draft)) {
     return 'destroyed';
   }
-  // The server judges an edit, since only it knows the links of that time.
-  return key === event.parentKey || event.eventTime
+  // Only the server knows the links of an earlier time.
+  const isPast =
+    event.eventTime || movedSince({ key: event.parentKey, scannedAt }, draft);
+  return key === event.parentKey || isPast
     ? undefined
     : nestingObstacle(key, event, view);
 }
@@ -71,20 +81,29 @@ function problemWith(key, draft) {
 const stateOf = (key, { event, view }) =>
   view.isInbound(key, event.siteGln) ? 'inbound' : view.get(key)?.state;
 
+/** A container answers for its contents, and stock as it is now says nothing of an earlier step. */
+function isPlaceInQuestion(code, draft) {
+  const { op } = draft.event;
+  return !(
+    (draft.containerOf(code.key) && !OPERATIONS[op].unpacks) ||
+    draft.comesWithParent(code.key) ||
+    (movedSince(code, draft) && !STEP_FUNCTIONS[OPERATIONS[op].effect].confirm)
+  );
+}
+
 /** A code with all that a screen shows about it. */
 export function rowOf(code, draft, asParent = false) {
   const { view } = draft;
   const { key } = code;
   const event = asParent ? { ...draft.event, parentKey: key } : draft.event;
-  const { onlyCounts, packs, unpacks } = OPERATIONS[event.op];
+  const { onlyCounts, packs } = OPERATIONS[event.op];
   const isParent = key === event.parentKey;
   const entry = view.get(key);
   const insideKey = draft.containerOf(key);
   const day = dayOfScan(code);
   const warnings = warningsFor(code, event, view, {
     day,
-    // Its container answers for where it is.
-    anywhere: (insideKey && !unpacks) || draft.comesWithParent(key),
+    anywhere: !isPlaceInQuestion(code, draft),
   });
   const forbidding = holdAgainst(code, draft);
   const hold = forbidding ?? holdOn(code, draft);
@@ -122,6 +141,6 @@ export function rowOf(code, draft, asParent = false) {
     expiredKey: warns('expired') && expiredInside(key, event, view, day),
     recorded: warns('label_differs') && entry,
     hold,
-    problem: forbidding ? 'on_hold' : problemWith(key, draft),
+    problem: forbidding ? 'on_hold' : problemWith(code, draft),
   };
 }

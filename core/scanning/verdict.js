@@ -94,11 +94,15 @@ function duplicate({ key }, draft) {
   return insideKey && refuse('already_inside', { insideKey });
 }
 
-const destroyed = ({ key }, draft) =>
-  isRefusedAsDestroyed(key, draft) && refuse('destroyed');
+const destroyed = (code, draft) =>
+  isRefusedAsDestroyed(code, draft) && refuse('destroyed');
 
-const moved = ({ key }, draft) =>
-  movedSince(key, draft) && !draft.ownKeys.has(key) && refuse('moved_since');
+/** An edit keeps the event's time. */
+const moved = (code, draft) =>
+  Boolean(draft.event.eventTime) &&
+  movedSince(code, draft) &&
+  !draft.ownKeys.has(code.key) &&
+  refuse('moved_since');
 
 function held(code, draft) {
   const hold = holdAgainst(code, draft);

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { space, useColors } from '../theme';
 import { ChevronRight } from '../theme/icons';
 import { TONES } from '../theme/tones';
+import useRoom from '../theme/useRoom';
 import Bar from './Bar';
 import Icon from './Icon';
 import Text from './Text';
@@ -11,6 +12,7 @@ import Touchable from './Touchable';
 export default function StatusStrip({ tone, title, text, onPress }) {
   const colors = useColors();
   const { icon, text: ink, tint } = TONES[tone];
+  const { short } = useRoom();
   const Line = onPress ? Touchable : View;
   return (
     <Bar aria-live="polite" style={{ backgroundColor: colors[tint] }}>
@@ -20,9 +22,11 @@ export default function StatusStrip({ tone, title, text, onPress }) {
           <Text variant="value" color={ink} numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="label" numberOfLines={2}>
-            {text}
-          </Text>
+          {!(short && onPress) && (
+            <Text variant="label" numberOfLines={2}>
+              {text}
+            </Text>
+          )}
         </View>
         {onPress && <Icon glyph={ChevronRight} color={ink} />}
       </Line>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDraft } from '../../store';
 import Scanner from '../parts/Scanner';
 import ListChanges from './ListChanges';
@@ -18,7 +18,7 @@ export default function Reader() {
   const [showsNews, setShowsNews] = useState(false);
   return (
     <>
-      <View>
+      <View style={styles.scanner}>
         <Scanner
           keepAwake
           caption={needsParent ? t('scan.aimAtParent') : t('scanner.aim')}
@@ -35,3 +35,8 @@ export default function Reader() {
     </>
   );
 }
+
+// An enlarged viewfinder gives way, rather than push Finish off the screen.
+const styles = StyleSheet.create({
+  scanner: { flexShrink: 1, overflow: 'hidden' },
+});
