@@ -6,7 +6,12 @@ export { JOIN_WINDOW_MS } from './joiner.js';
 export { textOf, withLabelFacts } from './labelFacts.js';
 export { nearMatchesAmong, swapYZ } from './nearMatch.js';
 export * from './preparation.js';
-export { confirmedFields, firstScanOf, reviewOf } from './review.js';
+export {
+  confirmedFields,
+  continuedFields,
+  firstScanOf,
+  reviewOf,
+} from './review.js';
 export { createSight } from './sight.js';
 export { lineIndex, Tally } from './tally.js';
 export { isAccepted, mostSerious, refuse } from './verdict.js';

@@ -19,6 +19,7 @@ function mayBeEmpty(row, { event, view, notes }) {
  */
 export function reviewOf(draft) {
   const { event, parentRow, tally } = draft;
+  const { packs, onlyCounts } = OPERATIONS[event.op];
   const rows = parentRow ? [parentRow, ...draft.rows] : draft.rows;
   return {
     problems: rows.filter(row => row.problem),
@@ -32,7 +33,7 @@ export function reviewOf(draft) {
           row.mayBeEmpty ||
           ((row.contents || row.contentCount) && row.warnings.length === 0),
       ),
-    offersPackNext: !event.eventTime && Boolean(OPERATIONS[event.op].packs),
+    offersNext: !event.eventTime && Boolean(packs || onlyCounts),
     products: Array.from(tally.products, ([gtin, count]) => ({
       gtin,
       count,
@@ -62,3 +63,11 @@ export function confirmedFields(draft) {
     ...(picking && { pickLines: picking.lines }),
   };
 }
+
+/** What the event that follows a saved one takes over: an inventory's is part of the same count. */
+export const continuedFields = ({ op, id, docNumber, ...saved }) =>
+  OPERATIONS[op].onlyCounts && {
+    countId: saved.countId ?? id,
+    countName: saved.countId ? saved.countName : docNumber,
+    countGtin: saved.countGtin ?? null,
+  };

@@ -230,6 +230,7 @@ export default {
     overTitle: 'Confirm an over pick?',
     confirmAnyway: 'Confirm anyway',
     confirm: 'Confirm',
+    countNext: 'Confirm and continue',
     packNext: 'Confirm and pack next',
     saved: 'Event saved',
     final: 'Destroyed codes can never be used again.',

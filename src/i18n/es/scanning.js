@@ -238,6 +238,7 @@ export default {
     overTitle: '¿Confirmar un picking con exceso?',
     confirmAnyway: 'Confirmar de todos modos',
     confirm: 'Confirmar',
+    countNext: 'Confirmar y continuar',
     packNext: 'Confirmar y embalar otro',
     saved: 'Evento guardado',
     final: 'Los códigos destruidos no podrán volver a usarse.',

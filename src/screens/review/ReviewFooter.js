@@ -14,18 +14,18 @@ export default function ReviewFooter({ event, review }) {
   const navigation = useNavigation();
   const picking = useDraft(draft => draft.picking);
   const obstacle = useDraft(draft => draft.finishObstacle);
-  // `{ packNext }` while a short or over pick waits for the operator's word.
+  // `{ continues }` while a short or over pick waits for the operator's word.
   const [question, setQuestion] = useState(null);
 
-  const [save, busy] = useAction(async ({ packNext, fields }) => {
+  const [save, busy] = useAction(async ({ continues, fields }) => {
     setQuestion(null);
-    const { confirm, confirmAndPackNext } = useDraft.getState();
-    const saved = await (packNext
-      ? confirmAndPackNext(fields)
+    const { confirm, confirmAndContinue } = useDraft.getState();
+    const saved = await (continues
+      ? confirmAndContinue(fields)
       : confirm(fields));
     if (saved) {
       showToast('success', t('review.saved'), { text: saved.docNumber });
-      navigation.popTo(packNext ? 'Scan' : 'Home');
+      navigation.popTo(continues ? 'Scan' : 'Home');
     }
   });
   const ask = picking && !picking.exact ? setQuestion : save;
@@ -42,7 +42,7 @@ export default function ReviewFooter({ event, review }) {
         label: event.eventTime ? t('event.retry') : t('review.confirm'),
         disabled,
         busy,
-        onPress: () => ask({ packNext: false }),
+        onPress: () => ask({ continues: false }),
       }}
     >
       {obstacle && (
@@ -50,12 +50,12 @@ export default function ReviewFooter({ event, review }) {
           {t(`error.${obstacle}`)}
         </Text>
       )}
-      {review.offersPackNext && (
+      {review.offersNext && (
         <Button
           kind="outline"
-          label={t('review.packNext')}
+          label={review.report ? t('review.countNext') : t('review.packNext')}
           disabled={disabled || busy}
-          onPress={() => ask({ packNext: true })}
+          onPress={() => ask({ continues: true })}
         />
       )}
       {question && (

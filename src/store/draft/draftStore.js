@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { failure, withPickLine } from '../../../core/index.js';
+import { continuedFields, failure, withPickLine } from '../../../core/index.js';
 import { isEditable } from '../eventsStore.js';
 import { confirmDraft, review, unpackBeforeScan } from './confirming.js';
 import { createDraftQueue } from './draftQueue.js';
@@ -236,9 +236,11 @@ export function createDraftStore(app) {
     /** Resolves to the saved event, with any further `fields`. The store is then empty. */
     confirm: fields => confirm(fields),
 
-    /** Goes straight to the next parent, with no wait for a pull. */
-    confirmAndPackNext: fields =>
-      confirm(fields, saved => start(saved.op, { ready: true })),
+    /** Goes straight to the next parent, or on with the count, with no wait for a pull. */
+    confirmAndContinue: fields =>
+      confirm(fields, saved =>
+        start(saved.op, { fields: continuedFields(saved), ready: true }),
+      ),
   }));
 
   app.useReference.subscribe((reference, last) => {
