@@ -5,8 +5,8 @@ import { keysOf } from '../stock/index.js';
 import { Intake } from './intake.js';
 import { changesBetween, fieldsFrom, listTerms } from './listChanges.js';
 import { preparationProblems } from './preparation.js';
-import { rowOf } from './row.js';
-import { lineIndex, Tally } from './tally.js';
+import { movedSince } from './row.js';
+import { Summary } from './summary.js';
 
 /** No row depends on these, so typing one costs the same in a long draft. */
 const PLAIN_FIELDS = [
@@ -82,11 +82,12 @@ export class Draft {
 
   /** A pallet that is topped up still holds them, and a tote that came back does not. */
   get asksAboutContents() {
-    const { parentKey, siteGln, keepContents, eventTime } = this.event;
+    const { parent, parentKey, siteGln, keepContents, eventTime } = this.event;
     return (
       this.showsContents &&
       typeof keepContents !== 'boolean' &&
       !this.view.isInStock(parentKey, siteGln) &&
+      !movedSince(parent, this) &&
       !eventTime
     );
   }
@@ -119,42 +120,24 @@ export class Draft {
       .flatMap(child => this.codes.get(child) ?? this.scannedInside(child));
   }
 
-  emptyTally() {
-    this.derived.lineOf ??= lineIndex(this.pickLines, this.reference.products);
-    return new Tally(this.view, this.derived.lineOf, this.codes);
-  }
-
   get tally() {
-    const { allChildren, parentKey } = this.event;
-    return (this.derived.tally ??= allChildren
-      ? this.emptyTally().addContents(parentKey, 1)
-      : this.emptyTally().addScanned());
-  }
-
-  /** What scanning a code would add to the event. */
-  measure(code) {
-    const tally = this.emptyTally();
-    this.scannedInside(code.key).forEach(inner => tally.add(inner, -1));
-    return tally.add(code, 1);
+    return this.summary.tally;
   }
 
   /** Newest first, as `rowOf` describes them. */
   get rows() {
-    const { derived } = this;
-    const added = derived.rows
-      ? derived.added
-      : Array.from(this.codes.values());
-    if (!derived.rows || added.length > 0) {
-      const rows = added.map(code => rowOf(code, this)).reverse();
-      derived.rows = rows.concat(derived.rows ?? []);
-      derived.added = [];
-    }
-    return derived.rows;
+    return this.summary.rows;
   }
 
   get parentRow() {
-    const { parent } = this.event;
-    return parent ? (this.derived.parentRow ??= rowOf(parent, this)) : null;
+    return this.summary.parentRow;
+  }
+
+  /** What scanning a code would add to the event. */
+  measure(code) {
+    const tally = this.summary.emptyTally();
+    this.scannedInside(code.key).forEach(inner => tally.add(inner, -1));
+    return tally.add(code, 1);
   }
 
   /** Expected against scanned, or null for an event with no list. */
@@ -215,7 +198,7 @@ export class Draft {
 
   /** Rows and totals are worked out again when they are next asked for. */
   recount() {
-    this.derived = { added: [] };
+    this.summary = new Summary(this);
   }
 
   setEvent(event) {
@@ -289,13 +272,9 @@ export class Draft {
     if (isNested || isPutBack) {
       this.recount();
     } else if (old) {
-      this.tally.add(old, -1).add(code, 1);
-      this.derived.rows = this.rows.map(row =>
-        row.key === key ? rowOf(code, this) : row,
-      );
+      this.summary.replace(old, code);
     } else {
-      this.tally.add(code, 1);
-      this.derived.added.push(code);
+      this.summary.add(code);
     }
     this.noteStoredCode(key);
     this.codes.set(key, code);
@@ -361,11 +340,16 @@ export class Draft {
       });
       return true;
     } catch (error) {
-      this.setFields({ ...this.stored.fields, ...fields });
-      const before = new Map([...this.codes, ...codes]);
-      this.setStored(this.event, Array.from(before.values()).filter(Boolean));
+      this.discard({ fields, codes });
       throw error;
     }
+  }
+
+  /** Takes back the changes that are not stored. */
+  discard({ fields, codes } = this.stored) {
+    this.setFields({ ...this.stored.fields, ...fields });
+    const before = new Map([...this.codes, ...codes]);
+    this.setStored(this.event, Array.from(before.values()).filter(Boolean));
   }
 
   /** Takes up the administrator's products, lists and holds as they now are. */

@@ -1,3 +1,4 @@
+import { isSscc } from '../gs1/index.js';
 import { addsTo, fit, joined } from './labelFacts.js';
 import { createSight, OUT_OF_VIEW_MS } from './sight.js';
 
@@ -13,7 +14,10 @@ function unitsIn(scans) {
     const same = units.get(scan.reading.key);
     units.set(scan.reading.key, same ? joined(same, scan) : scan);
   }
-  const keyed = Array.from(units.values());
+  // An SSCC comes first: it may be the parent, or hold the others.
+  const keyed = Array.from(units.values()).sort(
+    (a, b) => isSscc(b.reading.key) - isSscc(a.reading.key),
+  );
   const serials = new Set(keyed.map(({ reading }) => reading.serial));
   return keyed.concat(
     scans.filter(({ reading: { serial } }) => serial && !serials.has(serial)),
@@ -27,6 +31,7 @@ function unitsIn(scans) {
  *
  * stillInView  its unit was given before, and it only brings further barcodes
  * amongOthers  several labels are in view, so it must not be joined unasked
+ * keysInView   the keys of those labels
  */
 export function createFrameReader() {
   const isPresented = createSight();
@@ -67,12 +72,14 @@ export function createFrameReader() {
   }
 
   // A serial that is passed over here is new again once it is alone in view.
-  const severalLabels = (scans, time) =>
-    scans
+  function severalLabels(scans, time) {
+    const keysInView = new Set(scans.flatMap(scan => scan.reading.key ?? []));
+    return scans
       .filter(scan =>
         isPresented(scan.reading.key ?? `${nameOf(scan)} among others`, time),
       )
-      .map(scan => ({ ...scan, amongOthers: true }));
+      .map(scan => ({ ...scan, amongOthers: true, keysInView }));
+  }
 
   return (scans, time) => {
     const readable = scans.filter(({ reading }) => reading.ok);

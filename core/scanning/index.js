@@ -14,4 +14,4 @@ export {
 } from './review.js';
 export { createSight } from './sight.js';
 export { lineIndex, Tally } from './tally.js';
-export { isAccepted, mostSerious, refuse } from './verdict.js';
+export { isAccepted, isSignalled, mostSerious, refuse } from './verdict.js';

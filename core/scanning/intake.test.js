@@ -1,5 +1,4 @@
-import { confirmedFields } from '../index.js';
-import { item, SHIPPED, sscc, stocked } from '../testing/goods.js';
+import { item, SHIPPED, sscc, stocked, viewOf } from '../testing/goods.js';
 import { answer, draftOf, results, scan } from '../testing/scanning.js';
 
 const [A, B] = ['A', 'B'].map(serial => item(serial));
@@ -16,7 +15,7 @@ describe('a parent with contents on record', () => {
   test('keeps them with no question if it is in stock here', () => {
     const draft = packing();
     expect(draft.intake.question).toBeNull();
-    expect(confirmedFields(draft).keepContents).toBe(true);
+    expect(draft.event.keepContents).toBe(true);
   });
 
   test('that was elsewhere takes no scan until the operator says if they are inside', () => {
@@ -24,14 +23,14 @@ describe('a parent with contents on record', () => {
     expect(draft.intake.question.reason).toBe('contents');
     expect(results(draft, B)).toEqual(['answer_first']);
     answer(draft, true);
-    expect(confirmedFields(draft).keepContents).toBe(true);
+    expect(draft.event.keepContents).toBe(true);
     expect(results(draft, CASE, A)).toEqual(['already_inside', 'accept']);
   });
 
   test('that came back empty may take them again', () => {
     const draft = packing(SHIPPED);
     answer(draft, false);
-    expect(confirmedFields(draft).keepContents).toBe(false);
+    expect(draft.event.keepContents).toBe(false);
     expect(draft.parentRow.contents).toBeNull();
     expect(results(draft, CASE)).toEqual(['not_in_stock']);
   });
@@ -42,12 +41,21 @@ describe('a parent with contents on record', () => {
     expect(draft.needsParent).toBe(true);
   });
 
+  test('that the phone learns of only after its scan does not keep them unasked', () => {
+    const draft = draftOf('aggregation');
+    scan(draft, CASE);
+    draft.setStock(viewOf(stocked([CASE, A])), new Map());
+    expect(draft.event.keepContents ?? null).toBeNull();
+    draft.setStock(viewOf(stocked([CASE, A], SHIPPED)), new Map());
+    expect(draft.intake.question.reason).toBe('contents');
+  });
+
   test('does not pass its answer on to the parent that replaces it', () => {
     const draft = packing(SHIPPED);
     answer(draft, false);
     draft.clearParent();
     scan(draft, sscc(3));
-    expect(confirmedFields(draft).keepContents).toBeNull();
+    expect(draft.event.keepContents).toBeNull();
   });
 });
 

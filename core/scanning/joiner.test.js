@@ -1,5 +1,5 @@
 import { createFrameReader } from '../index.js';
-import { item, SOAP, sscc, TEA } from '../testing/goods.js';
+import { item, SOAP, sscc, stocked, TEA } from '../testing/goods.js';
 import {
   answer,
   draftOf,
@@ -137,8 +137,7 @@ test('strict picking counts a pallet by its label, also when the SSCC is read fi
 
 describe('in a camera frame', () => {
   /** `show(time, ...texts)` gives the results of one frame. */
-  function camera() {
-    const draft = draftOf('receipt');
+  function camera(draft = draftOf('receipt')) {
     const read = createFrameReader();
     const show = (seenAt, ...texts) =>
       read(
@@ -193,6 +192,13 @@ describe('in a camera frame', () => {
     const frame = [item(1), TEA.slice(1), item(2)];
     expect(show(0, ...frame)).toEqual(['accept', 'accept']);
     expect(show(100, ...frame)).toEqual([]);
+  });
+
+  test('goods that show beside their pallet’s label are not refused', () => {
+    const stock = stocked([P, item(1)]);
+    const { show } = camera(draftOf('shipment', { stock }));
+    expect(show(0, item(1), P)).toEqual(['accept', 'ignore']);
+    expect(show(2000, item(1))).toEqual(['already_inside']);
   });
 
   test('two serials take no GTIN until each is alone with it', () => {

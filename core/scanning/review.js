@@ -59,7 +59,6 @@ export function confirmedFields(draft) {
     orderNumber: event.orderNumber?.trim() || null,
     reason: event.reason?.trim() || null,
     totals: { ...draft.tally.levels },
-    keepContents: event.keepContents ?? (draft.showsContents || null),
     ...(picking && { pickLines: picking.lines }),
   };
 }

@@ -8,6 +8,7 @@ import { holdAgainst, isRefusedAsDestroyed, movedSince, rowOf } from './row.js';
 /**
  * A verdict's outcomes, from the least serious to the most.
  *
+ * ignore   the camera saw a code beside the scanned container that holds it
  * lapse    a barcode with no key waited in vain for the rest of its label
  * hint     such a barcode has begun to wait
  * accept   a row is added or completed
@@ -16,7 +17,7 @@ import { holdAgainst, isRefusedAsDestroyed, movedSince, rowOf } from './row.js';
  * confirm  it needs the operator's answer to a question
  * refuse   nothing is added
  */
-const OUTCOMES = 'lapse hint accept warn skip confirm refuse'.split(' ');
+const OUTCOMES = 'ignore lapse hint accept warn skip confirm refuse'.split(' ');
 
 /** The last of the most serious. */
 export const mostSerious = verdicts =>
@@ -25,6 +26,9 @@ export const mostSerious = verdicts =>
       ? verdict
       : worst,
   );
+
+export const isSignalled = ({ outcome }) =>
+  outcome !== 'ignore' && outcome !== 'lapse';
 
 export const isAccepted = ({ outcome }) =>
   outcome === 'accept' || outcome === 'warn';
@@ -77,7 +81,7 @@ function cycle({ key }, draft) {
   return undefined;
 }
 
-function duplicate({ key }, draft) {
+function duplicate({ key }, draft, { keysInView }) {
   const { event, view } = draft;
   if (draft.codes.has(key)) {
     return refuse('duplicate');
@@ -91,6 +95,9 @@ function duplicate({ key }, draft) {
   const alreadyPacked =
     view.get(key)?.parentKey === event.parentKey && draft.comesWithParent(key);
   const insideKey = alreadyPacked ? event.parentKey : draft.containerOf(key);
+  if (keysInView?.has(insideKey)) {
+    return { outcome: 'ignore' };
+  }
   return insideKey && refuse('already_inside', { insideKey });
 }
 
@@ -149,14 +156,16 @@ function parentQuestion(key, { event, view }) {
   return containerKey ? ask('container', { containerKey }) : ask('no_contents');
 }
 
-function objectionTo(code, { confirmed }, draft) {
+function objectionTo(code, scan, draft) {
   for (const test of TESTS) {
-    const refusal = test(code, draft);
+    const refusal = test(code, draft, scan);
     if (refusal) {
       return refusal;
     }
   }
-  return draft.needsParent && !confirmed && parentQuestion(code.key, draft);
+  return (
+    draft.needsParent && !scan.confirmed && parentQuestion(code.key, draft)
+  );
 }
 
 /**

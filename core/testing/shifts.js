@@ -35,6 +35,9 @@ const stocks = fc.tuple(...KEYS.map(() => place)).map(places => {
     const where = parent
       ? { state: parent.state, siteGln: parent.siteGln }
       : fields;
+    if (parent) {
+      parent.contentsKnown = true;
+    }
     entries.push(...stocked(KEYS[at], { ...where, expiry }, parent?.key));
   });
   return entries;

@@ -40,7 +40,7 @@ export async function unpackBeforeScan(app, open, key, childKeys) {
     manual: true,
     ticked: true,
   }));
-  const tally = draft.emptyTally();
+  const tally = draft.summary.emptyTally();
   if (childKeys) {
     codes.forEach(code => tally.add(code, 1));
   } else {

@@ -25,6 +25,10 @@ export async function judgeAndSave(open, scans, join = scan => [scan]) {
     await open.save();
     return verdicts;
   } catch (error) {
+    open.draft.discard();
+    if (scans.length === 0) {
+      throw error;
+    }
     open.workspace.log.write(`scan not stored: ${error.message}`);
     return scans.map(scan => [
       intake.list(

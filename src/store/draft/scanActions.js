@@ -1,6 +1,7 @@
 import {
   createFrameReader,
   isAccepted,
+  isSignalled,
   JOIN_WINDOW_MS,
   MAX_SCAN_LENGTH,
   mostSerious,
@@ -29,7 +30,7 @@ export function scanActions(app, queue) {
   /** `verdicts` has a list for each scan. The operator hears of the most serious. */
   function signal(open, verdicts) {
     const { draft } = open;
-    const told = verdicts.flat().filter(({ outcome }) => outcome !== 'lapse');
+    const told = verdicts.flat().filter(isSignalled);
     if (told.length === 0) {
       queue.publish(open);
       return verdicts;
@@ -53,14 +54,19 @@ export function scanActions(app, queue) {
     return verdicts;
   }
 
-  /** Judges the scans that `scansOf(draft)` gives, when its turn comes. */
+  /** Judges the scans that `scansOf(draft)` gives once earlier work is done. */
   const judge = scansOf =>
     queue.read(async open =>
       signal(open, await judgeAndSave(open, scansOf(open.draft))),
     );
 
+  // Nothing is stored, so nothing can fail.
   const stopWaiting = now =>
-    judge(({ intake }) => intake.joiner.stopWaiting(now));
+    queue.read(open => {
+      const { intake } = open.draft;
+      intake.joiner.stopWaiting(now).forEach(scan => intake.judge(scan));
+      queue.publish(open);
+    });
 
   /** Scans that arrive during a write wait for it together. */
   async function judgeInBatch(scans) {
