@@ -1,11 +1,5 @@
 import moment from 'moment';
-import {
-  applyEvent,
-  failure,
-  keysOf,
-  OPERATIONS,
-  StockView,
-} from '../../core/index.js';
+import { applyEvent, keysOf, OPERATIONS, StockView } from '../../core/index.js';
 import {
   deleteMissing,
   insertCodes,
@@ -45,10 +39,7 @@ export function eventWrites({
     const tzOffset = moment(eventTime).format('Z');
     const timed = { ...event, eventTime, tzOffset, codes };
     const view = await new StockView().load(keysOf(timed), source);
-    const { before, flags, skipped } = applyEvent(timed, view);
-    if (skipped.length > 0) {
-      throw failure('has_problems', 'Some codes can no longer be confirmed');
-    }
+    const { before, flags } = applyEvent(timed, view);
     const fields = {
       status: 'pending',
       eventTime,
