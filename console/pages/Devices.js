@@ -1,14 +1,14 @@
-import { useState } from 'react';
 import { holdsWordsOf } from '../../core/folded.js';
 import { send } from '../api.js';
 import Access from '../components/Access.js';
 import Action from '../components/Action.js';
 import Download from '../components/Download.js';
-import Field from '../components/Field.js';
+import FilterForm from '../components/FilterForm.js';
 import Listing from '../components/Listing.js';
 import ScannerTest from '../components/ScannerTest.js';
 import Section from '../components/Section.js';
 import Time from '../components/Time.js';
+import { useFilters } from '../queries.js';
 
 const DEVICE_COLUMNS = {
   'Device ID': device => <strong>{device.id}</strong>,
@@ -55,21 +55,17 @@ const fetchUpload = ({ id }) => (
 );
 
 export default function Devices() {
-  const [search, setSearch] = useState('');
+  const [{ search = '' }] = useFilters();
   const matches = holdsWordsOf(search);
 
   return (
     <>
       <Section main title="Devices">
-        <div className="filters">
-          <Field
-            label="Operator, location or ID"
-            type="search"
-            optional
-            value={search}
-            onChange={event => setSearch(event.target.value)}
-          />
-        </div>
+        <FilterForm
+          fields={{
+            search: { label: 'Operator, location or ID', type: 'search' },
+          }}
+        />
         <Listing
           path="/devices"
           filter={({ id, locationName, userNames }) =>

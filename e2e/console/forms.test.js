@@ -87,9 +87,9 @@ test('revoking an invitation that has just been used leads to its phone', async 
   await admin.open('Users');
   await admin.act('Rename', { Name: 'Turno de día' }, admin.row('factory1'));
   await admin.open('Devices');
-  await admin.fill({ 'Operator, location or ID': 'turno dia' });
+  await admin.submit({ 'Operator, location or ID': 'turno dia' }, page);
+  await admin.row('phone-3').waitFor({ state: 'detached' });
   await admin.row('phone-2').getByText('Turno de día').waitFor();
-  assert.equal(await admin.row('phone-3').count(), 0);
 });
 
 async function signInAgain({ username, password }) {

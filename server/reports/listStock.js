@@ -11,13 +11,15 @@ async function countOf(query) {
   return count;
 }
 
-const someOf = (query, { offset, limit }) =>
-  query
+async function someOf(query, { offset, limit }) {
+  const rows = await query
     .select(ENTRY_FIELDS)
     .orderBy('id')
     .limit(limit)
     .offset(offset)
     .execute();
+  return rows.map(row => ({ ...row, updatedAt: new Date(row.updatedAt) }));
+}
 
 /** Part of what is in stock at a site, by product. A search also gives its `total`. */
 export async function codesInStock(scope, filter, range) {

@@ -48,8 +48,6 @@ const COLUMNS = {
   },
 };
 
-export { ownersOf };
-
 function readAlternates(text, gtin) {
   const alternates = new Set(readGtins('altGtins', text));
   alternates.delete(gtin);

@@ -1,10 +1,10 @@
-import { listOf, objectOf, TEXT } from '../../http/schemas.js';
+import { listOf, objectOf, TEXT, TIME } from '../../http/schemas.js';
 import { placeNames } from '../../company/placeNames.js';
 import { codesInside, codesInStock } from '../../reports/listStock.js';
 import { totalsOf } from '../../reports/stockTotals.js';
-import { PAGE_SIZE, pageOf, RECORD } from '../pages.js';
+import { PAGE_SIZE, RECORD } from '../pages.js';
 import { CODE, looksLikeLabel, readCode, readKey } from '../readCode.js';
-import { INTEGER, TYPED, withIsoTimes } from '../schemas.js';
+import { INTEGER, TYPED } from '../schemas.js';
 import { CSV_FILE, sendCsv } from '../spreadsheets/writeCsv.js';
 
 const CURSOR = { cursor: { ...INTEGER, minimum: 0, maximum: 1e9, default: 0 } };
@@ -21,8 +21,12 @@ const TOTALS = {
   ...SEARCH,
 };
 const ENTRIES = objectOf(
-  { entries: listOf(RECORD) },
+  { entries: listOf({ ...RECORD, properties: { updatedAt: TIME } }) },
   { cursor: TEXT, total: INTEGER },
+);
+const TOTAL = objectOf(
+  { siteGln: TEXT, gtin: TEXT, expiry: TEXT, units: INTEGER },
+  { name: TEXT, lot: TEXT },
 );
 
 const totalColumns = (names, by) => ({
@@ -43,7 +47,7 @@ export default function stock(app, route) {
       read(scope, { offset, limit: PAGE_SIZE + 1 }),
     );
     return {
-      [field]: rows.slice(0, PAGE_SIZE).map(withIsoTimes),
+      [field]: rows.slice(0, PAGE_SIZE),
       cursor: rows.length > PAGE_SIZE ? String(offset + PAGE_SIZE) : undefined,
       total,
     };
@@ -92,7 +96,7 @@ export default function stock(app, route) {
     {
       summary: 'Units in stock, by product or by lot and expiry date',
       querystring: objectOf({}, { ...TOTALS, ...CURSOR }),
-      reply: pageOf('totals'),
+      reply: objectOf({ totals: listOf(TOTAL) }, { cursor: TEXT }),
     },
     (tenantId, { query }) =>
       pageAt(tenantId, query.cursor, 'totals', async (scope, range) => ({

@@ -18,6 +18,7 @@ const CAUSES = {
 async function readSheets(bytes) {
   const reader = new Worker(READER, {
     workerData: bytes,
+    execArgv: [],
     resourceLimits: { maxOldGenerationSizeMb: READER_HEAP_MB },
   });
   try {

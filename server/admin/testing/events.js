@@ -10,12 +10,12 @@ let lastTime = 0;
 
 /** Uploads an event from `phone`, an enrolment's reply, later than the one before. */
 export async function sendEvent(server, phone, { op, keys, ...options }) {
-  lastTime = Math.max(lastTime + 1, Date.now());
+  lastTime = Math.max(lastTime + 2, Date.now());
   const { status, body } = await call(server, 'POST', '/events', {
     token: phone.accessToken,
     body: eventBody(phone, op, keys, {
       at: lastTime,
-      label: () => ({ scannedAt: new Date(lastTime).toISOString() }),
+      label: () => ({ scannedAt: new Date(lastTime - 1).toISOString() }),
       ...options,
     }),
   });
