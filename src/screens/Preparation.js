@@ -16,6 +16,7 @@ import Text from '../components/Text';
 import { useDraft, useSettings } from '../store';
 import { FileText } from '../theme/icons';
 import { showError } from '../utils/toast';
+import CountChoice from './counts/CountChoice';
 import Page from './parts/Page';
 import ScanCatcher from './parts/ScanCatcher';
 import Counterpart from './preparation/Counterpart';
@@ -25,6 +26,7 @@ import PickList from './preparation/PickList';
 import Reason from './preparation/Reason';
 
 const CONTROLS = {
+  count: CountChoice,
   counterpart: Counterpart,
   delivery: Delivery,
   orderNumber: OrderNumber,
