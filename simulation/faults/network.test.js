@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { until } from '../support/operator.js';
+import { signInAdministrator } from './support/administrator.js';
 import { drained } from './support/crew.js';
 import { BOUNDED, openDock } from './support/dock.js';
 import { NETWORK_FAULTS, noReply } from './support/networkFaults.js';
@@ -36,7 +37,8 @@ test('each fault on its own', { ...BOUNDED, concurrency: true }, async t => {
         // A phone whose token seems expired refreshes it first.
         const paths =
           fault === noReply ? ['/events'] : ['/refresh', '/events', '/stock'];
-        phone.skew = HOUR_MS;
+        // Both of its clocks gain an hour, so that it notices no jump.
+        Object.assign(phone, { skew: HOUR_MS, slept: -HOUR_MS });
         const spoiled = spoilOnce(proxy, fault, paths);
         phone.setOnline(true);
         await spoiled;
@@ -51,7 +53,8 @@ test('each fault on its own', { ...BOUNDED, concurrency: true }, async t => {
 });
 
 test('a third of all requests meet some fault', BOUNDED, async t => {
-  const { proxy, crew } = await openDock(t);
+  const { deployment, server, proxy, crew } = await openDock(t);
+  const administrator = await signInAdministrator(t, deployment, server.url);
   const phones = await Promise.all([0, 1, 2].map(() => crew.enrol(proxy.url)));
   const faults = Object.entries(sized(NETWORK_FAULTS, EVERY_FAULT))
     .filter(([name]) => sized(!name.includes('slow'), true))
@@ -67,6 +70,7 @@ test('a third of all requests meet some fault', BOUNDED, async t => {
       for (let done = 0; done < sized(3, 40); done += 1) {
         await crew.work(phone);
       }
+      await crew.blunder(phone, administrator);
     }),
   );
   proxy.fault = undefined;

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { MAX_CODES_PER_EVENT } from '../../core/index.js';
 import { MAX_SPREADSHEET_BYTES } from '../../core/spreadsheets.js';
 import { assertRefused, openSocket } from '../../server/testing/index.js';
+import { signInAdministrator } from './support/administrator.js';
 import { beginRequest, enrolClient, send } from './support/client.js';
 import { createDeployment } from './support/deployment.js';
 import { BOUNDED } from './support/dock.js';
@@ -63,10 +64,7 @@ test(
     const deployment = await createDeployment(t);
     const server = await deployment.serve({ heapMiB: HEAP_MIB });
     const { token, upload, receiptOf } = await enrolClient(deployment, server);
-    const { body: admin } = await send(
-      `${server.url}/admin/api/login`,
-      JSON.stringify(deployment.demo.admin),
-    );
+    const admin = await signInAdministrator(t, deployment, server.url);
     const calls = await callsWithBodies(server, {
       operator: token,
       admin: admin.token,

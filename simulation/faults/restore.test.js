@@ -2,11 +2,13 @@ import assert from 'node:assert/strict';
 import { copyFile, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
+import { eventually } from '../../e2e/support/eventually.js';
 import { sqliteFile } from '../../server/db/sqlite.js';
 import { sscc } from '../../server/ledger/testing/events.js';
 import { runSct } from '../../server/testing/commandLine.js';
 import { isPostgres } from '../../server/testing/index.js';
 import { perform, shownStock } from '../support/operator.js';
+import { signInAdministrator } from './support/administrator.js';
 import { drained } from './support/crew.js';
 import { BOUNDED, openDock } from './support/dock.js';
 import { passOn } from './support/proxy.js';
@@ -92,6 +94,36 @@ describe(
       phone.setOnline(true);
       await crew.assertSettles();
     });
+
+    test(
+      'a later void is lost on the phones too, and can be repeated',
+      BOUNDED,
+      async t => {
+        const { deployment, proxy, crew, restore } = await backedUpDock(t);
+        const [phone] = crew.phones;
+        const administrator = await signInAdministrator(
+          t,
+          deployment,
+          proxy.url,
+        );
+        const id = await crew.blunder(phone, administrator);
+        await crew.assertSettles();
+        await restore();
+
+        const [key] = crew.events.get(id);
+        await eventually(async () => {
+          const { status, voided } = await phone.events.detail(id);
+          const { state } = await phone.stock.lookUp(key);
+          assert.deepEqual(
+            [status, Boolean(voided), state],
+            ['synced', false, 'destroyed'],
+          );
+        });
+        const again = await signInAdministrator(t, deployment, proxy.url);
+        await again.voidEvent(id);
+        await crew.assertSettles();
+      },
+    );
 
     test('also an inventory, which changes no stock', BOUNDED, async t => {
       const { crew, restore } = await backedUpDock(t);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { LOCATIONS } from '../../../server/demo/sample.js';
-import { decodeCodes } from '../../../server/ledger/eventRecords.js';
+import { decodeCodes } from '../../../server/ledger/eventTable.js';
 
 /** `[id, keys]` for every event that the server holds. */
 export async function storedEvents({ db }) {
@@ -13,6 +13,15 @@ export async function storedEvents({ db }) {
     id,
     decodeCodes(codes).codes.map(c => c.key),
   ]);
+}
+
+export async function voidedEvents({ db }) {
+  const rows = await db
+    .selectFrom('events')
+    .select('id')
+    .where('voided', 'is not', null)
+    .execute();
+  return rows.map(row => row.id);
 }
 
 export async function keysInStock({ db }, siteGln = LOCATIONS.warehouse.gln) {

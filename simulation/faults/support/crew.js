@@ -4,7 +4,7 @@ import { item, sscc } from '../../../server/ledger/testing/events.js';
 import { perform, shownStock, until } from '../../support/operator.js';
 import { createPhone } from '../../support/phone.js';
 import { seededRandom } from '../../support/seededRandom.js';
-import { assertStoredOnce, keysInStock } from './audit.js';
+import { assertSameItems, assertStoredOnce, keysInStock } from './audit.js';
 
 export const drained = phone =>
   until(phone.app.useEvents, events => events.pendingCount === 0);
@@ -30,6 +30,7 @@ export function createCrew(t, deployment) {
   const inStock = new Set();
   // What each phone has received and can move, as `[label, ...contents]`.
   const shelves = new Map();
+  const voids = new Map();
   let drawn = 0;
   t.after(() => phones.forEach(phone => phone.kill()));
 
@@ -78,15 +79,30 @@ export function createCrew(t, deployment) {
       }
     },
 
+    /** Receives goods and destroys them by mistake. `administrator` will void that. */
+    async blunder(phone, administrator) {
+      await crew.receive(phone, 5);
+      const { keys } = shelves.get(phone).pop();
+      const { id } = await perform(phone, 'destruction', keys);
+      events.set(id, keys);
+      voids.set(id, administrator.voidEvent(id));
+      return id;
+    },
+
     /** Touches no phone: each must send its queue and catch up by itself. */
     async assertSettles() {
       const expected = Array.from(inStock).sort();
       await Promise.all(phones.map(drained));
+      await Promise.all(voids.values());
       await eventually(async () => {
         const listed = (await Promise.all(phones.map(listEvents))).flat();
         assert.deepEqual(
           listed.map(({ id, status, error }) => [id, status, error]).sort(),
           Array.from(events.keys(), id => [id, 'synced', null]).sort(),
+        );
+        assertSameItems(
+          listed.filter(event => event.voided).map(event => event.id),
+          Array.from(voids.keys()),
         );
         await deployment.inspect(async app => {
           await assertStoredOnce(app, events);
