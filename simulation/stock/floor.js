@@ -11,6 +11,7 @@ export const CUSTOMERS = [partner(2), partner(3)];
 
 /** A thing fits only into one of a greater size. */
 export const [ITEM, CASE, TOTE, PALLET] = [0, 1, 2, 3];
+export const isContainer = thing => thing.size > ITEM;
 const NAMES = ['item', 'case', 'tote', 'pallet'];
 
 /**

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { enrolOperator } from '../../server/testing/index.js';
 import { assertAlike, by } from '../support/compare.js';
-import { createPoller, replay, standing } from '../support/epcisReader.js';
+import {
+  createPoller,
+  keysIn,
+  replay,
+  standing,
+} from '../support/epcisReader.js';
 import { historyOf, upload } from '../support/serverAnswers.js';
 import { askServer, companyStock, flagsAndVoid, WHERE } from './checks.js';
 import { copyCompany } from './company.js';
@@ -55,11 +60,13 @@ export async function deliver({ world, random }, arrivals) {
 const withoutCounts = ({ events }) =>
   new Map(Array.from(events).filter(([, { op }]) => op !== 'inventory'));
 
-/** How often each statement stands. A record's id says which attempt it was. */
+/** How often each statement stands. Ids, and the order of codes, say nothing. */
 function statements({ records }) {
   const counts = new Map();
-  for (const { eventID, recordTime, ...said } of standing(records)) {
-    const text = JSON.stringify(said);
+  for (const record of standing(records)) {
+    const { eventID, 'sct:partOf': partOf, recordTime, ...said } = record;
+    const { epcList, childEPCs, ...rest } = said;
+    const text = JSON.stringify([keysIn(record).sort(), rest]);
     counts.set(text, (counts.get(text) ?? 0) + 1);
   }
   return counts;

@@ -1,6 +1,7 @@
 import {
   CASE,
   CUSTOMERS,
+  isContainer,
   ITEM,
   PALLET,
   SITES,
@@ -174,7 +175,7 @@ class Aggregation extends Job {
   constructor(...args) {
     super(...args);
     const { floor, random } = this;
-    const containers = floor.where(thing => thing.size > ITEM);
+    const containers = floor.where(isContainer);
     // Until its shipment is confirmed, no record says where a pallet is bound.
     const announced = containers.filter(
       thing => this.isAtTheDoor(thing) && !thing.place.isUnconfirmed,
@@ -257,8 +258,8 @@ class Disaggregation extends Job {
 }
 
 const KINDS = [
-  [7, 'receipt', Receipt],
-  [9, 'aggregation', Aggregation],
+  [9, 'receipt', Receipt],
+  [7, 'aggregation', Aggregation],
   [7, 'shipment', Shipment],
   [3, 'disaggregation', Disaggregation],
   [3, 'return', Return],
@@ -266,9 +267,13 @@ const KINDS = [
   [1, 'inventory', Job],
 ].flatMap(([weight, ...kind]) => Array(weight).fill(kind));
 
-/** Some job for which there are goods. A supplier always has some. */
+/** Some job for which there are goods, and mostly one with containers among them. */
 export function chooseJob(surroundings) {
-  const [op, Kind] = surroundings.random.pick(KINDS);
+  const { random } = surroundings;
+  const [op, Kind] = random.pick(KINDS);
   const job = new Kind(surroundings, op);
-  return job.choices().length > 0 ? job : chooseJob(surroundings);
+  const choices = job.choices();
+  const isWorthwhile =
+    job.parent || choices.some(isContainer) || random.next() < 0.2;
+  return choices.length > 0 && isWorthwhile ? job : chooseJob(surroundings);
 }

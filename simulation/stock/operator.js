@@ -1,4 +1,5 @@
 import { begin, scan } from '../support/operator.js';
+import { isContainer } from './floor.js';
 import { chooseJob } from './jobs.js';
 
 /** Works one phone, and scans only what is really being handled. */
@@ -53,7 +54,7 @@ export class Operator {
     this.note(`scans ${name}: ${verdict.outcome} ${verdict.reason ?? ''}`);
     while (phone.draft.prompt) {
       const { reason } = phone.draft.prompt;
-      const yes = reason === 'parent' || !this.job.isParentEmpty;
+      const yes = reason !== 'contents' || !this.job.isParentEmpty;
       this.note(`answers ${yes} about ${reason}`);
       await phone.draft.answer(yes);
     }
@@ -81,7 +82,7 @@ export class Operator {
     const { job, random, day } = this;
     const choices = job.choices();
     const outermost = choices.filter(thing => !thing.parent);
-    const containers = outermost.filter(thing => thing.size > 0);
+    const containers = outermost.filter(isContainer);
     const thing = random.pick([
       ...choices,
       ...outermost,

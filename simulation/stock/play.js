@@ -10,6 +10,7 @@ import { Floor } from './floor.js';
 import { Operator } from './operator.js';
 
 const ACTS = 50;
+const EARLY_ACTS = 12;
 const CLOSING_ROUNDS = 8;
 const MINUTE_MS = 60000;
 
@@ -154,9 +155,11 @@ export async function play(world, seed, { withMistakes, note, tally }) {
     day.operators.push(new Kind(day, await enrol(day, index, name), name));
   }
 
+  const makers = day.operators.filter(({ site }) => site.type === 'factory');
   for (let act = 0; act < ACTS; act += 1) {
     world.wait(random.pick(PAUSES));
-    const operator = random.pick(day.operators);
+    // The factory starts early, so that the others have goods to work on.
+    const operator = random.pick(act < EARLY_ACTS ? makers : day.operators);
     await disturb(operator);
     await world.quiet();
     await operator.act();

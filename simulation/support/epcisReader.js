@@ -94,6 +94,10 @@ export function replay(records) {
       childrenOf(parentKey)
         .filter(key => keys.length === 0 || keys.includes(key))
         .forEach(key => set(key, { parentKey: undefined }));
+      // Unpacking moves nothing, but a record may say that the goods are elsewhere.
+      if (record.bizLocation && record.bizLocation.id !== record.readPoint.id) {
+        keys.forEach(key => move(key, placeAfter(record)));
+      }
     } else if (parentKey) {
       for (const key of keys) {
         const former = codes.get(key)?.parentKey ?? parentKey;
