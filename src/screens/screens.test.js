@@ -179,7 +179,6 @@ test('Aggregation packs items into a case', async () => {
 test("Disaggregation ticks the case's children, and is kept as a draft", async () => {
   await press('Disaggregation');
   await press('Start scanning');
-  await press('Use a hardware scanner');
   await scanWithHardware(CASE);
   await sees('0 of 2');
   await press('Select all', 'checkbox');

@@ -11,8 +11,6 @@ export default {
     openSettings: 'Open settings',
     aim: 'Aim at a label',
     close: 'Close the scanner',
-    useHardware: 'Use a hardware scanner',
-    useCamera: 'Use the camera',
     hardwareReady: 'Hardware scanner ready',
     typeInstead: 'You can still type codes below.',
     blocked:

@@ -11,8 +11,6 @@ export default {
     openSettings: 'Abrir ajustes',
     aim: 'Apunta a una etiqueta',
     close: 'Cerrar el escáner',
-    useHardware: 'Usar un lector externo',
-    useCamera: 'Usar la cámara',
     hardwareReady: 'Lector externo listo',
     typeInstead: 'Aún puedes escribir los códigos abajo.',
     blocked:
