@@ -43,7 +43,7 @@ export default function ShipmentPapers({ eventId }) {
         </Note>
       )}
       {codeCount === 0 ? (
-        <p className="card empty">No goods left with this shipment.</p>
+        <p className="card empty">This shipment took no goods.</p>
       ) : (
         <div className="card stack">
           <Form inline submitLabel="Download" onSubmit={fetchFile}>

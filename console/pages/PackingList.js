@@ -57,7 +57,7 @@ function sheet({ groups, totals, products, ...shipment }) {
         }}
       />
       {groups.length === 0 && (
-        <p className="card empty">No goods left with this shipment.</p>
+        <p className="card empty">This shipment took no goods.</p>
       )}
       {groups.map(({ key = '', lines, ...counts }) => (
         <Section

@@ -92,7 +92,7 @@ function ownFieldsOf(event, { id, scans }, prefixes) {
 /** What, when, where and why: the part that every EPCIS event has. */
 export function basicsOf(terms, record, prefixes) {
   const { id, time, tzOffset, recordTime, siteGln, parentKey, keys } = record;
-  const here = siteGln && { id: glnUri(siteGln, prefixes) };
+  const here = siteGln ? { id: glnUri(siteGln, prefixes) } : undefined;
   const epcs = keys.map(key => epcUri(key, prefixes));
   return {
     type: terms.type,

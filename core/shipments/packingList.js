@@ -28,43 +28,45 @@ function add(lines, goods) {
 
 const inOrder = lines => [...lines.keys()].sort().map(id => lines.get(id));
 
-const newGroup = key => ({ key, cases: 0, unknown: 0, lines: new Map() });
-
 /**
  * Quantities by product, lot and expiry: for each outermost container, then for
  * the loose items, which have no `key`, and in total. `cases` counts the
  * containers inside, and `unknown` those of which no contents are known.
  */
-export function packingListOf(codes) {
-  const totals = new Map();
+export class PackingList {
+  constructor(outermost) {
+    const keys = outermost.filter(code => !isItem(code)).map(code => code.key);
+    if (keys.length < outermost.length) {
+      keys.push(undefined);
+    }
+    this.groups = new Map(
+      keys.map(key => [key, { key, cases: 0, unknown: 0, lines: new Map() }]),
+    );
+    this.totals = new Map();
+  }
 
-  function count(group, code, isInside) {
-    const isInnermost = code.children.length === 0;
-    const goods = isInnermost && goodsOf(code);
+  /** Takes each shipped code once, in any order. */
+  count(code) {
+    const { outermost, children } = code;
+    const group = this.groups.get(
+      isItem(outermost) ? undefined : outermost.key,
+    );
+    const goods = children.length === 0 && goodsOf(code);
     if (goods) {
       add(group.lines, goods);
-      add(totals, goods);
+      add(this.totals, goods);
     }
-    group.unknown += Number(isInnermost && !goods);
-    group.cases += Number(isInside && !isItem(code));
-    code.children.forEach(child => count(group, child, true));
-    return group;
+    group.unknown += Number(children.length === 0 && !goods);
+    group.cases += Number(code !== outermost && !isItem(code));
   }
 
-  const loose = newGroup();
-  const groups = new Set(
-    codes.map(code =>
-      count(isItem(code) ? loose : newGroup(code.key), code, false),
-    ),
-  );
-  if (groups.delete(loose)) {
-    groups.add(loose);
+  result() {
+    return {
+      groups: Array.from(this.groups.values(), group => ({
+        ...group,
+        lines: inOrder(group.lines),
+      })),
+      totals: inOrder(this.totals),
+    };
   }
-  return {
-    groups: [...groups].map(group => ({
-      ...group,
-      lines: inOrder(group.lines),
-    })),
-    totals: inOrder(totals),
-  };
 }

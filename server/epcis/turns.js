@@ -3,7 +3,7 @@ import {
   setTimeout as sleep,
 } from 'node:timers/promises';
 import fp from 'fastify-plugin';
-import { createInOrder } from '../../core/inOrder.js';
+import { chunksOf, createInOrder } from '../../core/index.js';
 
 /** A few milliseconds' work. */
 export const CODES_PER_TURN = 500;
@@ -41,6 +41,13 @@ async function giveWay() {
  * and a phone waits for little more than the piece that is under way.
  */
 export const inTurn = work => inOrder(() => giveWay().then(work));
+
+/** Gives `work` a long list of codes, some in each turn. */
+export async function inTurns(codes, work) {
+  for (const some of chunksOf(codes, CODES_PER_TURN)) {
+    await inTurn(() => work(some));
+  }
+}
 
 /** Cuts things that have a `codeCount` into lists of a size for one turn. */
 export function* turnsOf(things, most = CODES_PER_TURN) {

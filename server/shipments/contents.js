@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { chunksOf, stepsOf } from '../../core/index.js';
-import { CODES_PER_TURN, inTurn } from '../epcis/turns.js';
+import { stepsOf } from '../../core/index.js';
+import { CODES_PER_TURN, inTurn, inTurns } from '../epcis/turns.js';
 import { jsonRows, selectArrays } from '../ledger/json.js';
 import { readStock } from '../ledger/stockTable.js';
 
@@ -8,7 +8,7 @@ const NOTHING = Object.freeze([]);
 
 const byKey = (a, b) => (a.key < b.key ? -1 : 1);
 
-/** The codes that a shipment took, by the time at which they left. */
+/** `[time, keys]` of the codes that a shipment took, in the order that they left. */
 function departuresOf(event) {
   const departures = new Map();
   for (const { position } of event.voided ? [] : stepsOf(event)) {
@@ -19,7 +19,7 @@ function departuresOf(event) {
       departures.set(leftAt, keys);
     }
   }
-  return departures;
+  return [...departures].sort(([a], [b]) => a - b);
 }
 
 /**
@@ -61,10 +61,14 @@ const codeOf = row => ({
   firstSeenAt: row[10],
   firstSeenBy: row[11],
   commissioning: undefined,
+  outermost: undefined,
   children: row[2] > 0 ? [] : NOTHING,
 });
 
-/** Lists of the ids of codes that were in some containers, or moved, at a time. */
+/**
+ * Lists of the ids of codes that were in some containers at a time, or went in or
+ * out just then. `containers` may grow meanwhile.
+ */
 async function* idsInside(scope, containers, time) {
   const { amongIds } = jsonRows(scope.dialect);
   // A container may hold one code or thousands, so each read goes by the last.
@@ -78,10 +82,47 @@ async function* idsInside(scope, containers, time) {
           and until >= ${time} and time <= ${time}`,
       ),
     );
-    yield* chunksOf(found.flat(), CODES_PER_TURN);
+    yield found.flat();
     next += ids.length;
     size = Math.ceil(ids.length * Math.min(2, CODES_PER_TURN / found.length));
   }
+}
+
+/** Adds to `found` the codes with some keys, and all that they held at a time. */
+async function readTrees(scope, event, found, [time, keys]) {
+  const containers = [];
+  function add(row, parent) {
+    const code = codeOf(row);
+    if (!found.has(code.id)) {
+      found.set(code.id, code);
+      code.outermost = parent?.outermost ?? code;
+      parent?.children.push(code);
+      if (code.children !== NOTHING) {
+        containers.push(code);
+      }
+    }
+  }
+
+  await inTurns(keys, async some => {
+    const ids = (await readStock(scope, some, ['id'])).map(row => row.id);
+    // Their own labels go on record at Confirm, even if they had left by then.
+    for (const row of await readRows(scope, ids, event.eventTime, event.id)) {
+      add(row);
+    }
+  });
+  for await (const ids of idsInside(scope, containers, time)) {
+    await inTurns(ids, async some => {
+      for (const row of await readRows(scope, some, time, event.id)) {
+        const [, parentId] = row;
+        if (found.has(parentId)) {
+          add(row, found.get(parentId));
+        }
+      }
+    });
+  }
+  await inTurns(containers, some =>
+    some.forEach(code => code.children.sort(byKey)),
+  );
 }
 
 /**
@@ -90,45 +131,14 @@ async function* idsInside(scope, containers, time) {
  */
 export async function readContents(scope, event) {
   const found = new Map();
-  const outermost = [];
-  let leftAt;
-  for (const [time, keys] of departuresOf(event)) {
-    const containers = [];
-    const add = (ids, at, listFor) =>
-      inTurn(async () => {
-        for (const row of await readRows(scope, ids, at, event.id)) {
-          const code = codeOf(row);
-          const list = !found.has(code.id) && listFor(row[1]);
-          if (list) {
-            list.push(code);
-            found.set(code.id, code);
-          }
-          if (list && code.children !== NOTHING) {
-            containers.push(code);
-          }
-        }
-      });
-
-    for (const some of chunksOf(keys, CODES_PER_TURN)) {
-      const rows = await inTurn(() => readStock(scope, some, ['id']));
-      // Their own labels go on record at Confirm, even if they had left by then.
-      await add(
-        rows.map(row => row.id),
-        event.eventTime,
-        () => outermost,
-      );
-    }
-    for await (const ids of idsInside(scope, containers, time)) {
-      await add(ids, time, parentId => found.get(parentId)?.children);
-    }
-    for (const some of chunksOf(containers, CODES_PER_TURN)) {
-      await inTurn(() => some.forEach(code => code.children.sort(byKey)));
-    }
-    leftAt = Math.max(leftAt ?? time, time);
+  const departures = await inTurn(() => departuresOf(event));
+  for (const departure of departures) {
+    await readTrees(scope, event, found, departure);
   }
+  const codes = [...found.values()];
   return {
-    outermost: outermost.sort(byKey),
-    codes: [...found.values()],
-    leftAt: leftAt ?? event.eventTime,
+    codes,
+    outermost: codes.filter(code => code.outermost === code).sort(byKey),
+    leftAt: departures.at(-1)?.[0] ?? event.eventTime,
   };
 }

@@ -175,6 +175,35 @@ test(
   },
 );
 
+for (const name of [
+  'gs1-us-pharma.xml',
+  'no-destination.xml',
+  'three-levels.xml',
+  'three-levels.jsonld',
+]) {
+  test(
+    `the goods of ${name} go on unopened in a valid file`,
+    { skip: referenceMissing },
+    async () => {
+      const text = readReference(`epcis/deliveries/${name}`);
+      await seller.importFile(name.endsWith('xml') ? text : JSON.parse(text), {
+        destGln: LOCATIONS.warehouse.gln,
+      });
+      const announced = await seller.query();
+      const outermost = announced.at(-1).epcList.map(keyFromUri);
+      await scan('receipt', outermost, 1);
+      const id = await ship(outermost, 2);
+      assert.deepEqual(
+        keysNamedIn(await seller.file(id)),
+        keysNamedIn(announced),
+      );
+      assert.equal((await seller.summary(id)).uncommissioned, 0);
+      assertFitsSchema(await seller.file(id));
+      assertFitsXmlSchema(await seller.file(id, 'xml'));
+    },
+  );
+}
+
 test('what happens to the goods afterwards changes no file', async () => {
   const id = await shipPallet(seller, customer);
   const events = eventsIn(await seller.file(id));
@@ -260,15 +289,16 @@ test('the console is told of a change to a fetched file, until it is fetched or 
   assert.deepEqual(await told(), [true, 1]);
 });
 
-test('only a shipment that took goods has a file', async () => {
-  const fetchFile = id =>
-    call(root, 'GET', `/admin/api/events/${id}/epcis`, { token: seller.token });
+test('only an own shipment that took goods has a file', async () => {
+  const fetchFile = (id, { token } = seller) =>
+    call(root, 'GET', `/admin/api/events/${id}/epcis`, { token });
   assertRefused(
     await fetchFile(await scan('receipt', [A], 1)),
     404,
     'not_found',
   );
   const id = await ship([A], 2);
+  assertRefused(await fetchFile(id, await addTrader(root)), 404, 'not_found');
   await seller.void(id);
   assertRefused(await fetchFile(id), 409, 'nothing_shipped');
 });

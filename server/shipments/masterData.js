@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { epcUri, glnUri, partsOf, sgtinKey } from '../../core/index.js';
 import { listLocations } from '../company/locations.js';
 import { listPartners } from '../company/partners.js';
-import { inTurn } from '../epcis/turns.js';
+import { inTurn, inTurns } from '../epcis/turns.js';
 import { jsonRows } from '../ledger/json.js';
 
 /** `{ gtin, name }` for those of some GTINs that are in the catalogue, as main or alternate. */
@@ -26,32 +26,32 @@ async function readProducts({ db, dialect }, tenantId, gtins) {
     .map(gtin => ({ gtin, name: names.get(gtin) }));
 }
 
+async function readParties(app, tenantId, { siteGln, counterpartGln }) {
+  const { name: companyName } = await app.db
+    .selectFrom('tenants')
+    .select('name')
+    .where('id', '=', tenantId)
+    .executeTakeFirstOrThrow();
+  const sites = await listLocations(app, tenantId);
+  const partners = await listPartners(app, tenantId, [counterpartGln]);
+  const [source, destination] = [siteGln, counterpartGln].map(
+    gln => [...sites, ...partners].find(party => party.gln === gln) ?? { gln },
+  );
+  return { companyName, sites, source, destination };
+}
+
 /** Who and what a shipment names: `companyName`, `source`, `destination` and `products`. */
-export const readMasterData = (app, tenantId, { event, codes }) =>
-  inTurn(async () => {
-    const { siteGln, counterpartGln } = event;
-    const { name: companyName } = await app.db
-      .selectFrom('tenants')
-      .select('name')
-      .where('id', '=', tenantId)
-      .executeTakeFirstOrThrow();
-    const sites = await listLocations(app, tenantId);
-    const known = sites.concat(
-      await listPartners(app, tenantId, [counterpartGln]),
-    );
-    const partyAt = gln => known.find(party => party.gln === gln) ?? { gln };
-    const gtins = new Set(
-      codes.map(code => partsOf(code.key).gtin ?? code.contentGtin),
-    );
-    gtins.delete(null);
-    return {
-      companyName,
-      sites,
-      source: partyAt(siteGln),
-      destination: partyAt(counterpartGln),
-      products: await readProducts(app, tenantId, [...gtins].sort()),
-    };
-  });
+export async function readMasterData(app, tenantId, { event, codes }) {
+  const gtins = new Set();
+  await inTurns(codes, some =>
+    some.forEach(code => gtins.add(partsOf(code.key).gtin ?? code.contentGtin)),
+  );
+  gtins.delete(null);
+  return inTurn(async () => ({
+    ...(await readParties(app, tenantId, event)),
+    products: await readProducts(app, tenantId, [...gtins].sort()),
+  }));
+}
 
 /** All units of a product: an SGTIN pattern, or a Digital Link with no serial. */
 const classUri = (gtin, prefixes) =>

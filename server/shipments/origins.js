@@ -1,6 +1,6 @@
-import { chunksOf, partsOf } from '../../core/index.js';
+import { partsOf } from '../../core/index.js';
 import { commissioningOf } from '../deliveries/commissioning.js';
-import { CODES_PER_TURN, inTurn } from '../epcis/turns.js';
+import { inTurns } from '../epcis/turns.js';
 
 // Customers' systems want a unit to exist before it is packed.
 const COMMISSIONING_LEAD_MS = 1;
@@ -83,7 +83,5 @@ export async function addOrigins(scope, codes) {
     }
   }
 
-  for (const some of chunksOf(codes, CODES_PER_TURN)) {
-    await inTurn(() => addTo(some));
-  }
+  await inTurns(codes, addTo);
 }

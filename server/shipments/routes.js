@@ -1,6 +1,3 @@
-import { epcUri, glnUri } from '../../core/index.js';
-import { packingListOf } from '../../core/shipments/packingList.js';
-import { lacksCommissioning } from '../../core/shipments/records.js';
 import {
   BOOLEAN,
   BY_ID,
@@ -9,13 +6,12 @@ import {
   TIME_OR_NULL,
   withIsoTimes,
 } from '../admin/schemas.js';
-import { inTurn } from '../epcis/turns.js';
 import { ApiError } from '../errors.js';
 import { listOf, objectOf, TEXT, TIME } from '../http/schemas.js';
 import { describeShipment } from './describe.js';
 import { dismissChange, listChanged, noteFetched } from './fetchedFiles.js';
 import { fileStream, FORMATS } from './file.js';
-import { readMasterData } from './masterData.js';
+import { readSummary } from './summary.js';
 
 const PARTY = objectOf(
   { gln: TEXT },
@@ -43,21 +39,6 @@ const SUMMARY = objectOf({
   changed: BOOLEAN,
 });
 
-/** What the administrator should know before sending the file. */
-function notesOn({ event, codes, prefixes, digest, fetchedAt, fetchedDigest }) {
-  const isLink = uri => !uri.startsWith('urn:');
-  const glns = [event.siteGln, event.counterpartGln];
-  return {
-    codeCount: codes.length,
-    uncommissioned: codes.filter(lacksCommissioning).length,
-    links:
-      codes.filter(code => isLink(epcUri(code.key, prefixes))).length +
-      glns.filter(gln => isLink(glnUri(gln, prefixes))).length,
-    fetchedAt,
-    changed: fetchedDigest !== null && fetchedDigest !== digest,
-  };
-}
-
 export default function shipments(app, route) {
   route(
     'GET',
@@ -67,18 +48,8 @@ export default function shipments(app, route) {
       params: BY_ID,
       reply: SUMMARY,
     },
-    async (tenantId, { params }) => {
-      const shipment = await describeShipment(app, tenantId, params.id);
-      const { docNumber, orderNumber, leftAt } = shipment.event;
-      return withIsoTimes({
-        docNumber,
-        orderNumber,
-        eventTime: leftAt,
-        ...(await readMasterData(app, tenantId, shipment)),
-        ...(await inTurn(() => packingListOf(shipment.outermost))),
-        ...(await inTurn(() => notesOn(shipment))),
-      });
-    },
+    async (tenantId, { params }) =>
+      withIsoTimes(await readSummary(app, tenantId, params.id)),
   );
 
   route(
@@ -98,7 +69,7 @@ export default function shipments(app, route) {
       if (shipment.codes.length === 0) {
         const cause = shipment.event.voided
           ? 'This shipment has been voided'
-          : 'No goods left with this shipment';
+          : 'This shipment took no goods';
         throw new ApiError(
           409,
           'nothing_shipped',
