@@ -1,6 +1,7 @@
 import { canonicalCode } from '../company/invitations.js';
 import { canonicalUsername } from '../company/users.js';
 import { ApiError } from '../errors.js';
+import { moveDevice } from './deviceSites.js';
 import { usersWithPassword } from './passwords.js';
 
 const invitationUsed = () =>
@@ -53,11 +54,7 @@ async function registerDevice(trx, { tenantId, locationId }, deviceId, now) {
       conflict.columns(['id', 'tenantId']).doUpdateSet(enrolment),
     )
     .execute();
-  await trx
-    .insertInto('deviceSites')
-    .values({ tenantId, deviceId, locationId })
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
+  await moveDevice(trx, { tenantId, deviceId, locationId }, now);
 }
 
 /** Whether this used invitation is the one that the device was last enrolled with. */

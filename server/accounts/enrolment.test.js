@@ -3,6 +3,7 @@ import { after, before, test } from 'node:test';
 import { DAY_MS } from '../../core/limits.js';
 import { revokeDevice } from '../company/devices.js';
 import { revokeInvitation } from '../company/invitations.js';
+import { eventBody, item } from '../ledger/testing/events.js';
 import {
   assertRefused,
   call,
@@ -132,6 +133,23 @@ test('a new invitation moves a device, which keeps its earlier sites', async () 
     .where('deviceId', '=', 'mover')
     .execute();
   assert.equal(sites.length, 2);
+});
+
+test('an event made for a site after its device left is accepted and flagged', async () => {
+  const first = (await enrol(await invite(), 'leaver')).body;
+  time += DAY_MS;
+  const { accessToken: token } = (
+    await enrol(await invite('factory'), 'leaver')
+  ).body;
+  async function flagsAt(at) {
+    const body = eventBody(first, 'receipt', [item(at)], { at });
+    const reply = await call(server, 'POST', '/events', { token, body });
+    return reply.body.flags.map(({ flag }) => flag);
+  }
+  assert.deepEqual(await flagsAt(time - 1000), []);
+  assert.deepEqual(await flagsAt(time + 1000), ['left_site']);
+  await enrol(await invite(), 'leaver');
+  assert.deepEqual(await flagsAt(time + 2000), []);
 });
 
 test('only a new invitation lifts a revocation, and old tokens stay dead', async () => {
