@@ -17,6 +17,7 @@ export default {
     over_pick: 'More than its list had left',
     list_closed: 'Its list was closed',
     other_counterpart: 'Its list names another place',
+    left_site: 'Made after this phone was moved to another site',
     left_parent: 'Taken from its container',
     not_in_parent: 'Not inside this container',
     at_destination: 'Already at its destination',
@@ -121,6 +122,7 @@ export default {
       '{{code}} has not been handled here. Record a receipt if it has arrived.',
     gtin: 'GTIN',
     lastEvent: 'Last event',
+    sender: 'Sent by',
     above: 'Packed in',
     below: 'Contents',
   },
@@ -139,6 +141,9 @@ export default {
     cycle: 'Remove the marked codes or replace the parent, then retry.',
     too_deep: 'Remove the marked codes or replace the parent, then retry.',
     other: 'Correct it and retry, or show this to your administrator.',
+  },
+  tabs: {
+    next: 'Next tab',
   },
   search: {
     scan: 'Scan to search',

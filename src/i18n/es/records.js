@@ -17,6 +17,7 @@ export default {
     over_pick: 'Más de lo que quedaba en su lista',
     list_closed: 'Su lista estaba cerrada',
     other_counterpart: 'Su lista indica otro lugar',
+    left_site: 'Hecho tras trasladar este teléfono a otra ubicación',
     left_parent: 'Sacado de su contenedor',
     not_in_parent: 'No está dentro de este contenedor',
     at_destination: 'Ya está en su destino',
@@ -124,6 +125,7 @@ export default {
       '{{code}} no ha pasado por aquí. Registra una recepción si ha llegado.',
     gtin: 'GTIN',
     lastEvent: 'Último evento',
+    sender: 'Enviado por',
     above: 'Dentro de',
     below: 'Contenido',
   },
@@ -142,6 +144,9 @@ export default {
     cycle: 'Quita los códigos marcados o cambia el contenedor, y reintenta.',
     too_deep: 'Quita los códigos marcados o cambia el contenedor, y reintenta.',
     other: 'Corrígelo y reintenta, o muéstraselo a tu administrador.',
+  },
+  tabs: {
+    next: 'Pestaña siguiente',
   },
   search: {
     scan: 'Escanear para buscar',

@@ -55,7 +55,7 @@ export default function CodeTree({ code }) {
   const facts = [
     { label: t('lookup.gtin'), value: row.gtin },
     { label: t('lookup.lastEvent'), value: formatDateTime(t, row.updatedAt) },
-    { label: t('counterpart.sourceGln'), value: sender },
+    { label: t('lookup.sender'), value: sender },
     { label: t('event.docNumber'), value: delivery?.docNumber },
   ];
   const nearestFirst = [...row.above].reverse();
