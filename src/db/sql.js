@@ -11,13 +11,17 @@ export const marks = count => '?,'.repeat(count).slice(0, -1);
 
 /** Statements that write rows, each an array of values in the columns' order. */
 export function replaceRows(table, columns, rows) {
-  const tuple = `(${marks(columns.length)}),`;
-  const head = `INSERT OR REPLACE INTO ${table} (${columns.join()}) VALUES `;
-  const perStatement = Math.floor(MAX_VARIABLES / columns.length);
-  return chunksOf(rows, perStatement).map(chunk => [
-    head + tuple.repeat(chunk.length).slice(0, -1),
-    [].concat(...chunk),
-  ]);
+  // Binding is much of the cost, so a column with no value is left out.
+  const used = Array.from(columns.keys()).filter(at =>
+    rows.some(row => row[at] !== null),
+  );
+  const tuple = `(${marks(used.length)}),`;
+  const head = `INSERT OR REPLACE INTO ${table} (${used.map(at => columns[at]).join()}) VALUES `;
+  return chunksOf(rows, Math.floor(MAX_VARIABLES / used.length)).map(chunk => {
+    const values = [];
+    chunk.forEach(row => used.forEach(at => values.push(row[at])));
+    return [head + tuple.repeat(chunk.length).slice(0, -1), values];
+  });
 }
 
 /** Statements that end `head` with `IN (…)` over a list of any length. */
