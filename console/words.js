@@ -24,5 +24,6 @@ export const FLAGS = {
   over_pick: 'Over its list',
   list_closed: 'List was closed',
   other_counterpart: 'Not its list’s counterpart',
+  left_site: 'Phone had left the site',
   future_time: 'Clock ahead',
 };

@@ -129,7 +129,7 @@ export const OPERATIONS = {
   },
   inventory: {
     prefix: 'INV',
-    fields: {},
+    fields: { count: 'required' },
     effect: 'count',
     onlyCounts: true,
     epcis: {

@@ -3,6 +3,5 @@ export { contentsOf, isEmpty, levelFrom, levelOf } from './contents.js';
 export { Count } from './count.js';
 export { copyOf, inside } from './entry.js';
 export { addFlag, flagsOf, skippedKeysOf } from './flags.js';
-export { compareInventory } from './inventory.js';
 export { byStepOrder, decideStep, keysOf, stepsOf } from './steps.js';
 export { sameEntry, StockView } from './view.js';

@@ -1,3 +1,4 @@
+import { flagLeftSite } from '../accounts/deviceSites.js';
 import { checkDelivery } from '../deliveries/counts.js';
 import { flagHeld } from '../lots/flagHeld.js';
 import { countPick } from '../pickLists/countPick.js';
@@ -11,7 +12,7 @@ import { raiseVersion } from './scope.js';
  * `async (scope, decided, { flags, checkAgain })`: it may add to `flags`, and
  * have other events checked by their ids.
  */
-export const EVENT_CHECKS = [flagHeld, checkDelivery, countPick];
+export const EVENT_CHECKS = [flagLeftSite, flagHeld, checkDelivery, countPick];
 
 /** Runs the checks on stored events, after a change to something that they read. */
 export async function checkEventsAgain(scope, ids) {
