@@ -3,7 +3,7 @@ import { OPERATION_NAMES, OPERATIONS } from '../../core/operations.js';
 import Button from './Button.js';
 import Choice from './Choice.js';
 import Field from './Field.js';
-import { useProductNames, useQuery } from '../queries.js';
+import { usePlaces, useProductNames, useQuery } from '../queries.js';
 import { optionsOf, placeOptions } from '../words.js';
 
 const OPS = optionsOf(
@@ -41,7 +41,7 @@ const suggestions = (id, pairs) => (
 export default function PickListFields({ list }) {
   const id = useId();
   const { data: locations = [] } = useQuery('/locations');
-  const { data: partners = [] } = useQuery('/partners');
+  const counterparts = placeOptions(usePlaces(), 'gln');
   const products = useProductNames();
   const [op, setOp] = useState(list?.op ?? 'shipment');
   const [lines, setLines] = useState(
@@ -132,10 +132,7 @@ export default function PickListFields({ list }) {
       >
         Add line
       </Button>
-      {suggestions(`${id}-places`, [
-        ...places,
-        ...placeOptions(partners, 'gln'),
-      ])}
+      {suggestions(`${id}-places`, counterparts)}
       {suggestions(`${id}-products`, matching)}
     </>
   );

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { sgtinKey } from '../../core/index.js';
 import { asAdmin } from '../admin/testing/console.js';
+import { fileOf, packing, shipping } from '../deliveries/testing/files.js';
 import { LOCATIONS, PRODUCTS } from '../demo/sample.js';
 import {
   eventBody,
@@ -168,6 +169,23 @@ test('a receipt counts a pallet as it was scanned, though it is unpacked before 
   });
   const scannedAt = new Date(START + 5 * MINUTE_MS).toISOString();
   await list.pick([pallet], { label: () => ({ scannedAt }) });
+  assert.deepEqual(await list.left(), [2]);
+});
+
+test('a supplier’s file that comes after the receipt gives the pallet its count', async () => {
+  const list = await issue([5], { op: 'receipt' });
+  const pallet = container();
+  await list.pick([pallet]);
+  assert.deepEqual(await list.left(), [5]);
+  const events = [
+    packing(START, pallet, units(3)),
+    shipping(START + 1, [pallet]),
+  ];
+  await admin.ok(
+    'POST',
+    '/deliveries/import',
+    JSON.parse(fileOf(events, { format: 'json' })),
+  );
   assert.deepEqual(await list.left(), [2]);
 });
 

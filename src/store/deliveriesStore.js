@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { DeliveryCheck } from '../../core/deliveries.js';
-import { createInOrder, StockView } from '../../core/index.js';
+import { createInOrder, levelOf, StockView } from '../../core/index.js';
 import { coalesce } from './coalesce.js';
 
 /** The deliveries on their way here, and how the open receipt compares with its own. */
@@ -65,6 +65,7 @@ export function createDeliveriesStore(app) {
           ? {
               children: current.view.childrenOf(key),
               descendants: current.view.descendantsOf(key),
+              levelOf: inner => levelOf(inner, current.view),
               passedOver: current.passedOver(key),
             }
           : null;

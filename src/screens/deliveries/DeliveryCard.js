@@ -24,7 +24,11 @@ export default function DeliveryCard({ delivery, brief, onOpen }) {
     <Card onPress={() => onOpen(delivery)}>
       <Column gap="xxs">
         <Row spread wrap>
-          <Text variant="value" numberOfLines={2} style={styles.number}>
+          <Text
+            variant="value"
+            numberOfLines={brief ? 2 : undefined}
+            style={styles.number}
+          >
             {docNumber}
           </Text>
           <Chip {...status} />

@@ -55,7 +55,7 @@ export default function MissingQuestion({ announced, onConfirm, onCancel }) {
           }
         >
           <CodeSummary
-            code={{ key }}
+            code={{ key, level: announced.levelOf(key) }}
             productName={productsByGtin.get(partsOf(key).gtin)?.name}
           />
         </CheckRow>
