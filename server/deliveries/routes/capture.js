@@ -65,6 +65,7 @@ async function jobOf({ db }, { id, createdAt, finishedAt, result }) {
 }
 
 export default async function captureRoutes(app) {
+  const address = (app.publicUrl ?? '').replace(/\/$/, '') + PATH;
   followRest(app, { 404: 'NoSuchResourceException' });
   takeFiles(app);
   app.addHook('onRequest', async (request, reply) => {
@@ -116,8 +117,7 @@ export default async function captureRoutes(app) {
       ).catch(error => {
         throw inGs1Terms(error);
       });
-      const base = app.publicUrl?.replace(/\/$/, '') ?? '';
-      return reply.code(202).header('location', `${base}${PATH}/${id}`).send();
+      return reply.code(202).header('location', `${address}/${id}`).send();
     },
   );
 
@@ -143,10 +143,9 @@ export default async function captureRoutes(app) {
         { cursor: nextPageToken, limit: perPage },
       );
       if (cursor) {
-        const base = app.publicUrl?.replace(/\/$/, '') ?? '';
         reply.header(
           'link',
-          `<${base}${PATH}?perPage=${perPage}&nextPageToken=${cursor}>; rel="next"`,
+          `<${address}?perPage=${perPage}&nextPageToken=${cursor}>; rel="next"`,
         );
       }
       return Promise.all(files.map(file => jobOf(app, file)));
