@@ -2,7 +2,12 @@ import { labelOf } from '../gs1/index.js';
 import { levelOf } from '../stock/contents.js';
 import { Joiner, lackOf } from './joiner.js';
 import { includesScan, keptFacts, textOf } from './labelFacts.js';
-import { isAccepted, refuse, textRefusal, verdictOn } from './verdict.js';
+import {
+  isAccepted,
+  refusalWhileAsking,
+  textRefusal,
+  verdictOn,
+} from './verdict.js';
 
 const MAX_LISTED = 100;
 const NOT_ADDED = ['lapse', 'skip', 'refuse'];
@@ -59,8 +64,7 @@ export class Intake {
       );
     }
     if (this.question && !scan.stillInView) {
-      const verdict = refuse('answer_first', { key: reading.key });
-      return [{ ...scan, verdict }];
+      return [{ ...scan, verdict: refusalWhileAsking(reading, this.draft) }];
     }
     return reading.doubt
       ? [{ ...scan, verdict: { outcome: 'confirm', reason: 'separator' } }]

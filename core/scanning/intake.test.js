@@ -27,6 +27,14 @@ describe('a parent with contents on record', () => {
     expect(results(draft, CASE, A)).toEqual(['already_inside', 'accept']);
   });
 
+  test('is refused its own container even before that answer', () => {
+    const stock = stocked([PALLET, [CASE, A]], SHIPPED);
+    expect(results(draftOf('aggregation', { stock }), CASE, PALLET)).toEqual([
+      'not_in_stock',
+      'cycle',
+    ]);
+  });
+
   test('that came back empty may take them again', () => {
     const draft = packing(SHIPPED);
     answer(draft, false);

@@ -81,6 +81,12 @@ function cycle({ key }, draft) {
   return undefined;
 }
 
+/** No answer would make a cycle possible, so that is said at once. */
+export const refusalWhileAsking = ({ key }, draft) => ({
+  ...((key && cycle({ key }, draft)) ?? refuse('answer_first')),
+  key,
+});
+
 function duplicate({ key }, draft, { keysInView }) {
   const { event, view } = draft;
   if (draft.codes.has(key)) {

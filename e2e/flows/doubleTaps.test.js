@@ -22,19 +22,21 @@ const [BOX, TOTE] = [1, 2].map(container);
  */
 function doubleEveryTap(delay) {
   window.secondTaps = 0;
-  const tapAgain = ({ clientX, clientY }) => {
-    document
-      .elementFromPoint(clientX, clientY)
-      .dispatchEvent(
-        new MouseEvent('click', { bubbles: true, clientX, clientY }),
-      );
-    window.secondTaps += 1;
-  };
-  window.addEventListener(
-    'click',
-    event => event.isTrusted && setTimeout(tapAgain, delay, event),
-    true,
-  );
+  function tapAgain({ clientX, clientY }) {
+    // A finger cannot be somewhere else meanwhile.
+    const busy = document.body.appendChild(document.createElement('div'));
+    busy.style = 'position: fixed; inset: 0; z-index: 99999';
+    setTimeout(() => {
+      busy.remove();
+      document
+        .elementFromPoint(clientX, clientY)
+        .dispatchEvent(
+          new MouseEvent('click', { bubbles: true, clientX, clientY }),
+        );
+      window.secondTaps += 1;
+    }, delay);
+  }
+  window.addEventListener('click', tap => tap.isTrusted && tapAgain(tap), true);
 }
 
 test('every button from Home to Confirm is tapped twice, and acts once', async t => {

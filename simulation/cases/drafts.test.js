@@ -48,7 +48,9 @@ async function pickingTogether(t) {
 
 /** Fetches the administrator's changes, and gives what the draft says of them. */
 async function newsOn(phone) {
-  await phone.sync.pullBeforeEvent();
+  for (const kind of ['pickLists', 'products']) {
+    await phone.reference.pull(phone.app.workspace(), kind);
+  }
   await phone.draft.review();
   return phone.draft.listChanges.map(({ kind, to }) => [kind, to]);
 }

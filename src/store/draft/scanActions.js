@@ -54,10 +54,10 @@ export function scanActions(app, queue) {
     return verdicts;
   }
 
-  /** Judges the scans that `scansOf(draft)` gives once earlier work is done. */
+  /** Judges the scans that `scansOf(draft, open)` gives once earlier work is done. */
   const judge = scansOf =>
     queue.read(async open =>
-      signal(open, await judgeAndSave(open, scansOf(open.draft))),
+      signal(open, await judgeAndSave(open, scansOf(open.draft, open))),
     );
 
   // Nothing is stored, so nothing can fail.
@@ -151,7 +151,12 @@ export function scanActions(app, queue) {
         await app.useSettings.getState().settleDoubt(choice);
         choice = withLabelFacts(choice, new Date(app.workspace().now()));
       }
-      await judge(({ intake }) => intake.answer(choice, device.elapsed()));
+      await judge(({ intake }, open) => {
+        const scans = intake.answer(choice, device.elapsed());
+        // The dialog closes first, or it would take the verdict's toast with it.
+        queue.publish(open);
+        return scans;
+      });
     },
 
     /** Puts the code that was removed last back in its place, if it still passes. */
