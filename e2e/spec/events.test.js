@@ -64,7 +64,7 @@ test('an event from Preparation to the Event list', async t => {
         await operator.manualField().press('Enter');
       };
       await enter('036000291452');
-      await operator.seesToast('00036000291452');
+      await phone.page.getByText('00036000291452').first().waitFor();
       await enter('(00)395211410000000010');
       await operator.seesToast(say('reason.check_digit'));
       assert.deepEqual(await phone.page.evaluate(() => globalThis.buzzes), [
@@ -100,7 +100,7 @@ test('an event from Preparation to the Event list', async t => {
       await operator.sees(say('review.warningCount', { count: 1 }));
       await operator.tap(say('review.confirm'));
       await operator.sees(say('review.shortTitle'));
-      await operator.confirm('review.confirmAnyway');
+      await operator.confirm('remainder.follows');
     },
   );
 

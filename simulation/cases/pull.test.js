@@ -143,6 +143,26 @@ test('two drafts on one phone move goods in the order of their scans', async t =
   assert.deepEqual(await statesOf(phone, A, B), ['inStock', 'inStock']);
 });
 
+test('Confirm does not build on a view that a pull has outdated', async t => {
+  const phones = await phonesAt(t, WAREHOUSE, COLLEAGUE);
+  const [phone, other] = phones;
+  const { events, ledger, nextTime } = phone.app.workspace();
+  await begin(phone, 'shipment');
+  await scan(phone, BOX);
+  const outdated = await ledger.loadView([BOX]);
+  await perform(other, 'aggregation', [BOX, A]);
+  await syncAll(other, phone);
+  const { event } = phone.draft;
+  await ledger.confirm(
+    event,
+    await events.codes(event.id),
+    nextTime(),
+    {},
+    outdated,
+  );
+  assert.deepEqual(await statesOf(phone, BOX, A), ['shipped', 'shipped']);
+});
+
 test('goods on their way have a list of their own, outlast 90 days, and leave it when received', async t => {
   const phones = await phonesAt(t, FACTORY, WAREHOUSE);
   const [factory, phone] = phones;

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { applyEvent, keysOf, OPERATIONS, StockView } from '../../core/index.js';
+import { applyEvent, keysOf, OPERATIONS } from '../../core/index.js';
 import {
   deleteMissing,
   insertCodes,
@@ -18,6 +18,7 @@ export function eventWrites({
   inOrder,
   commit,
   applyLocal,
+  viewToChange,
 }) {
   async function reportOn(event, codes, view) {
     const { report, others } = await counts.report(event, codes, view, source);
@@ -35,10 +36,10 @@ export function eventWrites({
   }
 
   /** What saving makes of an event: its new fields and its changes to stock. */
-  async function takeSteps(event, codes, eventTime) {
+  async function takeSteps(event, codes, eventTime, knownView) {
     const tzOffset = moment(eventTime).format('Z');
     const timed = { ...event, eventTime, tzOffset, codes };
-    const view = await new StockView().load(keysOf(timed), source);
+    const view = await viewToChange(keysOf(timed), knownView);
     const { before, flags } = applyEvent(timed, view);
     const fields = {
       status: 'pending',
@@ -63,7 +64,7 @@ export function eventWrites({
       inOrder(async () => (await reportOn(event, codes, view)).report),
 
     /** Makes a draft pending, with `edits` to its fields, in one transaction. */
-    confirm: (event, codes, time, edits) =>
+    confirm: (event, codes, time, edits, draftView) =>
       inOrder(async () => {
         // The clock may have been corrected while this call waited.
         const eventTime = Math.max(time, (await events.latestTime()) + 1);
@@ -71,6 +72,7 @@ export function eventWrites({
           { ...event, ...edits },
           codes,
           eventTime,
+          draftView,
         );
         let findings = [];
         if (OPERATIONS[event.op].onlyCounts) {

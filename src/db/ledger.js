@@ -13,10 +13,35 @@ import { CLEAR_STOCK, entrySource, NO_STOCK, writeStock } from './stockRows.js';
  * batch, so they run one at a time, and so does the loading of a view.
  */
 export async function openLedger(parts) {
-  const { db, events, siteGln, onChange } = parts;
+  const { db, events, siteGln } = parts;
   const source = entrySource({ db, siteGln });
   const inOrder = createInOrder();
   let meta = await readMeta(db);
+
+  // The views that were begun since stock last changed.
+  let currentViews = new WeakSet();
+
+  function onChange(changes) {
+    currentViews = new WeakSet();
+    parts.onChange(changes);
+  }
+
+  function newView() {
+    const view = new StockView();
+    currentViews.add(view);
+    return view;
+  }
+
+  /** A view for steps to change. It starts as a copy of `known`, if that still holds. */
+  async function viewToChange(keys, known) {
+    const view = new StockView();
+    if (!currentViews.has(known)) {
+      return view.load(keys, source);
+    }
+    await known.load(keys, source);
+    known.entries.forEach(entry => entry && view.set(entry.key, entry));
+    return view;
+  }
 
   async function write(statements, values = {}) {
     await db.batch(statements.concat(writeMeta(values)));
@@ -79,6 +104,8 @@ export async function openLedger(parts) {
     write,
     commit,
     applyLocal,
+    viewToChange,
+    onChange,
   };
 
   return {
@@ -89,8 +116,8 @@ export async function openLedger(parts) {
 
     setMeta: values => write([], values),
 
-    loadView: (keys, view = new StockView()) =>
-      inOrder(() => view.load(keys, source)),
+    loadView: (keys, view) =>
+      inOrder(() => (view ?? newView()).load(keys, source)),
 
     /** Stock as it would be without one event, against which to edit that event. */
     loadViewWithout: (id, keys) =>

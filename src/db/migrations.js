@@ -145,7 +145,8 @@ const MIGRATIONS = [
     ...addColumns('stock', NEW_ENTRY_COLUMNS),
     `CREATE INDEX stockByDelivery ON stock (deliveryId, parentKey)
       WHERE deliveryId IS NOT NULL`,
-    'CREATE INDEX stockByEnding ON stock (substr(key, -3))',
+    // Rows that local events changed are few, and leaving them out keeps Confirm quick.
+    'CREATE INDEX stockByEnding ON stock (substr(key, -3)) WHERE pulled IS NULL',
     // iOS can bind '' as NULL.
     `UPDATE stock SET pulled = 'null' WHERE pulled = ''`,
     `UPDATE stockTotals SET gtin = 'sscc' WHERE gtin = ''`,

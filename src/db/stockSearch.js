@@ -1,5 +1,5 @@
 import { END, marks } from './sql.js';
-import { STATES } from './stockRows.js';
+import { IS_CHANGED_HERE, STATES } from './stockRows.js';
 
 // A search is `{ from, order, params }`: SQL that finds rows `s` by one index,
 // and that index's order.
@@ -45,10 +45,11 @@ const caseVariants = text =>
  * The end of a serial or of an SSCC. Old SQLite takes no NOCASE index of an
  * expression, and the + keeps it off the index of states.
  */
-function endingWith(text, state) {
+function endingWith(text, state, among) {
   const endings = caseVariants(text.slice(-ENDING));
   return {
-    from: `FROM stock s WHERE substr(key, -${ENDING}) IN (${marks(endings.length)})
+    from: `FROM stock s WHERE ${among}
+      AND substr(key, -${ENDING}) IN (${marks(endings.length)})
       AND +${inStates('s', state)}
       AND substr(CASE WHEN key < '01' THEN key ELSE substr(key, ${SERIAL_STARTS_AT}) END,
         -length(?)) COLLATE NOCASE = ?`,
@@ -64,9 +65,11 @@ export const digitsOf = text =>
 /** Each way in which part of a code or lot can match, the likeliest first. */
 export function searchesFor(text, state) {
   const digits = digitsOf(text);
+  const mayBeEnding = text.length >= ENDING;
   return [
     serialStartingWith(text, state),
-    text.length >= ENDING && endingWith(text, state),
+    mayBeEnding && endingWith(text, state, 'pulled IS NULL'),
+    mayBeEnding && endingWith(text, state, IS_CHANGED_HERE),
     startingWith('s.lot', text, state),
     digits && startingWith('s.key', `00${digits}`, state),
     digits && startingWith('s.key', digits, state),

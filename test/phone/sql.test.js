@@ -90,6 +90,8 @@ for (const platform of ['android', 'ios']) {
       const { codes, docNumber } = await phone.events.detail(id);
       assert.deepEqual(keysIn(codes).reverse(), UNITS);
       assert.match(docNumber, /-0001$/);
+      const { rows } = await phone.stock.search('y998');
+      assert.deepEqual(keysIn(rows), [UNITS[998]]);
 
       phone.online = true;
       await sync();
