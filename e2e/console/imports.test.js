@@ -70,6 +70,6 @@ test('an import that has begun cannot be cancelled, and ends with its outcome', 
 
 test('a product on the second page shows its change', async () => {
   await admin.button('Show more').click();
-  await admin.act('Edit', { Name: 'Renamed' }, admin.row('estéril 150'));
+  await admin.act('Edit', { Name: 'Renamed' }, admin.row('estéril 151'));
   await admin.row('Renamed').waitFor();
 });

@@ -11,7 +11,7 @@ const GTIN = '09521141002018';
 /** The operator of `phone`, with `picture` in front of the camera in place of any label. */
 function facing(phone, picture) {
   const show = () =>
-    phone.page.evaluate(png => window.holdUpLabel(png), [...picture]);
+    phone.page.evaluate(png => window.holdUpSymbols([[png]]), [...picture]);
   return operatorOf({ ...phone, camera: { ...phone.camera, show } });
 }
 

@@ -165,12 +165,10 @@ test('the last administrator stays, and signs in again after a new password', as
   await admin.sees('This is the last administrator.');
   await admin.button('Cancel').click();
 
-  await admin.act(
-    'Reset password',
-    { Password: 'a new password' },
-    admin.row('Administrator'),
-  );
+  await admin.button('Reset password', admin.row('Administrator')).click();
+  await admin.submit({ Password: 'a new password' });
   await admin.sees('Your session has ended');
+  await admin.dialog.nth(1).waitFor({ state: 'detached' });
   await admin.signIn({ username: 'admin', password: 'a new password' });
   await admin.button('Sign out').click();
   await admin.button('Sign in').waitFor();

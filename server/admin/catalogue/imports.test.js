@@ -231,6 +231,7 @@ describe('products', () => {
       [csv('GTIN,Label', `${CREAM},Cream`), /No column is known as "Name"/],
       [csv('GTIN,EAN,Name', '1,2,3'), /"GTIN" and "EAN" mean the same/],
       [csv(header), /no rows/],
+      [csv(header, ','.repeat(2 ** 20)), /too long for a row/],
       [iconv.encode(`GTIN,Name\n${CREAM},Tape`, 'utf16le'), /UTF-16/],
       [
         csv(header, 'x\n'.repeat(MAX_SPREADSHEET_ROWS + 1)),
@@ -314,8 +315,8 @@ describe('picking lists', () => {
       ['9521141000021', '9521141000038'],
     );
     assert.deepEqual(lines, [
-      { gtin: BANDAGE, expectedQty: 12 },
-      { gtin: CREAM, expectedQty: 1200 },
+      { gtin: BANDAGE, expectedQty: 12, scannedQty: 0 },
+      { gtin: CREAM, expectedQty: 1200, scannedQty: 0 },
     ]);
 
     const reply = await importing(
@@ -324,7 +325,9 @@ describe('picking lists', () => {
     assert.equal(reply.updated, 1);
     const replaced = await order();
     assert.equal(replaced.id, id);
-    assert.deepEqual(replaced.lines, [{ gtin: BANDAGE, expectedQty: 1200 }]);
+    assert.deepEqual(replaced.lines, [
+      { gtin: BANDAGE, expectedQty: 1200, scannedQty: 0 },
+    ]);
   });
 
   const WRONG_ROWS = [

@@ -5,7 +5,7 @@ import { HEADER_SEARCH_ROWS } from './header.js';
 import { fileRefusal, rowsRefusal } from './rows.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const HEADER_SEARCH_LENGTH = 2 ** 18;
+const MAX_LINE_LENGTH = 2 ** 18;
 
 // A spreadsheet may save every row of its grid, however few are filled.
 const MAX_LINES = 2 ** 20;
@@ -31,7 +31,7 @@ const parse = (text, delimiter, preview) =>
   Papa.parse(text, { delimiter, preview, newline: '\n', fastMode: false });
 
 function allRows(text, delimiter) {
-  const { data, errors } = parse(text.trimEnd(), delimiter, MAX_LINES + 1);
+  const { data, errors } = parse(text, delimiter, MAX_LINES + 1);
   if (errors.length > 0) {
     throw rowsRefusal([
       { row: errors[0].row + 1, cause: 'A quotation mark is not paired.' },
@@ -43,10 +43,20 @@ function allRows(text, delimiter) {
   return data;
 }
 
+/** Looks at one line in each stretch of the text, since parsing a huge one takes seconds. */
+function checkLineLengths(text) {
+  for (let at = 0; at + MAX_LINE_LENGTH < text.length; at += MAX_LINE_LENGTH) {
+    if (!text.slice(at, at + MAX_LINE_LENGTH).includes('\n')) {
+      throw fileRefusal('A line of the file is too long for a row of a table.');
+    }
+  }
+}
+
 /** One grid for each delimiter: the header row settles which is meant. */
 export function csvGrids(bytes, charset) {
-  const text = textOf(bytes, charset).replace(/\r\n?/g, '\n');
-  const start = text.slice(0, HEADER_SEARCH_LENGTH);
+  const text = textOf(bytes, charset).replace(/\r\n?/g, '\n').trimEnd();
+  checkLineLengths(text);
+  const start = text.slice(0, MAX_LINE_LENGTH);
   return DELIMITERS.map(delimiter => ({
     firstRows: parse(start, delimiter, HEADER_SEARCH_ROWS).data,
     allRows: () => allRows(text, delimiter),
