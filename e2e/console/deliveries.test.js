@@ -62,6 +62,12 @@ test('a file is imported, followed, written off and voided', async () => {
   await admin.act('Write off the rest', { Reason: 'Never loaded' });
   await admin.sees('Rest written off');
   assert.deepEqual(await dock.open(), []);
+  for (const op of ['Write off', 'Delivery']) {
+    await admin.open('Events');
+    await follow('D7', admin.row(op));
+    await follow('Announced and received');
+    await admin.sees('Rest written off');
+  }
   await admin.act('Void', { Reason: 'Wrong file' });
   await admin.sees('Voided');
   assert.deepEqual(await dock.stock(), { [container(1)]: 'inStock' });
