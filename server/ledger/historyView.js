@@ -52,11 +52,20 @@ export class HistoryView extends StockView {
     return levelsInside >= levels && super.isTallerThan(key, levels);
   }
 
+  /** Opens one container at a time, since the first expired code will do. */
   expiredInside(key, day) {
     const { earliestInside } = this.history.codes.get(key);
-    return earliestInside && earliestInside < day
-      ? super.expiredInside(key, day)
-      : undefined;
+    const mayHoldAny = earliestInside && earliestInside < day;
+    for (const child of mayHoldAny ? this.childrenOf(key) : []) {
+      const expired =
+        (this.get(child).expiry ?? day) < day
+          ? child
+          : this.expiredInside(child, day);
+      if (expired || this.unread.length > 0) {
+        return expired;
+      }
+    }
+    return undefined;
   }
 
   isOutsideCompany(gln) {
