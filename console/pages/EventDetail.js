@@ -19,6 +19,8 @@ const SCAN_COLUMNS = {
   Entry: code => (code.manual ? 'Typed' : 'Scanned'),
 };
 
+const wasScanned = ({ op }) => !OPERATIONS[op].byOffice;
+
 // A reason is one of the operation's own words, or the operator's text.
 const reasonOf = ({ op, reason }) =>
   OPERATIONS[op].reasons?.includes(reason) ? capitalised(reason) : reason;
@@ -44,6 +46,11 @@ export default function EventDetail() {
           Counterpart: placeName(event.counterpartGln),
           Container: event.parentKey && <CodeLink value={event.parentKey} />,
           'Order number': event.orderNumber,
+          Delivery: event.deliveryId && (
+            <Link to={`/deliveries/${event.deliveryId}`}>
+              Announced and received
+            </Link>
+          ),
           Reason: reasonOf(event),
           Confirmed: <Time value={event.eventTime} />,
           Received: <Time value={event.recordTime} />,
@@ -63,10 +70,12 @@ export default function EventDetail() {
         <FlaggedCodes key={flag.flag} eventId={event.id} {...flag} />
       ))}
       <EventPick eventId={event.id} />
-      <Section title={`Scanned codes: ${event.codeCount}`}>
+      <Section
+        title={`${wasScanned(event) ? 'Scanned codes' : 'Codes'}: ${event.codeCount}`}
+      >
         <CodeTable
           rows={event.codes}
-          columns={SCAN_COLUMNS}
+          columns={wasScanned(event) ? SCAN_COLUMNS : {}}
           empty={
             event.allChildren
               ? 'Everything was taken out of the container.'
