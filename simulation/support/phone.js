@@ -113,7 +113,7 @@ export function createPhone(options = {}) {
         return live ? new WebSocket(url) : { close() {} };
       },
       after(ms, task) {
-        const timer = live && setTimeout(() => life === mine && task(), ms);
+        const timer = live && setTimeout(task, ms);
         return () => clearTimeout(timer);
       },
     });

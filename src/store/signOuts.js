@@ -1,5 +1,4 @@
 import { createInOrder } from '../../core/index.js';
-import { backoffMs } from '../api/backoff.js';
 import { logout } from '../api/calls.js';
 import { createClient } from '../api/client.js';
 import { coalesce } from './coalesce.js';
@@ -12,8 +11,6 @@ const MAX_WAITING = 20;
 export function createSignOuts(device) {
   const waiting = saved(device.storage, 'signOuts');
   const inOrder = createInOrder();
-  let failures = 0;
-  let cancelRetry;
 
   const read = async () => (await waiting.read()) ?? [];
   const change = edit => inOrder(async () => waiting.write(edit(await read())));
@@ -25,17 +22,14 @@ export function createSignOuts(device) {
     );
   }
 
-  const send = coalesce(async () => {
-    cancelRetry?.();
-    try {
-      await Promise.all((await read()).map(sendOne));
-      failures = 0;
-    } catch {
-      cancelRetry = device.after(backoffMs(failures++), send);
-    }
-  });
+  // What fails waits for the next start, sign-in, connection or return to the app.
+  const sendAll = coalesce(async () =>
+    Promise.all((await read()).map(sendOne)),
+  );
+  const send = () => sendAll().catch(() => {});
 
   device.watchNetwork(isConnected => isConnected && send());
+  device.watchForeground(isActive => isActive && send());
 
   return {
     send,
