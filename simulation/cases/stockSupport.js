@@ -5,7 +5,7 @@ import { A, B, BOX, OTHER_BOX, PALLET, phonesAt, syncAll } from './support.js';
 export async function atWork(t, ...operators) {
   const phones = await phonesAt(t, ...operators);
 
-  /** Begins an event and scans, saying yes to whatever the phone asks. */
+  /** Begins an event and scans, giving `answer`, or yes, to whatever the phone asks. */
   async function open(phone, op, labels, options = {}) {
     await begin(phone, op, options);
     for (const label of labels) {

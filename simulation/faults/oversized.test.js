@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 import { test } from 'node:test';
 import { MAX_CODES_PER_EVENT } from '../../core/index.js';
 import { MAX_SPREADSHEET_BYTES } from '../../core/spreadsheets.js';
+import { addEpcisToken } from '../../server/company/epcisTokens.js';
 import { assertRefused, openSocket } from '../../server/testing/index.js';
 import { signInAdministrator } from './support/administrator.js';
 import { beginRequest, enrolClient, send } from './support/client.js';
@@ -14,6 +15,7 @@ const HEAP_MIB = 256;
 const MULTIPART = 'multipart/form-data; boundary=b';
 const FILE_PART =
   '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n';
+const EPCIS_FILE = /(capture|deliveries\/import)$/;
 const MESSAGE_TOO_BIG = 1009;
 
 function* endless(start) {
@@ -49,12 +51,20 @@ async function callsWithBodies({ url }, tokens) {
   const { paths } = await (await fetch(`${url}/openapi.json`)).json();
   return Object.entries(paths).flatMap(([path, methods]) =>
     Object.entries(methods)
-      .filter(([method]) => method !== 'get')
+      .filter(([method]) => !['get', 'options'].includes(method))
       .map(([method, { security }]) => [
         url + path.replace(/\{\w+\}/g, 'x'),
         { method, token: tokens[Object.keys(security[0] ?? {})] },
       ]),
   );
+}
+
+async function addPartnerToken(app) {
+  const { id: partnerId, tenantId } = await app.db
+    .selectFrom('partners')
+    .selectAll()
+    .executeTakeFirstOrThrow();
+  return (await addEpcisToken(app, tenantId, { name: 'x', partnerId })).token;
 }
 
 test(
@@ -68,17 +78,21 @@ test(
     const calls = await callsWithBodies(server, {
       operator: token,
       admin: admin.token,
+      partner: await deployment.inspect(addPartnerToken),
     });
     const imports = calls
       .map(([url]) => url)
-      .filter(url => url.endsWith('/import'));
+      .filter(url => url.endsWith('/import') && !url.includes('/deliver'));
     const asCsv = { token: admin.token, type: 'text/csv' };
 
     await t.test('on every route that takes a body', async () => {
       assert.ok(calls.length > 20 && imports.length > 1);
       for (const call of [...calls, ...imports.map(url => [url, asCsv])]) {
         await assertTooLarge(OVERSIZED.declared(...call));
-        await assertTooLarge(OVERSIZED.endless(...call));
+        // Half a gigabyte of a supplier's file goes to disk before it is refused.
+        if (sized(!EPCIS_FILE.test(call[0]), true)) {
+          await assertTooLarge(OVERSIZED.endless(...call));
+        }
       }
     });
 
@@ -93,7 +107,9 @@ test(
       'a sender that reads only after sending still hears it',
       async () => {
         const { request, reply } = beginRequest(imports[0], asCsv);
-        await new Promise(resolve => request.end(Buffer.alloc(20e6), resolve));
+        await new Promise(resolve =>
+          request.end(Buffer.alloc(2 * MAX_SPREADSHEET_BYTES), resolve),
+        );
         await assertTooLarge({ request, reply });
       },
     );

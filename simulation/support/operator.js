@@ -39,7 +39,8 @@ export const scan = (phone, text) =>
 /** A whole event, its parent first among `keys`. Resolves to the saved event. */
 export async function perform(phone, op, keys, options = {}) {
   await begin(phone, op, options);
-  await Promise.all(keys.map(key => scan(phone, key)));
+  // A scanner that sends separators is believed about serials such as 1101.
+  await Promise.all(keys.map(key => scan(phone, `${key}\u001d`)));
   if (options.allChildren) {
     await phone.draft.setAllChildren(true);
   }
