@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { Link } from 'react-router';
-import { OPERATION_NAMES } from '../../core/operations.js';
+import { OPERATIONS } from '../../core/operations.js';
 import ChangedShipments from '../components/ChangedShipments.js';
 import EventTable from '../components/EventTable.js';
 import FilterForm from '../components/FilterForm.js';
@@ -47,7 +47,7 @@ export default function Events() {
       <ChangedShipments />
       <FilterForm
         fields={{
-          op: choice('Operation', optionsOf(OPERATION_NAMES)),
+          op: choice('Operation', optionsOf(Object.keys(OPERATIONS))),
           siteGln: choice('Location', placeOptions(locations, 'gln')),
           counterpartGln: choice('Counterpart', placeOptions(places, 'gln')),
           userId: choice(

@@ -1,4 +1,4 @@
-import { OPERATION_NAMES } from '../../../core/operations.js';
+import { OPERATIONS } from '../../../core/operations.js';
 import { objectOf, TEXT, TIME } from '../../http/schemas.js';
 import { listEvents } from '../../reports/listEvents.js';
 import { PAGE_SIZE, pageOf, shownEvent } from '../pages.js';
@@ -13,7 +13,7 @@ export default function eventList(app, route) {
       querystring: objectOf(
         {},
         {
-          op: { ...TEXT, enum: OPERATION_NAMES },
+          op: { ...TEXT, enum: Object.keys(OPERATIONS) },
           siteGln: TYPED,
           counterpartGln: TYPED,
           userId: TYPED,
