@@ -49,7 +49,7 @@ test('a file is imported, followed, written off and voided', async () => {
   await admin.sees('Outstanding: 127 codes');
   assert.deepEqual(
     (await admin.row('L0').first().getByRole('cell').allTextContents()).slice(
-      1,
+      2,
     ),
     ['L0', '2039-06-30', '140', '20', '120'],
   );
