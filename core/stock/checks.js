@@ -29,10 +29,6 @@ export function nestingObstacle(key, event, view) {
 
 export const isDestroyed = (key, view) => view.get(key)?.state === 'destroyed';
 
-/** Destroyed is final: such a code is never brought back into stock. */
-export const revivesDestroyed = (key, event, view) =>
-  Boolean(OPERATIONS[event.op].bringsIntoStock) && isDestroyed(key, view);
-
 /** The goods of a shipment have arrived before it was confirmed. */
 export const isAtDestination = (key, { siteGln, counterpartGln }, view) =>
   Boolean(counterpartGln) &&

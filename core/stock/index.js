@@ -4,4 +4,4 @@ export { Count } from './count.js';
 export { copyOf, inside } from './entry.js';
 export { addFlag, flagsOf, skippedKeysOf } from './flags.js';
 export { byStepOrder, decideStep, keysOf, stepsOf } from './steps.js';
-export { sameEntry, StockView } from './view.js';
+export { StockView } from './view.js';

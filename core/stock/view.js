@@ -127,19 +127,3 @@ export class StockView {
     return this;
   }
 }
-
-/** Whether two entries look the same to a site. */
-export const sameEntry = (a, b) =>
-  a === b ||
-  (a !== undefined &&
-    b !== undefined &&
-    a.updatedAt === b.updatedAt &&
-    a.state === b.state &&
-    a.siteGln === b.siteGln &&
-    a.parentKey === b.parentKey &&
-    a.level === b.level &&
-    a.lot === b.lot &&
-    a.expiry === b.expiry &&
-    a.contentsKnown === b.contentsKnown &&
-    a.contentGtin === b.contentGtin &&
-    a.contentCount === b.contentCount);
