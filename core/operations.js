@@ -13,7 +13,6 @@ const SHIPPING = {
  * counterpart       which of the event's two GLNs is the other party's
  * fields            Preparation's template: each control is required or optional
  * effect            which step functions act on the scanned codes
- * bringsIntoStock   the codes are in stock here afterwards
  * wereShipped       the goods are ones that the company has sent out
  * isFinal           only a void undoes it
  * onlyCounts        it changes no stock
@@ -34,7 +33,6 @@ export const OPERATIONS = {
       pickList: 'optional',
     },
     effect: 'receive',
-    bringsIntoStock: true,
     refusesDestroyed: true,
     offersEmpty: 'unlessInbound',
     epcis: {
@@ -61,7 +59,6 @@ export const OPERATIONS = {
     prefix: 'AGG',
     fields: { pickList: 'optional' },
     effect: 'pack',
-    bringsIntoStock: true,
     refusesDestroyed: true,
     hasParent: true,
     packs: true,
@@ -98,7 +95,6 @@ export const OPERATIONS = {
     },
     reasons: ['damaged', 'wrong_goods', 'not_needed', 'recall'],
     effect: 'receive',
-    bringsIntoStock: true,
     refusesDestroyed: true,
     wereShipped: true,
     offersEmpty: 'always',
