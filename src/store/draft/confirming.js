@@ -85,6 +85,7 @@ export async function confirmDraft(app, open, more) {
       codesOf(draft),
       workspace.nextTime(),
       edits,
+      draft.view,
     );
   }
   return event;
