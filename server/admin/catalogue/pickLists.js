@@ -52,6 +52,15 @@ const COLUMNS = {
   },
 };
 
+const EDITED = [
+  'name',
+  'op',
+  'locationId',
+  'counterpartGln',
+  'orderNumber',
+  'lines',
+];
+
 // One order is often packed, shipped and received under the same name.
 const identityOf = ({ locationId, op, name }) => `${locationId} ${op} ${name}`;
 
@@ -62,16 +71,7 @@ async function contextOf(db, tenantId) {
       .select(columns)
       .where('tenantId', '=', tenantId)
       .execute();
-  const lists = await rowsOf('pickLists', [
-    'id',
-    'name',
-    'op',
-    'locationId',
-    'counterpartGln',
-    'orderNumber',
-    'lines',
-    'closedAt',
-  ]);
+  const lists = await rowsOf('pickLists', ['id', 'closedAt', ...EDITED]);
   const locations = await rowsOf('locations', ['id', 'gln', 'name']);
   const partners = await rowsOf('partners', ['gln', 'name']);
   return {
@@ -95,14 +95,6 @@ function requireOpen(list) {
 
 async function write(scope, lists, { started }) {
   const { db, tenantId, now } = scope;
-  const replaced = [
-    'name',
-    'op',
-    'locationId',
-    'counterpartGln',
-    'orderNumber',
-    'lines',
-  ];
   for (const batch of chunksOf(lists, ROWS_PER_STATEMENT)) {
     await db
       .insertInto('pickLists')
@@ -118,7 +110,7 @@ async function write(scope, lists, { started }) {
         conflict
           .column('id')
           .doUpdateSet(eb =>
-            Object.fromEntries(replaced.map(c => [c, eb.ref(`excluded.${c}`)])),
+            Object.fromEntries(EDITED.map(c => [c, eb.ref(`excluded.${c}`)])),
           ),
       )
       .execute();
