@@ -3,8 +3,12 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { SHIPPED_RETENTION_MS, DAY_MS } from '../../core/index.js';
 import { LOCATIONS, PRODUCTS } from '../../server/demo/sample.js';
-import { item, sscc } from '../../server/ledger/testing/events.js';
-import { startTestServer } from '../../server/testing/index.js';
+import { eventBody, item, sscc } from '../../server/ledger/testing/events.js';
+import {
+  call,
+  enrolOperator,
+  startTestServer,
+} from '../../server/testing/index.js';
 import {
   begin,
   enrolPhone,
@@ -24,7 +28,14 @@ const keysIn = rows => rows.map(row => row.key);
 /** The names of the repository's methods that have not been called yet. */
 function watchCalls(workspace) {
   const uncalled = new Set();
-  for (const part of ['events', 'stock', 'counts', 'ledger']) {
+  for (const part of [
+    'events',
+    'stock',
+    'counts',
+    'ledger',
+    'deliveries',
+    'pastEvents',
+  ]) {
     for (const [name, method] of Object.entries(workspace[part])) {
       uncalled.add(`${part}.${name}`);
       workspace[part][name] = (...args) => {
@@ -263,6 +274,30 @@ for (const platform of ['android', 'ios']) {
       await ledger.prune(Date.now() + SHIPPED_RETENTION_MS + DAY_MS);
       assert.equal(await stateOf(UNITS[5]), undefined);
       assert.equal(await stateOf(GLOVES), 'inStock');
+    });
+
+    test('a delivery is listed and compared, and recent places are found', async () => {
+      const factory = await enrolOperator(server, 2);
+      await call(server, 'POST', '/events', {
+        token: factory.accessToken,
+        body: eventBody(factory, 'shipment', [item('Sent')], {
+          to: LOCATIONS.warehouse.gln,
+        }),
+      });
+      await sync();
+      await phone.draft.begin('receipt', {
+        deliveryId: phone.deliveries.open[0].id,
+      });
+      const { lines, missing } = await phone.deliveries.compare();
+      assert.deepEqual(
+        [lines[0].expectedQty, keysIn(missing)],
+        [1, [item('Sent')]],
+      );
+      await phone.draft.close();
+      assert.equal(
+        (await phone.reference.recentCounterparts('receipt')).length,
+        1,
+      );
     });
 
     test('the cache serves a restart with no network', async () => {
