@@ -148,8 +148,10 @@ function openParent({ key, event }, view, decision) {
 function unpack(step, view, decision) {
   const { key, event } = step;
   const above = view.ancestorsOf(key);
-  decision.warn();
-  if (isDestroyed(event.parentKey, view) || scannedContainer(step, view)) {
+  const container = scannedContainer(step, view);
+  // The container's own scan says whether it was in the parent.
+  decision.warn({ anywhere: Boolean(container) });
+  if (isDestroyed(event.parentKey, view) || container) {
     return;
   }
   if (above.includes(event.parentKey)) {
