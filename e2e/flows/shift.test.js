@@ -141,7 +141,7 @@ async function work(t, size, language) {
     await operator.seesCount(1);
     await review();
     await operator.tap(say('review.confirm'));
-    await operator.confirm('review.confirmAnyway');
+    await operator.confirm('remainder.follows');
   });
 
   await job('pick strictly, past a refused product', 6, async () => {
