@@ -83,9 +83,10 @@ const stateOf = (key, { event, view }) =>
 
 /** A container answers for its contents, and stock as it is now says nothing of an earlier step. */
 function isPlaceInQuestion(code, draft) {
-  const { op } = draft.event;
+  const { op, parentKey } = draft.event;
+  const container = draft.containerOf(code.key);
   return !(
-    (draft.containerOf(code.key) && !OPERATIONS[op].unpacks) ||
+    (container && !draft.view.ancestorsOf(parentKey).includes(container)) ||
     draft.comesWithParent(code.key) ||
     (movedSince(code, draft) && !STEP_FUNCTIONS[OPERATIONS[op].effect].confirm)
   );
