@@ -13,6 +13,7 @@ const SHIPPING = {
  * counterpart       which of the event's two GLNs is the other party's
  * fields            Preparation's template: each control is required or optional
  * effect            which step functions act on the scanned codes
+ * ships             the goods go to the counterpart, who can be sent a file of them
  * wereShipped       the goods are ones that the company has sent out
  * isFinal           only a void undoes it
  * onlyCounts        it changes no stock
@@ -53,6 +54,7 @@ export const OPERATIONS = {
       pickList: 'optional',
     },
     effect: 'ship',
+    ships: true,
     epcis: SHIPPING,
   },
   aggregation: {

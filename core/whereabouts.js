@@ -1,3 +1,5 @@
+import { NOWHERE } from './deliveries/stepFunctions.js';
+
 const WORDS = {
   inStock: 'In stock',
   shipped: 'Shipped',
@@ -5,5 +7,9 @@ const WORDS = {
 };
 
 /** A state as the office reads it. Goods shipped to one of our own sites are still ours. */
-export const whereaboutsOf = (state, isOwnSite) =>
-  state === 'shipped' && isOwnSite ? 'On its way' : WORDS[state];
+export function whereaboutsOf({ state, gln }, isOwnSite) {
+  if (gln === NOWHERE) {
+    return 'Written off';
+  }
+  return state === 'shipped' && isOwnSite ? 'On its way' : WORDS[state];
+}

@@ -1,4 +1,5 @@
-import { byStepOrder, chunksOf } from '../../core/index.js';
+import { byStepOrder } from '../../core/index.js';
+import { selectAmong } from '../db/batches.js';
 import { summaryOf } from './eventTable.js';
 import { History, PRESENT, samePlace } from './history.js';
 import { ENTRY_FIELDS, readStock } from './stockTable.js';
@@ -32,16 +33,11 @@ export async function historyOfCode(scope, key) {
     }
   }
 
-  const events = [];
-  for (const ids of chunksOf(Array.from(times.keys()), 1000)) {
-    const rows = await db
-      .selectFrom('events')
-      .selectAll()
-      .where('tenantId', '=', tenantId)
-      .where('id', 'in', ids)
-      .execute();
-    events.push(...rows.map(summaryOf));
-  }
+  const owned = db
+    .selectFrom('events')
+    .selectAll()
+    .where('tenantId', '=', tenantId);
+  const events = (await selectAmong(owned, 'id', times.keys())).map(summaryOf);
   const momentOf = event => ({
     time: event.stepTime,
     eventId: event.id,

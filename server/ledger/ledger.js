@@ -1,6 +1,7 @@
-import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import fp from 'fastify-plugin';
 import { createInOrder } from '../../core/index.js';
+import { createSharedWork } from '../work/sharedWork.js';
 import { moveSomeContents } from './moveContents.js';
 import { readingScope, writingScope } from './scope.js';
 
@@ -47,7 +48,7 @@ export default fp(async function ledger(app) {
   async function moveContents(tenantId, version) {
     const news = new Map();
     for (let more = true; more;) {
-      await nextLoopTurn();
+      await yieldToEventLoop();
       more = await locked(tenantId, scope =>
         moveSomeContents({ ...scope, news }, version),
       );
@@ -55,19 +56,11 @@ export default fp(async function ledger(app) {
     tell(tenantId, news);
   }
 
-  const underWay = new Map();
+  const shared = createSharedWork();
 
   /** Resolves when all contents have followed the containers that a version moved. */
-  function finishMove(tenantId, version) {
-    const name = `${tenantId} ${version}`;
-    if (!underWay.has(name)) {
-      underWay.set(
-        name,
-        moveContents(tenantId, version).finally(() => underWay.delete(name)),
-      );
-    }
-    return underWay.get(name);
-  }
+  const finishMove = (tenantId, version) =>
+    shared.run(`${tenantId} ${version}`, () => moveContents(tenantId, version));
 
   /** For a move that a process may have left when it died. */
   const resumeMove = (tenantId, version) =>
@@ -97,5 +90,5 @@ export default fp(async function ledger(app) {
       .execute();
     moves.forEach(({ tenantId, version }) => resumeMove(tenantId, version));
   });
-  app.addHook('onClose', () => Promise.allSettled(underWay.values()));
+  app.addHook('onClose', shared.allFinished);
 });

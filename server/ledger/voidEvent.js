@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { flagsOf } from '../../core/index.js';
+import { flagsOf, OPERATIONS } from '../../core/index.js';
 import { ApiError, notFound } from '../errors.js';
 import { EVENT_CHECKS } from './eventChecks.js';
 import { getEvent, updateEvent } from './eventTable.js';
@@ -11,7 +11,6 @@ import { Replay } from './replay.js';
 import { saveReplay } from './saveReplay.js';
 import { raiseVersion } from './scope.js';
 
-const MOST_LISTED = 10;
 const SHOWN = ['state', 'siteGln', 'parentKey', 'lot', 'expiry'];
 
 async function replayWithout(scope, id, voided) {
@@ -57,6 +56,7 @@ const shownOf = entry =>
 /**
  * What voiding an event would change: `codes` with their entries `from` and
  * `to`, the number of `contents` that go with them, and other `events`.
+ * The other parts of a large delivery, and their codes, are left to their own previews.
  */
 export async function previewVoid(scope, id) {
   const { history, events, subject } = await replayWithout(scope, id, {});
@@ -72,23 +72,32 @@ export async function previewVoid(scope, id) {
     ({ from, to }) =>
       from?.state !== to?.state || from?.siteGln !== to?.siteGln,
   );
+  const isPart = ({ event }) =>
+    OPERATIONS[event.op].announces &&
+    event.op === subject.event.op &&
+    event.deliveryId === subject.event.deliveryId;
   const others = Array.from(events.values()).filter(
     decided => decided.isRevised && decided !== subject,
   );
+  const ofOtherParts = new Set(
+    others.filter(isPart).flatMap(({ steps }) => steps.map(step => step.key)),
+  );
   return {
-    codeCount: codes.length,
-    codes: codes.slice(0, MOST_LISTED).map(({ codeId, ...code }) => code),
+    codes: codes
+      .filter(({ key }) => !ofOtherParts.has(key))
+      .map(({ codeId, ...code }) => code),
     contents: await countContents(
       scope,
       moved.map(code => code.codeId),
       codes.map(code => code.codeId),
     ),
-    eventCount: others.length,
-    events: others.slice(0, MOST_LISTED).map(({ event, steps, outcomes }) => ({
-      id: event.id,
-      op: event.op,
-      docNumber: event.docNumber,
-      flags: flagsOf(steps, outcomes),
-    })),
+    events: others
+      .filter(other => !isPart(other))
+      .map(({ event, steps, outcomes }) => ({
+        id: event.id,
+        op: event.op,
+        docNumber: event.docNumber,
+        flags: flagsOf(steps, outcomes),
+      })),
   };
 }
