@@ -21,6 +21,7 @@ export const FLAGS = {
   too_deep: 'Nested too deep',
   on_hold: 'On hold',
   already_held: 'Not taken from the file',
+  declared_in_error: 'Supplier declared an error',
   over_pick: 'Over its list',
   list_closed: 'List was closed',
   other_counterpart: 'Not its list’s counterpart',

@@ -31,6 +31,21 @@ async function requireOwnName(db, tenantId, { id, name }) {
   }
 }
 
+// The partner's token would read every shipment to the site.
+async function requireNoPartner(db, tenantId, gln) {
+  const partner = await db
+    .selectFrom('partners')
+    .select('name')
+    .where(eb => eb.and({ tenantId, gln }))
+    .executeTakeFirst();
+  if (partner) {
+    throw invalid(
+      `GLN ${gln} belongs to your partner ${partner.name}. Delete that partner first.`,
+      'gln',
+    );
+  }
+}
+
 export async function addLocation(app, tenantId, { gln, name, type }) {
   if (!isGln(gln)) {
     throw invalid(
@@ -49,6 +64,7 @@ export async function addLocation(app, tenantId, { gln, name, type }) {
   }
   const location = { id: randomUUID(), gln, name: checkedName(name), type };
   await exclusively(app.db, tenantId, async db => {
+    await requireNoPartner(db, tenantId, gln);
     await insertNew(
       db,
       'locations',

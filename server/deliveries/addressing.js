@@ -11,6 +11,7 @@ function nothingShipped(ignored) {
       'quantity',
       'declared_in_error',
       'shipping_voided',
+      'earlier_shipping_voided',
     ].includes(reason),
   );
   const hint = unusable

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
+import { addFlag, OPERATIONS } from '../../core/index.js';
 import { STOCK_CHANGED } from '../company/context.js';
+import { upsertRows } from '../db/batches.js';
 import { jsonRows } from '../ledger/json.js';
 import { announce } from '../ledger/scope.js';
 
@@ -16,44 +18,60 @@ export const countOnTheirWay = ({ db, dialect, tenantId }, ids, sign) =>
     do update set outstanding = delivery_counts.outstanding + excluded.outstanding
   `.execute(db);
 
-export const setAnnounced = ({ db, tenantId }, { id, destGln }, announced) =>
+export const setAnnounced = (
+  { db, tenantId, version },
+  { id, destGln },
+  announced,
+) =>
+  upsertRows(
+    db,
+    'deliveryCounts',
+    [{ tenantId, id, siteGln: destGln, announced, changedVersion: version }],
+    {
+      key: ['tenantId', 'id', 'siteGln'],
+      updated: ['announced', 'changedVersion'],
+    },
+  );
+
+/** Settling then takes its parts out of the ledger. It can be sent again. */
+export const markVoided = ({ db }, id, voided) =>
   db
-    .insertInto('deliveryCounts')
-    .values({ tenantId, id, siteGln: destGln, announced })
-    .onConflict(conflict =>
-      conflict
-        .columns(['tenantId', 'id', 'siteGln'])
-        .doUpdateSet({ announced }),
-    )
+    .updateTable('supplierDeliveries')
+    .set({ voided: JSON.stringify(voided), fingerprint: null, isSettled: 0 })
+    .where('id', '=', id)
     .execute();
 
-/** Voiding any part of a supplier's delivery voids it all, and lets it be sent again. */
+/** Voiding any part of a supplier's delivery voids it all. */
 async function noteVoid(scope, { id, deliveryId, voided, counterpartGln }) {
-  const { db } = scope;
-  const { numDeletedRows } = await db
+  const { numDeletedRows } = await scope.db
     .deleteFrom('deliveryParts')
     .where('id', '=', id)
     .executeTakeFirst();
-  if (!numDeletedRows) {
-    return;
+  if (numDeletedRows) {
+    await markVoided(scope, deliveryId, voided);
+    announce(scope, STOCK_CHANGED, counterpartGln);
   }
-  await db
-    .updateTable('supplierDeliveries')
-    .set({ voided: JSON.stringify(voided), fingerprint: null, isSettled: 0 })
-    .where('id', '=', deliveryId)
-    .execute();
-  announce(scope, STOCK_CHANGED, counterpartGln);
 }
 
+const hasError = ({ db }, id) =>
+  db
+    .selectFrom('supplierDeliveries')
+    .select('id')
+    .where(eb => eb.and({ id, hasError: 1 }))
+    .executeTakeFirst();
+
 /** An event check. A delivery that is decided again may have taken other goods. */
-export async function checkDelivery(scope, { event }) {
+export async function checkDelivery(scope, { event }, { flags }) {
   const { op, counterpartGln: destGln, voided } = event;
-  if (op === 'shipment' && scope.sites.has(destGln)) {
+  const { ships, announces } = OPERATIONS[op];
+  if (ships && scope.sites.has(destGln)) {
     await setAnnounced(scope, { id: event.id, destGln }, null);
-  } else if (op === 'delivery') {
+  } else if (announces) {
     await setAnnounced(scope, { id: event.deliveryId, destGln }, null);
     if (voided && !voided.isBeingMoved) {
       await noteVoid(scope, event);
+    } else if (await hasError(scope, event.id)) {
+      addFlag(flags, 'declared_in_error');
     }
   }
 }

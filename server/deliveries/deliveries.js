@@ -2,37 +2,26 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import fp from 'fastify-plugin';
 import { createInOrder } from '../../core/index.js';
 import { breatherAfter } from '../http/largeUploads.js';
-import { setAnnounced } from './counts.js';
+import { createSharedWork } from '../work/sharedWork.js';
 import { importFile } from './importFile.js';
 import adminRoutes from './routes/admin.js';
 import captureRoutes from './routes/capture.js';
 import fileRoutes from './routes/files.js';
 import phoneRoutes from './routes/phone.js';
 import { settleOnePart } from './settle.js';
-import { tallyDelivery } from './tally.js';
+import { countAnnounced } from './tally.js';
 
 // Larger files are read one at a time, since each may need most of the heap.
 const SMALL_FILE_BYTES = 8 * 2 ** 20;
 
 /** The routes of deliveries, and `app.deliveries` for work that outlasts a transaction. */
-export default fp(async function deliveries(app) {
+export default fp(async function deliveryWork(app) {
   const [smallFiles, largeFiles] = [createInOrder(), createInOrder()];
-  const underWay = new Map();
+  const shared = createSharedWork();
   let isClosing = false;
 
-  /** Whoever asks for work that is under way waits for that. */
-  function shared(name, work) {
-    if (!underWay.has(name)) {
-      underWay.set(
-        name,
-        work().finally(() => underWay.delete(name)),
-      );
-    }
-    return underWay.get(name);
-  }
-
   const settle = (tenantId, id) =>
-    shared(`settle ${id}`, async () => {
+    shared.run(`settle ${id}`, async () => {
       while (!isClosing) {
         const start = performance.now();
         if (
@@ -58,36 +47,34 @@ export default fp(async function deliveries(app) {
     }
   }
 
-  const unawaited = work =>
+  const inBackground = work =>
     work.catch(error =>
       app.log.warn({ err: error }, 'could not finish a delivery'),
     );
 
   /** Carries on with what a process that died has left, in one company or in all. */
   function resume(tenantId) {
-    unawaited(settleAll(eb => eb.and(tenantId ? { tenantId } : {})));
+    inBackground(settleAll(eb => eb.and(tenantId ? { tenantId } : {})));
   }
 
-  const countAnnounced = (tenantId, delivery) =>
-    shared(`count ${tenantId} ${delivery.id}`, async () => {
-      const lines = await tallyDelivery(app, tenantId, delivery);
-      const count = lines.reduce((sum, line) => sum + line.announced, 0);
-      await setAnnounced({ db: app.db, tenantId }, delivery, count);
-      return count;
-    });
+  const countOnce = (tenantId, row) =>
+    shared.run(`count ${tenantId} ${row.id} ${row.changedVersion}`, () =>
+      countAnnounced(app, tenantId, row),
+    );
 
   app.decorate('deliveries', {
     resume,
-    unawaited,
+    inBackground,
 
     accept: (tenantId, upload, options) =>
       (upload.size > SMALL_FILE_BYTES ? largeFiles : smallFiles)(() =>
         importFile(app, tenantId, upload, options),
       ),
 
-    /** Resolves when all that an accepted file announces is in stock's records. */
+    /** Resolves when the ledger has all that an accepted file announces or takes back. */
     settleFile({ result }) {
-      const ids = JSON.parse(result).deliveries.map(delivery => delivery.id);
+      const { deliveries, inError } = JSON.parse(result);
+      const ids = [...inError, ...deliveries].map(delivery => delivery.id);
       return settleAll(eb => eb('id', 'in', ids));
     },
 
@@ -101,7 +88,7 @@ export default fp(async function deliveries(app) {
     async withAnnounced(tenantId, rows) {
       for (const row of rows) {
         row.announced = Math.max(
-          row.announced ?? (await countAnnounced(tenantId, row)),
+          row.announced ?? (await countOnce(tenantId, row)),
           row.outstanding,
         );
       }
@@ -112,7 +99,7 @@ export default fp(async function deliveries(app) {
   app.addHook('onReady', async () => resume());
   app.addHook('onClose', async () => {
     isClosing = true;
-    await Promise.allSettled(underWay.values());
+    await shared.allFinished();
   });
 
   app

@@ -5,6 +5,8 @@ import { sampleSupplierFile, SUPPLIER_GOODS } from '../demo/supplierFile.js';
 import { sscc } from '../ledger/testing/events.js';
 import { call, enrolOperator, startTestServer } from '../testing/index.js';
 import { commissioningOf } from './commissioning.js';
+import { findDelivery } from './queries.js';
+import { countAnnounced } from './tally.js';
 import { openDock } from './testing/dock.js';
 import {
   commissioning,
@@ -362,4 +364,35 @@ test('the demo starts with nothing on its way, and its sample file announces the
   assert.deepEqual(await dock.open(), []);
   const products = await dock.admin.ok('GET', '/products');
   assert.ok(products.some(({ name }) => name === SUPPLIER_GOODS.product.name));
+});
+
+test('a count of a delivery that changes meanwhile is not kept', async () => {
+  const dock = await openDock(server);
+  const { tenantId } = dock.server.demo;
+  const by = await enrolOperator(dock.server, 2);
+  const { id } = await dock.scan('shipment', [CASE1], {
+    by,
+    at: T + HOUR,
+    to: LOCATIONS.warehouse.gln,
+  });
+  const earlier = await findDelivery(server.app, tenantId, id);
+  await dock.scan('aggregation', [A], { by, at: T, parent: CASE1 });
+  await countAnnounced(server.app, tenantId, earlier);
+  assert.equal((await findDelivery(server.app, tenantId, id)).announced, null);
+  assert.deepEqual(await countsOf(dock), [[2, 2]]);
+  assert.equal((await findDelivery(server.app, tenantId, id)).announced, 2);
+});
+
+test('a waiting file that two administrators import at once keeps the first result', async () => {
+  const { admin, capture, tokenOf } = await openDock(server);
+  await capture(await tokenOf(SUPPLIER_GLN), shipped(T, { to: undefined }));
+  const { files } = await admin.ok('GET', '/delivery-files');
+  const path = `/delivery-files/${files[0].id}`;
+  const replies = await Promise.all(
+    [LOCATIONS.warehouse, LOCATIONS.factory].map(({ gln }) =>
+      admin.attempt('POST', `${path}/import`, { destGln: gln }),
+    ),
+  );
+  assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 409]);
+  assert.equal((await admin.ok('GET', path)).deliveries[0].repeated, false);
 });

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { DAY_MS } from '../../core/index.js';
+import { DAY_MS, OPERATIONS } from '../../core/index.js';
 import { jsonRows } from '../ledger/json.js';
 import { stockByKeys } from '../ledger/stockTable.js';
 import { moveOfficeEvents } from './officeEvents.js';
@@ -68,7 +68,7 @@ export async function bringForward(scope, { deliveryId, firstOfTree }, time) {
 
 /** Before a phone's event is accepted: brings forward the deliveries that it received early. */
 export async function makeWayForReceipt(scope, event) {
-  if (event.op !== 'receipt') {
+  if (!OPERATIONS[event.op].fields.delivery) {
     return;
   }
   const time = event.codes.reduce(
@@ -79,7 +79,7 @@ export async function makeWayForReceipt(scope, event) {
   const later = await scope.db
     .selectFrom('deliveryParts as part')
     .innerJoin('supplierDeliveries as whole', 'whole.id', 'part.deliveryId')
-    .select(['part.id', 'deliveryId', 'firstOfTree', 'time', 'paperwork'])
+    .select(['part.id', 'deliveryId', 'firstOfTree', 'time', 'heading'])
     .where('part.tenantId', '=', scope.tenantId)
     .where('time', '>', time - LEAD_MS)
     .where('time', '<=', time + MAX_EARLY_MS)
@@ -105,7 +105,7 @@ export async function makeWayForReceipt(scope, event) {
   for (const part of later.filter(({ id }) => sharing.has(id))) {
     const found = await sql`select 1 as found ${received}
       cross join ${scansOf(scope, sql`scan.event_id = ${part.id}`)}
-      where ${isReceiptOf(receipt, JSON.parse(part.paperwork), part.time)} limit 1
+      where ${isReceiptOf(receipt, JSON.parse(part.heading), part.time)} limit 1
     `.execute(scope.db);
     if (found.rows.length > 0) {
       await bringForward(scope, part, time - LEAD_MS);

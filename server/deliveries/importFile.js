@@ -5,9 +5,15 @@ import { CONFIG_CHANGED } from '../company/context.js';
 import { listLocations } from '../company/locations.js';
 import { listPartners } from '../company/partners.js';
 import { addressed } from './addressing.js';
+import { actOnError, deliveriesInError } from './declaredErrors.js';
 import { readFile } from './file/readFile.js';
 import { fillInNames } from './headerNames.js';
-import { discardFiles, stageFile } from './keptFiles.js';
+import {
+  discardFiles,
+  discardParts,
+  requireNotImported,
+  stageFile,
+} from './keptFiles.js';
 import { levelsOf, newDeliveryId, partIdOf, partsOf } from './parts.js';
 import { contentsOf } from './result.js';
 
@@ -43,8 +49,10 @@ async function stageDelivery(app, file, { shipment, sourceGln, destGln }) {
   const shared = { id, docNumber, orderNumbers, sourceGln, destGln, shippedAt };
   return {
     fingerprint: hash.digest('base64url'),
+    identity: shipment.identity,
+    eventDigests: shipment.eventDigests,
     summary: { ...shared, ...contentsOf(shipment, levels) },
-    paperwork: {
+    heading: {
       ...shared,
       sourceGlns: [sourceGln, ...sourceGlns],
       // Goods that are announced ahead are expected from now on.
@@ -58,10 +66,10 @@ async function stageDelivery(app, file, { shipment, sourceGln, destGln }) {
 
 /** Resolves to its summary. One that is known already keeps its first id. */
 async function acceptDelivery({ db, tenantId }, fileId, staged) {
-  const { fingerprint, summary, paperwork } = staged;
+  const { fingerprint, identity, eventDigests, summary, heading } = staged;
   const first = await db
     .selectFrom('supplierDeliveries')
-    .select('paperwork')
+    .select('heading')
     .where(eb => eb.and({ tenantId, fingerprint }))
     .executeTakeFirst();
   if (first) {
@@ -69,7 +77,7 @@ async function acceptDelivery({ db, tenantId }, fileId, staged) {
       .deleteFrom('deliveryParts')
       .where('deliveryId', '=', summary.id)
       .execute();
-    const { id, sourceGln, destGln } = JSON.parse(first.paperwork);
+    const { id, sourceGln, destGln } = JSON.parse(first.heading);
     return { ...summary, id, sourceGln, destGln, repeated: true };
   }
   await db
@@ -79,7 +87,9 @@ async function acceptDelivery({ db, tenantId }, fileId, staged) {
       tenantId,
       fileId,
       fingerprint,
-      paperwork: JSON.stringify(paperwork),
+      identity,
+      eventDigests: JSON.stringify(eventDigests),
+      heading: JSON.stringify(heading),
     })
     .execute();
   return { ...summary, repeated: false };
@@ -105,7 +115,25 @@ function namesIn({ products, parties }, ours, partnerGln) {
   };
 }
 
-async function acceptFile(scope, fileId, { staged, names, ignored }) {
+/** A delivery that the file also announces again, unchanged, stands. */
+async function actOnErrors(scope, { staged, content, partnerGln }) {
+  const outcomes = [];
+  for (const delivery of await deliveriesInError(
+    scope,
+    content.inError,
+    partnerGln,
+  )) {
+    if (!staged.some(each => each.fingerprint === delivery.fingerprint)) {
+      outcomes.push(await actOnError(scope, delivery, content.inError));
+    }
+  }
+  return outcomes;
+}
+
+async function acceptFile(scope, fileId, reading) {
+  const { staged, names, content } = reading;
+  await requireNotImported(scope, scope.tenantId, fileId);
+  const inError = await actOnErrors(scope, reading);
   const deliveries = [];
   for (const each of staged) {
     deliveries.push(await acceptDelivery(scope, fileId, each));
@@ -116,7 +144,12 @@ async function acceptFile(scope, fileId, { staged, names, ignored }) {
     .set({
       state: 'accepted',
       finishedAt: scope.now,
-      result: JSON.stringify({ deliveries, ignored, productsAdded }),
+      result: JSON.stringify({
+        deliveries,
+        inError,
+        ignored: content.ignored.list(),
+        productsAdded,
+      }),
     })
     .where('id', '=', fileId)
     .returningAll()
@@ -135,27 +168,42 @@ async function acceptFile(scope, fileId, { staged, names, ignored }) {
 export async function importFile(app, tenantId, upload, options) {
   const { userId, partnerGln } = options;
   const content = await readFile(upload.read());
-  const ours = addressed(content, {
-    ...options,
-    siteGlns: glnsOf(await listLocations(app, tenantId)),
-    partnerGlns: glnsOf(await listPartners(app, tenantId)),
-  });
+  const onlyTakesBack =
+    content.shipments.length === 0 &&
+    (
+      await deliveriesInError(
+        { db: app.db, tenantId },
+        content.inError,
+        partnerGln,
+      )
+    ).length > 0;
+  const ours = onlyTakesBack
+    ? []
+    : addressed(content, {
+        ...options,
+        siteGlns: glnsOf(await listLocations(app, tenantId)),
+        partnerGlns: glnsOf(await listPartners(app, tenantId)),
+      });
   const names = namesIn(content, ours, partnerGln);
   const { format } = content;
   const id =
     upload.keptAs ??
     (await stageFile(app, tenantId, upload, { format, userId, partnerGln }));
+  const staged = [];
   let file;
   try {
-    const staged = [];
     for (const each of ours) {
       staged.push(await stageDelivery(app, { id, tenantId, userId }, each));
     }
     file = await app.ledger.write(tenantId, scope =>
-      acceptFile(scope, id, { staged, names, ignored: content.ignored.list() }),
+      acceptFile(scope, id, { staged, names, content, partnerGln }),
     );
   } catch (error) {
     await discardFiles(app, tenantId, 'staging').where('id', '=', id).execute();
+    await discardParts(
+      app,
+      staged.map(each => each.summary.id),
+    );
     throw error;
   }
   if (names.products.length + names.parties.length > 0) {

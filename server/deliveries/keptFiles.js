@@ -2,6 +2,8 @@ import { compose } from 'node:stream';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 import { v7 as timeOrderedUuid } from 'uuid';
 import { DAY_MS } from '../../core/index.js';
+import { findOwned } from '../company/rows.js';
+import { ApiError } from '../errors.js';
 
 const CHUNK_BYTES = 2 ** 20;
 const MAX_PAGE_SIZE = 100;
@@ -12,6 +14,38 @@ export const discardFiles = ({ db }, tenantId, state) =>
     .deleteFrom('deliveryFiles')
     .where('tenantId', '=', tenantId)
     .where('state', '=', state);
+
+/** Removes the staged parts of those of some deliveries that were not accepted. */
+export async function discardParts({ db }, deliveryIds) {
+  for (const id of deliveryIds) {
+    const accepted = db
+      .selectFrom('supplierDeliveries')
+      .select('id')
+      .where('id', '=', id);
+    await db
+      .deleteFrom('deliveryParts')
+      .where('deliveryId', '=', id)
+      .where('deliveryId', 'not in', accepted)
+      .execute();
+  }
+}
+
+/** Resolves to the file's row. */
+export async function requireNotImported({ db }, tenantId, id) {
+  const file = await findOwned(db, 'deliveryFiles', {
+    tenantId,
+    id,
+    thing: 'file',
+  });
+  if (file.state === 'accepted') {
+    throw new ApiError(
+      409,
+      'already_imported',
+      'This file has been imported already.',
+    );
+  }
+  return file;
+}
 
 /** Keeps a file, which nobody sees until its state changes. */
 export async function stageFile({ db, now }, tenantId, upload, fields) {

@@ -11,6 +11,7 @@ import {
   packing,
   palletised,
   shipping,
+  supplierGtin,
   unit,
 } from './testing/files.js';
 
@@ -32,9 +33,39 @@ test('a pallet that fills several events is received early, and voided, as one',
   const [{ announced, outstanding }] = await dock.open();
   assert.deepEqual([announced, outstanding], [PART_SIZE + 13, 2]);
 
+  const { events } = await dock.admin.ok('GET', '/events?op=delivery');
+  assert.ok(events.length > 1);
+  const preview = await dock.admin.ok('GET', `/events/${events[0].id}/void`);
+  assert.deepEqual([preview.codeCount, preview.contents], [PART_SIZE + 12, 0]);
+  assert.ok(preview.events.every(({ op }) => op === 'receipt'));
+
   await dock.admin.ok('POST', `/events/${id}/void`, { reason: 'Mistake' });
   assert.deepEqual(await dock.stock(), { [big]: 'inStock' });
   assert.deepEqual(await dock.open(), []);
+});
+
+test("a lot's trace has every part of its delivery, and its write-off", async t => {
+  const server = await startTestServer();
+  t.after(server.close);
+  const { admin, announce } = await openDock(server);
+  const { events } = palletised(unitsOf(PART_SIZE), {
+    time: T,
+    firstContainer: 1,
+    despatch: 'D1',
+  });
+  const path = `/deliveries/${(await announce(events)).id}/write-off`;
+  const clicks = await Promise.all(
+    [1, 2].map(() => admin.attempt('POST', path, { reason: 'Lost' })),
+  );
+  assert.deepEqual(clicks.map(({ status }) => status).sort(), [200, 409]);
+
+  const lastLot = `gtin=${supplierGtin()}&lot=L4`;
+  const { movements } = await admin.ok('GET', `/lots?${lastLot}`);
+  assert.deepEqual(
+    movements.map(({ op, count }) => `${op} ${count}`),
+    ['delivery 1000', 'write_off 1000'],
+  );
+  assert.match(await admin.ok('GET', `/lots.csv?${lastLot}`), /,Written off,/);
 });
 
 test('a server that is killed during an import finishes it when it starts again', async t => {

@@ -90,3 +90,15 @@ export const codesOf = (part, scannedAt) =>
     scannedAt,
     manual: false,
   }));
+
+/** The ids of the events that go with one: all parts of its delivery, or else itself alone. */
+export async function eventIdsWith({ db }, tenantId, id) {
+  const parts = db.selectFrom('deliveryParts').where('tenantId', '=', tenantId);
+  const rows = await parts
+    .select('id')
+    .where('deliveryId', '=', parts.select('deliveryId').where('id', '=', id))
+    .where('codes', 'is', null)
+    .orderBy('number')
+    .execute();
+  return rows.length > 0 ? rows.map(row => row.id) : [id];
+}

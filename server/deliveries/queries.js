@@ -21,6 +21,7 @@ const deliveriesOf = ({ db }, tenantId) =>
       'counts.id',
       'counts.outstanding',
       'counts.announced',
+      'counts.changedVersion',
       'counts.siteGln as destGln',
       'events.siteGln as sourceGln',
       'events.docNumber',

@@ -69,7 +69,10 @@ async function markSettled(scope, { id, fileId, voided }, delivery) {
     .set({ isSettled: 1 })
     .where('id', '=', id)
     .execute();
-  if (!voided) {
+  if (voided) {
+    // These never reached the ledger.
+    await db.deleteFrom('deliveryParts').where('deliveryId', '=', id).execute();
+  } else {
     const { skipped } = await exceptionsOf(scope, id);
     await setAnnounced(scope, delivery, delivery.codeCount - skipped.count);
     await db
@@ -94,7 +97,7 @@ export async function settleOnePart(scope, id) {
   if (!row) {
     return false;
   }
-  const delivery = JSON.parse(row.paperwork);
+  const delivery = JSON.parse(row.heading);
   const [next, following] = await partsOf(scope, row)
     .select('id')
     .where('time', row.voided ? 'is not' : 'is', null)

@@ -5,6 +5,7 @@ import { getEvent } from '../ledger/eventTable.js';
 import { withCodesInside } from '../ledger/historyTable.js';
 import { jsonRows } from '../ledger/json.js';
 import { readStock } from '../ledger/stockTable.js';
+import { eventIdsWith } from './parts.js';
 
 // A query takes about this many codes, reckoning so many children to a container.
 const CODES_AT_ONCE = 5000;
@@ -58,16 +59,10 @@ async function countByFate(scope, { id, destGln, fileId }, roots) {
  * way under a later file.
  */
 export async function tallyDelivery(app, tenantId, delivery) {
-  const parts = await app.db
-    .selectFrom('deliveryParts')
-    .select('id')
-    .where('deliveryId', '=', delivery.id)
-    .where('time', 'is not', null)
-    .execute();
   const read = work => app.ledger.read(tenantId, work);
   const lines = new Map();
-  for (const event of delivery.fileId ? parts : [delivery]) {
-    for (const roots of await read(scope => batchesOf(scope, event.id))) {
+  for (const eventId of await eventIdsWith(app, tenantId, delivery.id)) {
+    for (const roots of await read(scope => batchesOf(scope, eventId))) {
       await nextLoopTurn();
       const rows = await read(scope => countByFate(scope, delivery, roots));
       for (const { fate, count, ...goods } of rows) {
@@ -89,4 +84,17 @@ export async function tallyDelivery(app, tenantId, delivery) {
   return Array.from(lines.keys())
     .sort()
     .map(name => lines.get(name));
+}
+
+/** Counts what a delivery announced, and keeps the number unless it changed meanwhile. */
+export async function countAnnounced(app, tenantId, delivery) {
+  const { id, destGln: siteGln, changedVersion } = delivery;
+  const lines = await tallyDelivery(app, tenantId, delivery);
+  const announced = lines.reduce((sum, line) => sum + line.announced, 0);
+  await app.db
+    .updateTable('deliveryCounts')
+    .set({ announced })
+    .where(eb => eb.and({ tenantId, id, siteGln, changedVersion }))
+    .execute();
+  return announced;
 }

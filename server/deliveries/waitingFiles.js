@@ -23,7 +23,12 @@ export async function keepWaiting(
   }
   const { format } = refusal.extra;
   const id = await stageFile(app, tenantId, upload, { format, partnerGln });
-  const result = { deliveries: [], ignored: [], problem: refusal.message };
+  const result = {
+    deliveries: [],
+    inError: [],
+    ignored: [],
+    problem: refusal.message,
+  };
   await app.db
     .updateTable('deliveryFiles')
     .set({

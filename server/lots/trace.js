@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { routeOf } from '../../core/index.js';
+import { OPERATIONS, routeOf } from '../../core/index.js';
 import { summaryOf } from '../ledger/eventTable.js';
 import { jsonRows } from '../ledger/json.js';
 import { readStock } from '../ledger/stockTable.js';
@@ -68,7 +68,11 @@ export async function unitsOfLot(scope, lot) {
   }));
 }
 
-/** The events that received, shipped or destroyed any of a lot, each with its `count`. */
+/** Other rows only fill in a label. The office's events place goods in their delivery's name. */
+const isMoveBy = (event, { placedBy }) =>
+  placedBy === (OPERATIONS[event.op].byOffice ? event.deliveryId : event.id);
+
+/** The events that moved, destroyed or wrote off any of a lot, each with its `count`. */
 async function movementsOf(scope, lot) {
   const { lookUp } = jsonRows(scope.dialect);
   // A unit's carriers are itself and, for a span of time, each container around it.
@@ -82,16 +86,17 @@ async function movementsOf(scope, lot) {
         case when h.until < c.until then h.until else c.until end
       from carriers c cross join ${lookUp('history', 'h', sql`h.code_id = c.id and h.parent_id is not null and h.until > c.since and h.time < c.until`)}
     )
-    select event_id, cast(sum(count) as bigint) as count from (
-      select distinct c.unit_id, c.count, h.event_id
-      from carriers c cross join ${lookUp('history', 'h', sql`h.code_id = c.id and h.placed_by = h.event_id and h.time >= c.since and h.time < c.until`)}
-    ) as moves group by event_id
+    select event_id, placed_by, cast(sum(count) as bigint) as count from (
+      select distinct c.unit_id, c.count, h.event_id, h.placed_by
+      from carriers c cross join ${lookUp('history', 'h', sql`h.code_id = c.id and h.placed_by is not null and h.time >= c.since and h.time < c.until`)}
+    ) as moves group by event_id, placed_by
   `.execute(scope.db);
   const events = await eventsById(
     scope,
     rows.map(row => row.eventId),
   );
   return rows
+    .filter(row => isMoveBy(events.get(row.eventId), row))
     .map(({ eventId, count }) => ({ ...events.get(eventId), count }))
     .filter(event => !event.parentKey)
     .sort((a, b) => a.eventTime - b.eventTime || a.version - b.version);

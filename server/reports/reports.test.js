@@ -142,3 +142,10 @@ test('events are found by date, number, partner and operator', async () => {
   ]);
   assert.deepEqual(await ids({ userId: factory.session.user.id }), [last.id]);
 });
+
+test('a lot that starts with 10 is not taken for the barcode of another', async () => {
+  await warehouse('receipt', [item('T1')], ofLot('1042'));
+  await warehouse('receipt', [item('T2')], ofLot('42'));
+  assert.deepEqual(await found('1042'), [item('T1')]);
+  assert.deepEqual(await found('(10)42'), [item('T2')]);
+});

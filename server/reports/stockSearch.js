@@ -36,7 +36,7 @@ export async function testsFor(scope, { siteGln, search = '' }) {
   if (!text) {
     return { ofCodes: sql`true`, ofTotals: sql`true` };
   }
-  const { key, gtin, lot } = readScan(text, {
+  const { key, gtin, lot, ais } = readScan(text, {
     source: 'typed',
     today: new Date(scope.now),
   });
@@ -45,11 +45,14 @@ export async function testsFor(scope, { siteGln, search = '' }) {
     : await gtinsNamed(scope, siteGln, text);
   const wanted = jsonRows(scope.dialect).texts(JSON.stringify(gtins));
 
+  // Lot 1042 also reads as the barcode of lot 42.
+  const isBareLot = ais?.length === 1 && /^\d/.test(text);
+
   function isWanted(column) {
     const isProduct = sql`${column} in (select value from ${wanted})`;
     return gtin && lot
       ? sql`(${isProduct} and lot = ${lot})`
-      : sql`(${isProduct} or lower(lot) = lower(${lot ?? text}))`;
+      : sql`(${isProduct} or lower(lot) in (lower(${text}), lower(${isBareLot ? text : (lot ?? text)})))`;
   }
 
   return {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { PARTNERS } from '../../demo/sample.js';
 import { startTestServer } from '../../testing/index.js';
 import { asAdmin } from '../testing/console.js';
 import { manyProducts } from '../testing/spreadsheets.js';
@@ -89,5 +90,13 @@ test("changing a product's name leaves its alternates, and the reverse", async (
   assert.deepEqual(
     await admin.ok('PUT', `/products/${gtin}`, { name: 'Wide tape' }),
     { gtin, name: 'Wide tape', altGtins: ['00000096385074'] },
+  );
+});
+
+test("a partner's GLN cannot become a location", async () => {
+  const body = { gln: PARTNERS.customer.gln, name: 'Shop', type: 'factory' };
+  assert.match(
+    await refusal(422, 'POST', '/locations', body),
+    /^gln: .* your partner Sample pharmacy/,
   );
 });

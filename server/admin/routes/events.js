@@ -3,7 +3,8 @@ import { invalid, notFound } from '../../errors.js';
 import { objectOf, TEXT } from '../../http/schemas.js';
 import { getEvent } from '../../ledger/eventTable.js';
 import { noteFlag } from '../../ledger/flags.js';
-import { previewVoid, voidEvent } from '../../ledger/voidEvent.js';
+import { voidEvent } from '../../ledger/voidEvent.js';
+import { previewWholeVoid } from '../../reports/voidPreview.js';
 import { RECORD, shownEvent } from '../pages.js';
 import { BY_ID, withIsoTimes } from '../schemas.js';
 
@@ -62,8 +63,7 @@ export default function events(app, route) {
       params: BY_ID,
       reply: RECORD,
     },
-    (tenantId, request) =>
-      app.ledger.read(tenantId, scope => previewVoid(scope, idIn(request))),
+    (tenantId, request) => previewWholeVoid(app, tenantId, idIn(request)),
   );
 
   route(

@@ -48,7 +48,7 @@ const unitColumns = ({ name, lot }, names, sites) => ({
   Lot: () => lot,
   Expiry: unit => unit.expiry,
   Units: unit => unit.count,
-  State: unit => whereaboutsOf(unit.state, sites.has(unit.gln)),
+  State: unit => whereaboutsOf(unit, sites.has(unit.gln)),
   Place: unit => names.get(unit.gln),
   GLN: unit => unit.gln,
   Container: unit => labelOrNone(unit.containers[0]),

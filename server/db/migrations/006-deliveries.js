@@ -2,13 +2,15 @@ const TENANT = 'tenant_id text not null references tenants (id)';
 
 export default ({ bytes, clustered }) => [
   // How many codes each shipment still has on their way to a place, and how
-  // many it took: null until they are counted. Written-off codes are bound for ''.
+  // many it took: null from each change, at `changed_version`, until they are
+  // counted. Written-off codes are bound for ''.
   `create table delivery_counts (
     tenant_id text not null,
     site_gln text not null,
     id text not null,
     outstanding bigint not null default 0,
     announced bigint,
+    changed_version bigint not null default 0,
     primary key (tenant_id, id, site_gln)
   ) ${clustered}`,
   `create index open_deliveries on delivery_counts (tenant_id, site_gln)
@@ -36,16 +38,25 @@ export default ({ bytes, clustered }) => [
     primary key (file_id, number)
   )`,
   // One is settled when all its parts are in the ledger or, if it is voided, out of it.
+  //
+  // fingerprint    the same when the whole delivery is sent again
+  // identity       the same for all with its numbers and parties
+  // event_digests  one for each of its shipping events
+  // has_error      a later file has declared one of those in error
   `create table supplier_deliveries (
     id text primary key,
     ${TENANT},
     file_id text not null references delivery_files (id),
     fingerprint text,
-    paperwork text not null,
+    identity text not null,
+    event_digests text not null,
+    has_error integer not null default 0,
+    heading text not null,
     voided text,
     is_settled integer not null default 0,
     unique (tenant_id, fingerprint)
   )`,
+  `create index deliveries_by_identity on supplier_deliveries (tenant_id, identity)`,
   `create index unsettled_deliveries on supplier_deliveries (tenant_id)
     where is_settled = 0`,
   // Each becomes the event with its id. It then has a time, and no codes here.

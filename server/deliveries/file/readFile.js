@@ -10,6 +10,7 @@ import { MAX_FILE_EVENTS, MAX_TOKEN_LENGTH } from './limits.js';
 import { readMasterData } from './masterData.js';
 import { Outline, textIn } from './outline.js';
 import { shipmentsOf } from './shipments.js';
+import { shippingInError } from './shippingEvents.js';
 import { textOf } from './text.js';
 import { glnOf } from './values.js';
 import { xmlParser } from './xml.js';
@@ -78,8 +79,8 @@ async function parse(texts, codes, handlers) {
 
 /**
  * Reads a supplier's EPCIS file from its chunks of bytes, and changes nothing.
- * Returns `{ format, shipments, products, parties, ignored }`, with products by
- * GTIN and parties by GLN. A broken file throws a 422 with its line and cause.
+ * Returns `{ format, shipments, inError, products, parties, ignored }`, with products
+ * by GTIN and parties by GLN. A broken file throws a 422 with its line and cause.
  */
 export async function readFile(chunks) {
   const details = new Details();
@@ -106,5 +107,6 @@ export async function readFile(chunks) {
       ignored.note('empty_shipment', shipment.line, shipment.docNumber);
     }
   }
-  return { format, shipments, products, parties, ignored };
+  const inError = shippingInError(events, file);
+  return { format, shipments, inError, products, parties, ignored };
 }

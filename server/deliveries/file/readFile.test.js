@@ -106,7 +106,7 @@ for (const [name, content] of Object.entries(SAME)) {
     assert.deepEqual(await treesIn(content), [TREE]));
 }
 
-test('reads the paperwork', async () => {
+test('reads the heading', async () => {
   const [{ docNumber, orderNumbers, sourceGlns, shippedAt }] = (await read(XML))
     .shipments;
   assert.deepEqual(

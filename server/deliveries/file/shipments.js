@@ -4,13 +4,13 @@ import { MAX_NESTING } from '../../../core/limits.js';
 import { pastLimit } from './faults.js';
 import { MAX_FILE_CODES, MAX_FILE_DELIVERIES } from './limits.js';
 import { LOOSE, Packing, tooDeep } from './packing.js';
-import { paperworkOf } from './paperwork.js';
+import { eventDigestOf, headingOf, listedIn } from './shippingEvents.js';
 
 // Goods may be shipped twice in a file: to a depot, and from there to us.
 const MAX_SHIPPED = 2 * MAX_FILE_CODES;
 
-// How many codes are handled before other requests get a turn.
-const CODES_PER_TURN = 20000;
+// How many codes are handled before other requests are served.
+const CODES_BETWEEN_PAUSES = 20000;
 
 const NO_LABEL = Object.freeze({});
 
@@ -56,18 +56,19 @@ class Goods {
     this.packing.unpack(event);
   }
 
-  /** Shipping events with the same paperwork, one for each pallet say, are one shipment. */
+  /** Shipping events with the same numbers and parties, one for each pallet say, are one shipment. */
   shipmentFor(event) {
-    const paperwork = paperworkOf(event, this.sender);
-    const { identity } = paperwork;
+    const heading = headingOf(event, this.sender);
+    const { identity } = heading;
     if (!this.shipments.has(identity)) {
       if (this.shipments.size === MAX_FILE_DELIVERIES) {
         throw pastLimit(counted(MAX_FILE_DELIVERIES, 'shipment'), event.line);
       }
       this.shipments.set(identity, {
-        ...paperwork,
+        ...heading,
         line: event.line,
         isShippedOn: false,
+        eventDigests: [],
         codes: [],
         parents: [],
         labels: [],
@@ -116,16 +117,17 @@ class Goods {
     const { packing } = this;
     const { line } = event;
     const shipment = this.shipmentFor(event);
+    shipment.eventDigests.push(eventDigestOf(event, this.codes));
     const listed = new Set(listedIn(event));
     const outermost = Array.from(listed).filter(
       code => !packing.ancestorsOf(code, line).some(above => listed.has(above)),
     );
-    let turnAt = this.shippedCount + CODES_PER_TURN;
+    let pauseAt = this.shippedCount + CODES_BETWEEN_PAUSES;
     for (const code of this.byKey(outermost)) {
       packing.takeOut(code);
       this.load(shipment, code, LOOSE, 1, line);
-      if (this.shippedCount > turnAt) {
-        turnAt = this.shippedCount + CODES_PER_TURN;
+      if (this.shippedCount > pauseAt) {
+        pauseAt = this.shippedCount + CODES_BETWEEN_PAUSES;
         await nextLoopTurn();
       }
     }
@@ -133,6 +135,13 @@ class Goods {
 
   cancelShipping(event) {
     const pending = listedIn(event).slice();
+    if (!pending.some(code => this.lastShipments[code])) {
+      this.ignored.note(
+        'earlier_shipping_voided',
+        event.line,
+        headingOf(event, this.sender).docNumber,
+      );
+    }
     while (pending.length > 0) {
       const code = pending.pop();
       const shipment = this.lastShipments[code];
@@ -146,9 +155,6 @@ class Goods {
     }
   }
 }
-
-const listedIn = ({ parent, codes }) =>
-  parent === undefined ? codes : codes.concat(parent);
 
 /** Turns a shipment's numbers into keys, less what was cancelled. */
 function finished({ codes, parents, labels, cancelled, ...shipment }, keys) {
@@ -166,10 +172,10 @@ function finished({ codes, parents, labels, cancelled, ...shipment }, keys) {
 }
 
 /**
- * What a file ships, as it stood at shipping. Each shipment has its paperwork
- * and three lists of one length: `keys`, `parentKeys` and `labels`, which are
- * `{ lot, expiry, commissioning }`. A container comes just before its contents,
- * and its children are in the order of their keys.
+ * What a file ships, as it stood at shipping. Each shipment has its `headingOf`,
+ * the `eventDigests` of its shipping events, and three lists of one length: `keys`,
+ * `parentKeys` and `labels`, which are `{ lot, expiry, commissioning }`. A container
+ * comes just before its contents, and its children are in the order of their keys.
  */
 export async function shipmentsOf(events, file) {
   const goods = new Goods(file);
@@ -185,7 +191,7 @@ export async function shipmentsOf(events, file) {
       await goods[effect](event);
     }
     handled += codes.length + 1;
-    if (handled > CODES_PER_TURN) {
+    if (handled > CODES_BETWEEN_PAUSES) {
       handled = 0;
       await nextLoopTurn();
     }

@@ -76,7 +76,7 @@ export default async function captureRoutes(app) {
 
   async function capture({ auth, query }, upload) {
     const { tenantId, partnerGln } = auth;
-    const { accept, settleFile, unawaited } = app.deliveries;
+    const { accept, settleFile, inBackground } = app.deliveries;
     let file;
     try {
       file = await accept(tenantId, upload, {
@@ -90,7 +90,7 @@ export default async function captureRoutes(app) {
       throw error;
     }
     await Promise.race([
-      unawaited(settleFile(file)),
+      inBackground(settleFile(file)),
       sleep(REPLY_WITHIN_MS, undefined, { ref: false }),
     ]);
     return file.id;

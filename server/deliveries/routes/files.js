@@ -1,10 +1,11 @@
 import { BOOLEAN, BY_ID, withIsoTimes } from '../../admin/schemas.js';
-import { ApiError, notFound } from '../../errors.js';
+import { notFound } from '../../errors.js';
 import { listOf, objectOf, TEXT } from '../../http/schemas.js';
 import {
   discardFiles,
   keptBytes,
   listFiles,
+  requireNotImported,
   visibleFiles,
 } from '../keptFiles.js';
 import { resultOf } from '../result.js';
@@ -21,17 +22,8 @@ export default async function fileRoutes(app) {
       .where('id', '=', params.id)
       .executeTakeFirstOrThrow(() => notFound('file'));
 
-  async function waitingFileOf(request) {
-    const file = await fileOf(request);
-    if (file.state !== 'waiting') {
-      throw new ApiError(
-        409,
-        'already_imported',
-        'This file has been imported already.',
-      );
-    }
-    return file;
-  }
+  const waitingFileOf = ({ auth, params }) =>
+    requireNotImported(app, auth.tenantId, params.id);
 
   async function imported({ tenantId, userId }, upload, options) {
     const file = await app.deliveries.accept(tenantId, upload, {

@@ -73,6 +73,11 @@ export const FILE = objectOf(
     partnerGln: MAYBE_TEXT,
     createdAt: TIME,
     deliveries: listOf(ANNOUNCED),
+    inError: {
+      ...listOf(objectOf({ id: TEXT, docNumber: TEXT, isVoided: BOOLEAN })),
+      description:
+        'Earlier deliveries whose shipping this file declares in error',
+    },
     ignored: listOf(IGNORED),
   },
   { productsAdded: INTEGER, problem: TEXT },
