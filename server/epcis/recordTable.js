@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { asLink } from './links.js';
 
 // `epcis_records` holds one sequence of records for the company, and one for
@@ -11,9 +12,26 @@ const ownerOf = ({ tenantId, partnerGln }) => ({
   partnerGln: partnerGln ?? '',
 });
 
-/** The start of every query of records, so that none can read another's. */
+/** A query of a reader's records. */
 export const recordsFor = reader =>
   reader.db.selectFrom('epcisRecords').where(eb => eb.and(ownerOf(reader)));
+
+/**
+ * Tests that a record is a reader's, in a lookup by id or by event. The empty text
+ * keeps PostgreSQL, while it lacks statistics, from walking all of that reader's.
+ */
+export function isOwnRecord(reader, table = 'epcis_records') {
+  const { tenantId, partnerGln } = ownerOf(reader);
+  const record = sql.ref(table);
+  return sql`${record}.tenant_id || '' = ${tenantId} and ${record}.partner_gln = ${partnerGln}`;
+}
+
+/** A query of a reader's records whose `id` or `eventId` is one of some values. */
+export const recordsBy = (reader, column, values) =>
+  reader.db
+    .selectFrom('epcisRecords')
+    .where(isOwnRecord(reader))
+    .where(column, 'in', values);
 
 /** The sequence and time of the last record. Record times never go back. */
 export async function lastRecord(reader) {
@@ -72,7 +90,7 @@ export const appendRecords = (reader, rows) =>
  * `standing` records, which nothing has declared in error, by digest.
  */
 export async function publishedOf(reader, eventId) {
-  const rows = await recordsFor(reader)
+  const rows = await recordsBy(reader, 'eventId', [eventId])
     .select([
       'sequence',
       'id',
@@ -81,7 +99,6 @@ export async function publishedOf(reader, eventId) {
       'recordTime',
       'codeCount',
     ])
-    .where('eventId', '=', eventId)
     .execute();
   const declared = new Set(rows.map(row => row.isDeclaration && row.id));
   return {

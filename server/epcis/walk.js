@@ -3,7 +3,13 @@ import { chunksOf, keyFromUri } from '../../core/index.js';
 import { jsonRows, selectArrays } from '../ledger/json.js';
 import { stockByKeys } from '../ledger/stockTable.js';
 import { nextUnpublished, publishShipment } from '../shipments/publish.js';
-import { lastRecord, readBodies, recordsFor } from './recordTable.js';
+import {
+  isOwnRecord,
+  lastRecord,
+  readBodies,
+  recordsBy,
+  recordsFor,
+} from './recordTable.js';
 import { inTurn, turnsOf } from './turns.js';
 
 /** How many records one turn looks at, however few of them pass. */
@@ -55,13 +61,8 @@ async function* passing(reader, filter, sequences) {
 async function naming(reader, keys) {
   const { tenantId, partnerGln } = reader;
   const { lookUp } = jsonRows(reader.dialect);
-  const records = (alias, test) =>
-    lookUp(
-      'epcis_records',
-      alias,
-      sql`${sql.ref(alias)}.tenant_id = ${tenantId}
-        and ${sql.ref(alias)}.partner_gln = ${partnerGln ?? ''} and ${test}`,
-    );
+  const records = test =>
+    lookUp('epcis_records', 'r', sql`${isOwnRecord(reader, 'r')} and ${test}`);
   const joins = partnerGln
     ? [
         lookUp(
@@ -69,12 +70,17 @@ async function naming(reader, keys) {
           'c',
           sql`c.code_id = s.id and c.partner_gln = ${partnerGln}`,
         ),
-        records('original', sql`original.sequence = c.sequence`),
-        records('r', sql`r.id = original.id`),
+        lookUp(
+          'epcis_records',
+          'o',
+          sql`o.tenant_id = ${tenantId} and o.partner_gln = c.partner_gln and o.sequence = c.sequence`,
+        ),
+        // The same id also finds its error declaration.
+        records(sql`r.id = o.id`),
       ]
     : [
         lookUp('steps', 'e', sql`e.code_id = s.id`),
-        records('r', sql`r.event_id = e.event_id`),
+        records(sql`r.event_id = e.event_id`),
       ];
   const from = sql.join(
     [stockByKeys(reader, [...keys]), ...joins],
@@ -87,7 +93,7 @@ async function naming(reader, keys) {
 function candidatesFor(reader, { equals = [], matches: [match] = [] }) {
   const [, ids] = equals.find(([column]) => column === 'id') ?? [];
   return ids
-    ? sequencesOf(recordsFor(reader).where('id', 'in', ids))
+    ? sequencesOf(recordsBy(reader, 'id', ids))
     : match && naming(reader, match.keys);
 }
 
