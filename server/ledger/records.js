@@ -12,14 +12,12 @@ import {
 } from '../epcis/recordTable.js';
 
 /** The same for two records that say the same of the same goods. */
-const digestOf = ({ kind, time, parentKey, contentsStayAt, keys }) =>
-  createHash('sha256')
-    .update(
-      [kind, time, parentKey, contentsStayAt, keys.toSorted().join(' ')].join(
-        ' ',
-      ),
-    )
+function digestOf({ kind, time, parentKey, contentsStayAt, keys, scans = [] }) {
+  const lists = [keys.toSorted(), scans.map(code => code.key)];
+  return createHash('sha256')
+    .update([kind, time, parentKey, contentsStayAt, ...lists].join(' '))
     .digest('base64url');
+}
 
 /**
  * Makes `records` the standing records of an event, by appending alone: those
