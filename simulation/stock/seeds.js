@@ -7,7 +7,7 @@ import { startWorld } from './world.js';
 const USUAL_SEEDS = 100;
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 export const SEEDS = Number(
-  process.env.SEEDS ?? (isPostgres ? 20 : USUAL_SEEDS),
+  process.env.SEEDS ?? (isPostgres ? 10 : USUAL_SEEDS),
 );
 
 // Each seed leaves a company behind, and the database is held in memory.
