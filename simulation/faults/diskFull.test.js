@@ -3,11 +3,14 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { withStore } from '../../server/commands/store.js';
 import {
+  assertRefused,
   isPostgres,
   inviteOperator,
   startTestServer,
 } from '../../server/testing/index.js';
 import { begin, scan } from '../support/operator.js';
+import { signInAdministrator } from './support/administrator.js';
+import { send } from './support/client.js';
 import { createCrew } from './support/crew.js';
 import { BOUNDED } from './support/dock.js';
 import { seesFailure, watchRequests } from './support/requests.js';
@@ -33,15 +36,24 @@ async function onePhone(t) {
 }
 
 test(
-  'a full server leaves events pending until it has room',
+  'a full server takes no event or file until it has room',
   { ...BOUNDED, skip },
   async t => {
     const { server, crew, phone } = await onePhone(t);
+    const administrator = await signInAdministrator(t, server, server.url);
     await sql.raw(FULL).execute(server.app.db);
     const requests = watchRequests([phone]);
     await crew.receive(phone, 500);
     await seesFailure(requests, '/events', '503');
     assert.equal(phone.events.pendingCount, 1);
+    await crew.blunder(phone, administrator);
+    const file = await crew.takeDelivery(phone, administrator, 2000);
+    const reply = await send(
+      `${server.url}/admin/api/deliveries/import`,
+      file,
+      { token: administrator.token, type: 'application/xml' },
+    );
+    assertRefused(reply, 503, 'unavailable');
     await sql.raw(ROOMY).execute(server.app.db);
     await crew.assertSettles();
   },

@@ -53,8 +53,8 @@ test('each fault on its own', { ...BOUNDED, concurrency: true }, async t => {
 });
 
 test('a third of all requests meet some fault', BOUNDED, async t => {
-  const { deployment, server, proxy, crew } = await openDock(t);
-  const administrator = await signInAdministrator(t, deployment, server.url);
+  const { deployment, proxy, crew } = await openDock(t);
+  const administrator = await signInAdministrator(t, deployment, proxy.url);
   const phones = await Promise.all([0, 1, 2].map(() => crew.enrol(proxy.url)));
   const faults = Object.entries(sized(NETWORK_FAULTS, EVERY_FAULT))
     .filter(([name]) => sized(!name.includes('slow'), true))
@@ -67,10 +67,11 @@ test('a third of all requests meet some fault', BOUNDED, async t => {
   };
   await Promise.all(
     phones.map(async phone => {
+      await crew.blunder(phone, administrator);
+      await crew.takeDelivery(phone, administrator);
       for (let done = 0; done < sized(3, 40); done += 1) {
         await crew.work(phone);
       }
-      await crew.blunder(phone, administrator);
     }),
   );
   proxy.fault = undefined;

@@ -96,7 +96,7 @@ describe(
     });
 
     test(
-      'a later void is lost on the phones too, and can be repeated',
+      'a later void and import are lost on the phones too, and can be repeated',
       BOUNDED,
       async t => {
         const { deployment, proxy, crew, restore } = await backedUpDock(t);
@@ -107,6 +107,7 @@ describe(
           proxy.url,
         );
         const id = await crew.blunder(phone, administrator);
+        const file = await crew.takeDelivery(phone, administrator);
         await crew.assertSettles();
         await restore();
 
@@ -121,6 +122,7 @@ describe(
         });
         const again = await signInAdministrator(t, deployment, proxy.url);
         await again.voidEvent(id);
+        await again.importFile(file);
         await crew.assertSettles();
       },
     );

@@ -12,7 +12,7 @@ const KILLS = sized(3, 100);
 const PHONES = 3;
 
 test(
-  `the server is killed ${KILLS} times during uploads and voids`,
+  `the server is killed ${KILLS} times during uploads, imports and voids`,
   BOUNDED,
   async t => {
     const { deployment, proxy, crew, ...first } = await openDock(t);
@@ -31,6 +31,7 @@ test(
         await crew.work(phone, 200);
       }
       await crew.blunder(random.pick(phones), administrator);
+      await crew.takeDelivery(random.pick(phones), administrator);
       proxy.target = server.url;
       phones.forEach(phone => phone.sync.sync());
       await once(proxy, 'upload');

@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
+import { OPERATION_NAMES } from '../../../core/index.js';
 import { LOCATIONS } from '../../../server/demo/sample.js';
 import { decodeCodes } from '../../../server/ledger/eventTable.js';
 
-/** `[id, keys]` for every event that the server holds. */
+/** `[id, keys]` for every phone's event that the server holds. */
 export async function storedEvents({ db }) {
   const rows = await db
     .selectFrom('events')
     .innerJoin('eventDetails', 'eventDetails.version', 'events.version')
     .select(['id', 'codes'])
+    .where('op', 'in', OPERATION_NAMES)
     .execute();
   return rows.map(({ id, codes }) => [
     id,
@@ -22,6 +24,16 @@ export async function voidedEvents({ db }) {
     .where('voided', 'is not', null)
     .execute();
   return rows.map(row => row.id);
+}
+
+/** So many suppliers' deliveries are stored, each with one event. */
+export async function assertImportedOnce({ db }, count) {
+  for (const query of [
+    db.selectFrom('supplierDeliveries'),
+    db.selectFrom('events').where('op', 'not in', OPERATION_NAMES),
+  ]) {
+    assert.equal((await query.select('id').execute()).length, count);
+  }
 }
 
 export async function keysInStock({ db }, siteGln = LOCATIONS.warehouse.gln) {

@@ -1,10 +1,17 @@
 import assert from 'node:assert/strict';
 import { eventually } from '../../../e2e/support/eventually.js';
+import { SUPPLIER_GLN } from '../../../server/deliveries/testing/files.js';
 import { item, sscc } from '../../../server/ledger/testing/events.js';
 import { perform, shownStock, until } from '../../support/operator.js';
 import { createPhone } from '../../support/phone.js';
 import { seededRandom } from '../../support/seededRandom.js';
-import { assertSameItems, assertStoredOnce, keysInStock } from './audit.js';
+import { supplierPallet } from './administrator.js';
+import {
+  assertImportedOnce,
+  assertSameItems,
+  assertStoredOnce,
+  keysInStock,
+} from './audit.js';
 
 export const drained = phone =>
   until(phone.app.useEvents, events => events.pendingCount === 0);
@@ -31,6 +38,7 @@ export function createCrew(t, deployment) {
   // What each phone has received and can move, as `[label, ...contents]`.
   const shelves = new Map();
   const voids = new Map();
+  const imports = [];
   let drawn = 0;
   t.after(() => phones.forEach(phone => phone.kill()));
 
@@ -89,11 +97,23 @@ export function createCrew(t, deployment) {
       return id;
     },
 
+    /** Receives a pallet by its label, while `administrator` imports what it holds. */
+    async takeDelivery(phone, administrator, count = 300) {
+      const { pallet, units, file } = supplierPallet(drawn++, count);
+      imports.push(administrator.importFile(file));
+      const { id } = await perform(phone, 'receipt', [pallet], {
+        to: SUPPLIER_GLN,
+      });
+      crew.noteReceipt(id, [pallet]);
+      units.forEach(key => inStock.add(key));
+      return file;
+    },
+
     /** Touches no phone: each must send its queue and catch up by itself. */
     async assertSettles() {
       const expected = Array.from(inStock).sort();
       await Promise.all(phones.map(drained));
-      await Promise.all(voids.values());
+      await Promise.all([...voids.values(), ...imports]);
       await eventually(async () => {
         const listed = (await Promise.all(phones.map(listEvents))).flat();
         assert.deepEqual(
@@ -106,6 +126,7 @@ export function createCrew(t, deployment) {
         );
         await deployment.inspect(async app => {
           await assertStoredOnce(app, events);
+          await assertImportedOnce(app, imports.length);
           assert.deepEqual(await keysInStock(app), expected);
         });
         for (const phone of phones) {
