@@ -7,7 +7,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import Overlays from './src/components/Overlays';
+import Overlays from './src/components/feedback/Overlays';
 import { useLanguage } from './src/i18n';
 import CodeDetail from './src/screens/CodeDetail';
 import Deliveries from './src/screens/Deliveries';

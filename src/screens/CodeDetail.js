@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import CodeTree from './parts/CodeTree';
-import Page from './parts/Page';
-import ScanCatcher from './parts/ScanCatcher';
+import CodeTree from './codes/CodeTree';
+import Page from './page/Page';
+import ScanCatcher from './reader/ScanCatcher';
 
 export default function CodeDetail({ route: { params } }) {
   const { t } = useTranslation();

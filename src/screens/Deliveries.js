@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { holdsWordsOf } from '../../core/folded.js';
-import EmptyState from '../components/EmptyState';
-import Input from '../components/Input';
-import List from '../components/List';
-import ListItem from '../components/ListItem';
-import NoMatches from '../components/NoMatches';
-import Strip from '../components/Strip';
+import EmptyState from '../components/feedback/EmptyState';
+import NoMatches from '../components/feedback/NoMatches';
+import Input from '../components/forms/Input';
+import List from '../components/layout/List';
+import ListItem from '../components/layout/ListItem';
+import Strip from '../components/layout/Strip';
 import { useDeliveries, useReference } from '../store';
 import { Search, Truck } from '../theme/icons';
 import DeliveryCard from './deliveries/DeliveryCard';
 import useDeliveryReader from './deliveries/useDeliveryReader';
 import useReceive from './deliveries/useReceive';
-import useCameraAction from './hooks/useCameraAction';
-import Page from './parts/Page';
-import Scanner from './parts/Scanner';
+import Page from './page/Page';
+import Scanner from './reader/Scanner';
+import useCameraAction from './reader/useCameraAction';
 
 export default function Deliveries() {
   const { t } = useTranslation();

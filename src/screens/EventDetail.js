@@ -1,25 +1,25 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { labelOf } from '../../core/index.js';
-import Awaiting from '../components/Awaiting';
-import Column from '../components/Column';
-import EmptyBody from '../components/EmptyBody';
-import InventoryTotals from '../components/InventoryTotals';
-import List from '../components/List';
-import Notice from '../components/Notice';
-import RejectionNotice from '../components/RejectionNotice';
+import Awaiting from '../components/feedback/Awaiting';
+import EmptyBody from '../components/feedback/EmptyBody';
+import Notice from '../components/feedback/Notice';
+import Column from '../components/layout/Column';
+import List from '../components/layout/List';
 import { useEvents } from '../store';
 import { Inbox } from '../theme/icons';
 import { totalFact } from '../utils/eventFacts';
+import useCodeLinks from './codes/useCodeLinks';
+import InventoryTotals from './counts/InventoryTotals';
 import EventActions from './events/EventActions';
+import EventSummary from './events/EventSummary';
 import RecordedContainer from './events/RecordedContainer';
+import RejectionNotice from './events/RejectionNotice';
+import { reportSections, unitSection } from './events/sections';
 import VoidNotice from './events/VoidNotice';
-import useCodeLinks from './hooks/useCodeLinks';
-import useQuery from './hooks/useQuery';
-import EventSummary from './parts/EventSummary';
-import Page from './parts/Page';
-import ScanCatcher from './parts/ScanCatcher';
-import { reportSections, unitSection } from './parts/sections';
+import Page from './page/Page';
+import useQuery from './page/useQuery';
+import ScanCatcher from './reader/ScanCatcher';
 
 export default function EventDetail({ route: { params } }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OPERATION_NAMES } from '../../core/index.js';
-import Tabs from '../components/Tabs';
+import Tabs from '../components/layout/Tabs';
 import Events from './events/Events';
-import Page from './parts/Page';
-import SearchField from './parts/SearchField';
+import Page from './page/Page';
+import SearchField from './reader/SearchField';
 
 /** Every event, or those with the route's `status`. */
 export default function EventList({ route: { params: { status } = {} } }) {

@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { OPERATION_NAMES } from '../../core/index.js';
-import Column from '../components/Column';
-import Frame from '../components/Frame';
-import Grid from '../components/Grid';
-import HomeBand from '../components/HomeBand';
-import Notice from '../components/Notice';
-import RoundButton from '../components/RoundButton';
-import Scroller from '../components/Scroller';
-import Tile from '../components/Tile';
+import Notice from '../components/feedback/Notice';
+import Column from '../components/layout/Column';
+import Frame from '../components/layout/Frame';
+import Scroller from '../components/layout/Scroller';
 import { useEvents, useReference, useSession, useSync } from '../store';
 import { OPERATION_ICONS } from '../theme/glyphs';
 import { Boxes, ListChecks, ScanBarcode } from '../theme/icons';
@@ -17,11 +13,15 @@ import { showToast } from '../utils/toast';
 import useDeliveryReader from './deliveries/useDeliveryReader';
 import Counts from './home/Counts';
 import DraftLink from './home/DraftLink';
+import Grid from './home/Grid';
+import HomeBand from './home/HomeBand';
 import OnTheirWay from './home/OnTheirWay';
-import useAction from './hooks/useAction';
-import useBeginEvent from './hooks/useBeginEvent';
-import useSyncStatus from './hooks/useSyncStatus';
-import ScanCatcher from './parts/ScanCatcher';
+import RoundButton from './home/RoundButton';
+import Tile from './home/Tile';
+import useAction from './page/useAction';
+import useSyncStatus from './page/useSyncStatus';
+import useBeginEvent from './preparation/useBeginEvent';
+import ScanCatcher from './reader/ScanCatcher';
 
 // Older drafts are in the Event list.
 const DRAFTS_SHOWN = 3;

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import EmptyBody from '../components/EmptyBody';
-import ManualEntry from '../components/ManualEntry';
-import Strip from '../components/Strip';
+import EmptyBody from '../components/feedback/EmptyBody';
+import Strip from '../components/layout/Strip';
 import { ScanBarcode } from '../theme/icons';
+import CodeTree from './codes/CodeTree';
 import ReceiveFooter from './deliveries/ReceiveFooter';
-import useCameraAction from './hooks/useCameraAction';
-import useReader from './hooks/useReader';
-import CodeTree from './parts/CodeTree';
-import Page from './parts/Page';
-import Scanner from './parts/Scanner';
+import Page from './page/Page';
+import ManualEntry from './reader/ManualEntry';
+import Scanner from './reader/Scanner';
+import useCameraAction from './reader/useCameraAction';
+import useReader from './reader/useReader';
 
 export default function Lookup({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();

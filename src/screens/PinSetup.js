@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import PinForm from '../components/PinForm';
 import { PIN_LENGTH, useSession } from '../store';
-import useAction from './hooks/useAction';
-import useAndroidBack from './hooks/useAndroidBack';
+import PinForm from './access/PinForm';
+import useAction from './page/useAction';
+import useAndroidBack from './page/useAndroidBack';
 
 export default function PinSetup() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import PinForm from '../components/PinForm';
 import { PIN_ATTEMPTS, PIN_LENGTH, useSession } from '../store';
-import useAction from './hooks/useAction';
+import PinForm from './access/PinForm';
+import useAction from './page/useAction';
 
 export default function PinUnlock() {
   const { t } = useTranslation();

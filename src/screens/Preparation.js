@@ -6,24 +6,24 @@ import {
   MAX_PICK_QUANTITY,
   OPERATIONS,
 } from '../../core/index.js';
-import Body from '../components/Body';
-import Card from '../components/Card';
-import Field from '../components/Field';
-import Footer from '../components/Footer';
-import Loading from '../components/Loading';
-import SwitchRow from '../components/SwitchRow';
-import Text from '../components/Text';
+import Text from '../components/display/Text';
+import Loading from '../components/feedback/Loading';
+import Field from '../components/forms/Field';
+import SwitchRow from '../components/forms/SwitchRow';
+import Body from '../components/layout/Body';
+import Card from '../components/layout/Card';
+import Footer from '../components/layout/Footer';
 import { useDraft, useSettings } from '../store';
 import { FileText } from '../theme/icons';
 import { showError } from '../utils/toast';
 import CountChoice from './counts/CountChoice';
-import Page from './parts/Page';
-import ScanCatcher from './parts/ScanCatcher';
+import Page from './page/Page';
 import Counterpart from './preparation/Counterpart';
 import Delivery from './preparation/Delivery';
 import OrderNumber from './preparation/OrderNumber';
 import PickList from './preparation/PickList';
 import Reason from './preparation/Reason';
+import ScanCatcher from './reader/ScanCatcher';
 
 const CONTROLS = {
   count: CountChoice,

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import Awaiting from '../components/Awaiting';
+import Awaiting from '../components/feedback/Awaiting';
 import { useDraft } from '../store';
-import useQuery from './hooks/useQuery';
-import Page from './parts/Page';
-import ScanCatcher from './parts/ScanCatcher';
+import Page from './page/Page';
+import useQuery from './page/useQuery';
+import ScanCatcher from './reader/ScanCatcher';
 import ReviewFooter from './review/ReviewFooter';
 import ReviewList from './review/ReviewList';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { OPERATIONS } from '../../core/index.js';
 import { useDraft } from '../store';
-import useCameraAction from './hooks/useCameraAction';
-import Page from './parts/Page';
+import Page from './page/Page';
+import useCameraAction from './reader/useCameraAction';
 import ChildTable from './scan/ChildTable';
 import Parent from './scan/Parent';
 import Prompt from './scan/Prompt';

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Body from '../components/Body';
-import Card from '../components/Card';
-import EmptyBody from '../components/EmptyBody';
-import Notice from '../components/Notice';
-import Text from '../components/Text';
+import Text from '../components/display/Text';
+import EmptyBody from '../components/feedback/EmptyBody';
+import Notice from '../components/feedback/Notice';
+import Body from '../components/layout/Body';
+import Card from '../components/layout/Card';
 import { buzz, useSettings } from '../store';
 import { ScanBarcode } from '../theme/icons';
 import { subjectText } from '../utils/scanMessages';
-import Page from './parts/Page';
-import ScanCatcher from './parts/ScanCatcher';
+import Page from './page/Page';
+import ScanCatcher from './reader/ScanCatcher';
 
 const TONES = { works: 'success', advice: 'info', fault: 'danger' };
 

@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Body from '../components/Body';
-import Button from '../components/Button';
-import Card from '../components/Card';
-import Facts from '../components/Facts';
-import Notice from '../components/Notice';
-import RadioGroup from '../components/RadioGroup';
-import SwitchRow from '../components/SwitchRow';
-import Text from '../components/Text';
+import Button from '../components/buttons/Button';
+import Facts from '../components/display/Facts';
+import Text from '../components/display/Text';
+import Notice from '../components/feedback/Notice';
+import RadioGroup from '../components/forms/RadioGroup';
+import SwitchRow from '../components/forms/SwitchRow';
+import Body from '../components/layout/Body';
+import Card from '../components/layout/Card';
 import { LANGUAGES } from '../i18n';
 import { buzz, useEvents, useSession, useSettings, useSync } from '../store';
 import { LogOut, ScanBarcode, Send } from '../theme/icons';
 import { showError, showToast } from '../utils/toast';
-import useAction from './hooks/useAction';
-import Page from './parts/Page';
-import Question from './parts/Question';
-import ScanCatcher from './parts/ScanCatcher';
+import Page from './page/Page';
+import Question from './page/Question';
+import useAction from './page/useAction';
+import ScanCatcher from './reader/ScanCatcher';
 
 export default function Settings({ navigation }) {
   const { t, i18n } = useTranslation();

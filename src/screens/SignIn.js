@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import AuthLayout from '../components/AuthLayout';
-import Button from '../components/Button';
-import Credentials from '../components/Credentials';
-import Notice from '../components/Notice';
+import Button from '../components/buttons/Button';
+import Notice from '../components/feedback/Notice';
 import { useSession } from '../store';
 import { joinParts } from '../utils/format';
-import useAction from './hooks/useAction';
-import useAndroidBack from './hooks/useAndroidBack';
-import useRequiredFields from './hooks/useRequiredFields';
-import SessionNotice from './parts/SessionNotice';
+import AuthLayout from './access/AuthLayout';
+import Credentials from './access/Credentials';
+import SessionNotice from './access/SessionNotice';
+import useRequiredFields from './access/useRequiredFields';
+import useAction from './page/useAction';
+import useAndroidBack from './page/useAndroidBack';
 
 export default function SignIn() {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import EmptyBody from '../components/EmptyBody';
-import Frame from '../components/Frame';
-import Loading from '../components/Loading';
+import EmptyBody from '../components/feedback/EmptyBody';
+import Loading from '../components/feedback/Loading';
+import Frame from '../components/layout/Frame';
 import { setDamagedAside, useSession } from '../store';
 import { CircleX } from '../theme/icons';
 import { errorMessage } from '../utils/errorMessage';
-import useAction from './hooks/useAction';
+import useAction from './page/useAction';
 
 /** Shown while storage opens, and if it will not. */
 export default function Startup() {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Tabs from '../components/Tabs';
+import Tabs from '../components/layout/Tabs';
 import { useReference } from '../store';
 import { STATE_LOOKS } from '../theme/glyphs';
 import { ClipboardList } from '../theme/icons';
-import useBeginEvent from './hooks/useBeginEvent';
-import Page from './parts/Page';
-import SearchField from './parts/SearchField';
+import Page from './page/Page';
+import useBeginEvent from './preparation/useBeginEvent';
+import SearchField from './reader/SearchField';
 import StockList from './stock/StockList';
 
 export default function Stock() {

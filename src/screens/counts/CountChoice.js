@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countIdFor, MAX_COUNT_NAME_LENGTH } from '../../../core/countName.js';
-import Dropdown from '../../components/Dropdown';
-import Facts from '../../components/Facts';
-import Field from '../../components/Field';
-import Text from '../../components/Text';
+import Facts from '../../components/display/Facts';
+import Text from '../../components/display/Text';
+import Dropdown from '../../components/forms/Dropdown';
+import Field from '../../components/forms/Field';
 import { useEvents, useReference } from '../../store';
 import { formatDateTime, joinParts } from '../../utils/format';
-import useQuery from '../hooks/useQuery';
+import useQuery from '../page/useQuery';
 
 const [NEW, NAMED, ALL] = ['new', 'named', 'all'];
 

@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
+import Button from '../../components/buttons/Button';
 import { useDeliveries, useDraft } from '../../store';
-import useAction from '../hooks/useAction';
-import useQuery from '../hooks/useQuery';
+import useAction from '../page/useAction';
+import useQuery from '../page/useQuery';
 import MissingQuestion from './MissingQuestion';
 
 /** For a scanned container that arrived with less than was announced in it. */

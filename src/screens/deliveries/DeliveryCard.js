@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Card from '../../components/Card';
-import Chip from '../../components/Chip';
-import Column from '../../components/Column';
-import Facts from '../../components/Facts';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
+import Chip from '../../components/display/Chip';
+import Facts from '../../components/display/Facts';
+import Text from '../../components/display/Text';
+import Card from '../../components/layout/Card';
+import Column from '../../components/layout/Column';
+import Row from '../../components/layout/Row';
 import { PackageOpen, Truck } from '../../theme/icons';
 import { formatDate, formatNumber } from '../../utils/format';
-import usePlaceName from '../hooks/usePlaceName';
+import usePlaceName from '../codes/usePlaceName';
 
 /** A delivery's number, source and status and, unless `brief`, its other facts. */
 export default function DeliveryCard({ delivery, brief, onOpen }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import Notice from '../../components/Notice';
+import Notice from '../../components/feedback/Notice';
 
 /** How a receipt stands against its delivery. While `scanning`, nothing is missing yet. */
 export default function DeliveryNotices({ comparison, scanning }) {

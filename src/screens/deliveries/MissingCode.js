@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import Text from '../../components/Text';
+import Text from '../../components/display/Text';
 import { useDeliveries } from '../../store';
-import useCodeLinks from '../hooks/useCodeLinks';
-import useQuery from '../hooks/useQuery';
-import Unit from '../parts/Unit';
+import Unit from '../codes/Unit';
+import useCodeLinks from '../codes/useCodeLinks';
+import useQuery from '../page/useQuery';
 
 /** An announced code that has not been scanned, with what the sender said of it. */
 export default function MissingCode({ code: { key, labelOnly } }) {

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { holdsWordsOf } from '../../../core/folded.js';
 import { partsOf } from '../../../core/index.js';
-import CheckRow from '../../components/CheckRow';
-import CodeSummary from '../../components/CodeSummary';
-import Input from '../../components/Input';
-import Text from '../../components/Text';
+import Text from '../../components/display/Text';
+import CheckRow from '../../components/forms/CheckRow';
+import Input from '../../components/forms/Input';
 import { useReference } from '../../store';
 import { Search } from '../../theme/icons';
-import Question from '../parts/Question';
+import CodeSummary from '../codes/CodeSummary';
+import Question from '../page/Question';
 
 // A dialog draws all its rows at once.
 const MOST_ROWS = 60;

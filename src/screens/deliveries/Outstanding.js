@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import Awaiting from '../../components/Awaiting';
-import Column from '../../components/Column';
-import List from '../../components/List';
+import Awaiting from '../../components/feedback/Awaiting';
+import Column from '../../components/layout/Column';
+import List from '../../components/layout/List';
 import DeliveryNotices from './DeliveryNotices';
 import { deliverySections } from './sections';
 import useComparison from './useComparison';

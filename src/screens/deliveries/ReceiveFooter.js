@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import Footer from '../../components/Footer';
-import Text from '../../components/Text';
+import Text from '../../components/display/Text';
+import Footer from '../../components/layout/Footer';
 import { useDeliveries } from '../../store';
 import { joinParts } from '../../utils/format';
-import usePlaceName from '../hooks/usePlaceName';
-import useQuery from '../hooks/useQuery';
+import usePlaceName from '../codes/usePlaceName';
+import useQuery from '../page/useQuery';
 import useReceive from './useReceive';
 
 /** Under a code that was looked up, if it is on its way here. `read` is how it was scanned. */

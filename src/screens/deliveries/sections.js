@@ -1,4 +1,4 @@
-import { pickSection, unitSection } from '../parts/sections';
+import { pickSection, unitSection } from '../events/sections';
 import MissingCode from './MissingCode';
 
 /** Sections for a List, from a receipt's comparison with its delivery. Without one they are empty. */

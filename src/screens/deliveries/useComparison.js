@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useDeliveries, useDraft } from '../../store';
-import useQuery from '../hooks/useQuery';
+import useQuery from '../page/useQuery';
 
 /** A query for how the open receipt compares with its delivery, which follows scans and stock. */
 export default function useComparison() {

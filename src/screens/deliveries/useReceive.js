@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { receiptOf } from '../../../core/deliveries.js';
 import { useDraft, useEvents } from '../../store';
-import useAction from '../hooks/useAction';
-import { showDraft } from '../hooks/useOpenEvent';
+import { showDraft } from '../events/useOpenEvent';
+import useAction from '../page/useAction';
 
 /**
  * Opens a delivery's receipt at Scan: this phone's draft of it, or else a new

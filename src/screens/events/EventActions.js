@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Footer from '../../components/Footer';
+import Footer from '../../components/layout/Footer';
 import { useEvents } from '../../store';
 import { draftLoss } from '../../utils/draftLoss';
 import { showToast } from '../../utils/toast';
-import useAction from '../hooks/useAction';
-import useOpenEvent from '../hooks/useOpenEvent';
-import Question from '../parts/Question';
+import Question from '../page/Question';
+import useAction from '../page/useAction';
+import useOpenEvent from './useOpenEvent';
 
 /** Delete and Edit for a draft, Retry and Edit for a failed event, and nothing for the rest. */
 export default function EventActions({ event }) {

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Awaiting from '../../components/Awaiting';
-import EmptyState from '../../components/EmptyState';
-import EventCard from '../../components/EventCard';
-import List from '../../components/List';
-import ListItem from '../../components/ListItem';
-import NoMatches from '../../components/NoMatches';
+import Awaiting from '../../components/feedback/Awaiting';
+import EmptyState from '../../components/feedback/EmptyState';
+import NoMatches from '../../components/feedback/NoMatches';
+import List from '../../components/layout/List';
+import ListItem from '../../components/layout/ListItem';
 import { useEvents } from '../../store';
 import { Inbox } from '../../theme/icons';
-import useQuery from '../hooks/useQuery';
+import useQuery from '../page/useQuery';
+import EventCard from './EventCard';
 
 const PAGE = 30;
 

@@ -1,6 +1,6 @@
-import useCodeLinks from '../hooks/useCodeLinks';
-import useStockRow from '../hooks/useStockRow';
-import Unit from '../parts/Unit';
+import Unit from '../codes/Unit';
+import useCodeLinks from '../codes/useCodeLinks';
+import useStockRow from '../codes/useStockRow';
 
 /** A case or pallet of a saved event. The event keeps only its code, so this shows what it holds now. */
 export default function RecordedContainer({ code, link }) {

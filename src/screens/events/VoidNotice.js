@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import Notice from '../../components/Notice';
-import Text from '../../components/Text';
+import Text from '../../components/display/Text';
+import Notice from '../../components/feedback/Notice';
 import { formatDateTime } from '../../utils/format';
 
 /** Who voided an event, when and why. */

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import CountCard from '../../components/CountCard';
-import Grid from '../../components/Grid';
 import { useEvents, useStock } from '../../store';
 import { CircleX, Clock, Warehouse } from '../../theme/icons';
 import { formatNumber } from '../../utils/format';
+import CountCard from './CountCard';
+import Grid from './Grid';
 
 /** Each card opens the list of what it counts. */
 export default function Counts() {

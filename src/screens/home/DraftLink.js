@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import LinkRow from '../../components/LinkRow';
 import { OPERATION_ICONS } from '../../theme/glyphs';
 import { joinParts } from '../../utils/format';
-import useOpenEvent from '../hooks/useOpenEvent';
+import useOpenEvent from '../events/useOpenEvent';
+import LinkRow from './LinkRow';
 
 export default function DraftLink({
   draft: { id, op, docNumber, codeCount, allChildren },

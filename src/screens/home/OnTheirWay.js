@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import IconButton from '../../components/IconButton';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
+import IconButton from '../../components/buttons/IconButton';
+import Text from '../../components/display/Text';
+import Row from '../../components/layout/Row';
 import { useDeliveries } from '../../store';
 import { ScanBarcode } from '../../theme/icons';
 import DeliveryCard from '../deliveries/DeliveryCard';

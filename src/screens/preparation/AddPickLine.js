@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import Button from '../../components/Button';
-import Dropdown from '../../components/Dropdown';
+import Button from '../../components/buttons/Button';
+import Dropdown from '../../components/forms/Dropdown';
 import { useDraft, useReference } from '../../store';
 import { ScanBarcode } from '../../theme/icons';
 import { showError } from '../../utils/toast';
-import useAndroidBack from '../hooks/useAndroidBack';
-import useReader from '../hooks/useReader';
-import Scanner from '../parts/Scanner';
+import useAndroidBack from '../page/useAndroidBack';
+import Scanner from '../reader/Scanner';
+import useReader from '../reader/useReader';
 
 const add = gtin => useDraft.getState().addPickLine(gtin).catch(showError);
 

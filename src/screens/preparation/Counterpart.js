@@ -2,11 +2,11 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OPERATIONS } from '../../../core/index.js';
 import { counterpartChoices } from '../../../core/scanning/preparation.js';
-import ChoiceOrText from '../../components/ChoiceOrText';
 import { useReference } from '../../store';
 import { MapPin } from '../../theme/icons';
 import { joinParts } from '../../utils/format';
-import useQuery from '../hooks/useQuery';
+import useQuery from '../page/useQuery';
+import ChoiceOrText from './ChoiceOrText';
 
 /** One of the company's sites or partners, chosen by name, or any other GLN. */
 export default function Counterpart({ event, error, onChange }) {

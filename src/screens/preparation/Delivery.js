@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { receiptOf } from '../../../core/deliveries.js';
-import Dropdown from '../../components/Dropdown';
+import Dropdown from '../../components/forms/Dropdown';
 import { useDeliveries, useReference } from '../../store';
 import { joinParts } from '../../utils/format';
 

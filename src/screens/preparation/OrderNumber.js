@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { MAX_DOC_NUMBER_LENGTH } from '../../../core/index.js';
-import Field from '../../components/Field';
+import Field from '../../components/forms/Field';
 import { ClipboardList } from '../../theme/icons';
 
 export default function OrderNumber({ event, error, onChange }) {

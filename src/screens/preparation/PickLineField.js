@@ -6,15 +6,15 @@ import {
   isQuantity,
   quantityFrom,
 } from '../../../core/scanning/preparation.js';
-import Column from '../../components/Column';
-import IconButton from '../../components/IconButton';
-import Input from '../../components/Input';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
+import IconButton from '../../components/buttons/IconButton';
+import Text from '../../components/display/Text';
+import Input from '../../components/forms/Input';
+import Column from '../../components/layout/Column';
+import Row from '../../components/layout/Row';
 import { sizes } from '../../theme';
 import { Trash2 } from '../../theme/icons';
 import { formatNumber } from '../../utils/format';
-import useProductName from '../hooks/useProductName';
+import useProductName from '../codes/useProductName';
 
 export default function PickLineField({
   gtin,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Dropdown from '../../components/Dropdown';
+import Dropdown from '../../components/forms/Dropdown';
 import { useDraft, useReference } from '../../store';
 import { joinParts } from '../../utils/format';
 import { showError } from '../../utils/toast';

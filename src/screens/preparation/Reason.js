@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { MAX_REASON_LENGTH, OPERATIONS } from '../../../core/index.js';
-import ChoiceOrText from '../../components/ChoiceOrText';
+import ChoiceOrText from './ChoiceOrText';
 
 export default function Reason({ event, error, onChange }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
+import Button from '../../components/buttons/Button';
 import { useDraft } from '../../store';
 import { formatLevels } from '../../utils/format';
-import useAction from '../hooks/useAction';
-import Question from '../parts/Question';
+import Question from '../page/Question';
+import useAction from '../page/useAction';
 
 /** For a container that no longer holds what the records say. */
 export default function DeclareEmpty({ container: { key, contents } }) {

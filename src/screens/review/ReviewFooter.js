@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import Footer from '../../components/Footer';
-import Text from '../../components/Text';
+import Button from '../../components/buttons/Button';
+import Text from '../../components/display/Text';
+import Footer from '../../components/layout/Footer';
 import { useDraft } from '../../store';
 import { showToast } from '../../utils/toast';
-import useAction from '../hooks/useAction';
-import PickQuestion from '../parts/PickQuestion';
+import useAction from '../page/useAction';
+import PickQuestion from './PickQuestion';
 
 export default function ReviewFooter({ event, review }) {
   const { t } = useTranslation();

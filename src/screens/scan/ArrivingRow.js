@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import Icon from '../../components/Icon';
+import Icon from '../../components/display/Icon';
 import { useDraft } from '../../store';
 import { sizes, space } from '../../theme';
 import { Trash2 } from '../../theme/icons';
-import Unit from '../parts/Unit';
+import Unit from '../codes/Unit';
 
 /**
  * The newest row, for the moment until the list has it. Changing this card's

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import CheckRow from '../../components/CheckRow';
-import CodeSummary from '../../components/CodeSummary';
-import ListItem from '../../components/ListItem';
+import CheckRow from '../../components/forms/CheckRow';
+import ListItem from '../../components/layout/ListItem';
 import { useDraft } from '../../store';
 import { showError } from '../../utils/toast';
-import useProductName from '../hooks/useProductName';
+import CodeSummary from '../codes/CodeSummary';
+import useProductName from '../codes/useProductName';
 
 function ChildRow({ code, checked }) {
   return (

@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import Awaiting from '../../components/Awaiting';
-import CheckRow from '../../components/CheckRow';
-import Column from '../../components/Column';
-import EmptyBody from '../../components/EmptyBody';
-import EmptyState from '../../components/EmptyState';
-import List from '../../components/List';
-import Text from '../../components/Text';
+import Text from '../../components/display/Text';
+import Awaiting from '../../components/feedback/Awaiting';
+import EmptyBody from '../../components/feedback/EmptyBody';
+import EmptyState from '../../components/feedback/EmptyState';
+import CheckRow from '../../components/forms/CheckRow';
+import Column from '../../components/layout/Column';
+import List from '../../components/layout/List';
 import { useDraft, useStock } from '../../store';
 import { showError } from '../../utils/toast';
-import useQuery from '../hooks/useQuery';
+import useQuery from '../page/useQuery';
 import ChildRow from './ChildRow';
 
 const setAll = all => useDraft.getState().setAllChildren(all).catch(showError);

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
-import Question from '../parts/Question';
-import Unit from '../parts/Unit';
+import Button from '../../components/buttons/Button';
+import Notice from '../../components/feedback/Notice';
+import Unit from '../codes/Unit';
+import Question from '../page/Question';
 import useReadingText from './useReadingText';
 
 /** Asks which label a barcode with no key is on: that of one of `keys`, or the next. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import Text from '../../components/Text';
+import Text from '../../components/display/Text';
 import { useDraft } from '../../store';
 import { showError } from '../../utils/toast';
 import NewsStrip from './NewsStrip';

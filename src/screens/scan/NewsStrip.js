@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import StatusStrip from '../../components/StatusStrip';
 import { useDraft } from '../../store';
-import Question from '../parts/Question';
+import Question from '../page/Question';
 import { onRead } from './onRead';
+import StatusStrip from './StatusStrip';
 
 /** A strip that opens its `children` in a dialog, and tells `onOpen` whether that is open. */
 export default function NewsStrip({

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import Notice from '../../components/Notice';
+import Notice from '../../components/feedback/Notice';
 import { notAddedText, subjectText } from '../../utils/scanMessages';
 
 export default function NotAddedScan({ verdict }) {

@@ -1,7 +1,7 @@
-import ParentBar from '../../components/ParentBar';
 import { useDraft } from '../../store';
 import { showError } from '../../utils/toast';
-import useCodeLinks from '../hooks/useCodeLinks';
+import useCodeLinks from '../codes/useCodeLinks';
+import ParentBar from './ParentBar';
 
 const replace = () => useDraft.getState().replaceParent().catch(showError);
 

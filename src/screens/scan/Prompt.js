@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useDraft } from '../../store';
 import { showError } from '../../utils/toast';
-import Question from '../parts/Question';
-import SerialQuestion from '../parts/SerialQuestion';
-import Unit from '../parts/Unit';
+import Unit from '../codes/Unit';
+import Question from '../page/Question';
 import LabelQuestion from './LabelQuestion';
 import { onRead } from './onRead';
+import SerialQuestion from './SerialQuestion';
 
 const answer = choice => useDraft.getState().answer(choice).catch(showError);
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import Footer from '../../components/Footer';
-import Loading from '../../components/Loading';
+import Loading from '../../components/feedback/Loading';
+import Footer from '../../components/layout/Footer';
 import { useDraft } from '../../store';
-import ScanCatcher from '../parts/ScanCatcher';
+import ScanCatcher from '../reader/ScanCatcher';
 
 /** The wait for the pull before an event, which the operator may cut short. */
 export default function Pulling() {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDraft } from '../../store';
-import Scanner from '../parts/Scanner';
+import Scanner from '../reader/Scanner';
 import ListChanges from './ListChanges';
 import NotAdded from './NotAdded';
 import { onFrame, onRead } from './onRead';

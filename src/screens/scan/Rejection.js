@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
-import RejectionNotice from '../../components/RejectionNotice';
+import Button from '../../components/buttons/Button';
+import Notice from '../../components/feedback/Notice';
 import { useDraft } from '../../store';
-import useAction from '../hooks/useAction';
+import RejectionNotice from '../events/RejectionNotice';
+import useAction from '../page/useAction';
 
 /** While a failed event is edited: why it failed, and a way to drop the codes it named. */
 export default function Rejection() {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Footer from '../../components/Footer';
-import ManualEntry from '../../components/ManualEntry';
-import Text from '../../components/Text';
+import Text from '../../components/display/Text';
+import Footer from '../../components/layout/Footer';
 import { useDraft } from '../../store';
+import ManualEntry from '../reader/ManualEntry';
 import { onRead } from './onRead';
 
 async function scanTyped(text) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import RadioGroup from '../../components/RadioGroup';
-import Strip from '../../components/Strip';
+import RadioGroup from '../../components/forms/RadioGroup';
+import Strip from '../../components/layout/Strip';
 import { useDraft } from '../../store';
 import Outstanding from '../deliveries/Outstanding';
 import ExpectedList from './ExpectedList';

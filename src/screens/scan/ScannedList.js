@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import EmptyState from '../../components/EmptyState';
-import List from '../../components/List';
+import EmptyState from '../../components/feedback/EmptyState';
+import List from '../../components/layout/List';
 import { useDraft } from '../../store';
 import { space } from '../../theme';
 import ArrivingRow from './ArrivingRow';

@@ -1,13 +1,13 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ListItem from '../../components/ListItem';
-import SwipeToRemove from '../../components/SwipeToRemove';
+import ListItem from '../../components/layout/ListItem';
 import { useDraft } from '../../store';
 import { showError } from '../../utils/toast';
-import useCodeLinks from '../hooks/useCodeLinks';
-import useRemoveCode from '../hooks/useRemoveCode';
-import RemoveButton from '../parts/RemoveButton';
-import Unit from '../parts/Unit';
+import Unit from '../codes/Unit';
+import useCodeLinks from '../codes/useCodeLinks';
+import RemoveButton from './RemoveButton';
+import SwipeToRemove from './SwipeToRemove';
+import useRemoveCode from './useRemoveCode';
 
 function levelLink(t, { key, sscc, level }) {
   const other = level === 'case' ? 'pallet' : 'case';

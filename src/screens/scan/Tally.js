@@ -1,5 +1,5 @@
-import Counter from '../../components/Counter';
 import { useDraft } from '../../store';
+import Counter from './Counter';
 
 export default function Tally() {
   const count = useDraft(draft => draft.count);

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import Flash from '../../components/Flash';
 import { useDraft } from '../../store';
 import { reasonText, subjectText, troubleText } from '../../utils/scanMessages';
 import { hideRefusal, showToast } from '../../utils/toast';
+import Flash from './Flash';
 
 const TONES = {
   accept: 'success',

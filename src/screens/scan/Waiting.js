@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import StatusStrip from '../../components/StatusStrip';
 import { useDraft } from '../../store';
 import { reasonText } from '../../utils/scanMessages';
+import StatusStrip from './StatusStrip';
 import useReadingText from './useReadingText';
 
 /** A barcode that waits for the rest of its label, and what to scan next. */

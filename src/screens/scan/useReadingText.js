@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { joinParts } from '../../utils/format';
 import { labelParts } from '../../utils/scanMessages';
-import useProductName from '../hooks/useProductName';
+import useProductName from '../codes/useProductName';
 
 /** What a barcode with no key says. */
 export default function useReadingText(reading = {}) {

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import Awaiting from '../../components/Awaiting';
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import List from '../../components/List';
-import ListItem from '../../components/ListItem';
-import NoMatches from '../../components/NoMatches';
-import ProductTotal from '../../components/ProductTotal';
-import Text from '../../components/Text';
+import Button from '../../components/buttons/Button';
+import Text from '../../components/display/Text';
+import Awaiting from '../../components/feedback/Awaiting';
+import EmptyState from '../../components/feedback/EmptyState';
+import NoMatches from '../../components/feedback/NoMatches';
+import List from '../../components/layout/List';
+import ListItem from '../../components/layout/ListItem';
 import { Boxes } from '../../theme/icons';
-import useCodeLinks from '../hooks/useCodeLinks';
-import Unit from '../parts/Unit';
+import ProductTotal from '../codes/ProductTotal';
+import Unit from '../codes/Unit';
+import useCodeLinks from '../codes/useCodeLinks';
 import useStockItems from './useStockItems';
 
 export default function StockList({ state, text }) {

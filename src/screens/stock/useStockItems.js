@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useReference, useStock } from '../../store';
-import useQuery from '../hooks/useQuery';
+import useQuery from '../page/useQuery';
 
 const PAGE = 50;
 

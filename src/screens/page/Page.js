@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import Frame from '../../components/layout/Frame';
+import TitleBand from '../../components/layout/TitleBand';
+import Site from './Site';
+
+/** A screen under the two-band header; `compact` keeps only the slate band. */
+export default function Page({ compact, children, ...title }) {
+  const navigation = useNavigation();
+  return (
+    <Frame band={compact ? 'slate' : 'navy'}>
+      {!compact && <Site />}
+      <TitleBand onBack={navigation.goBack} {...title} />
+      {children}
+    </Frame>
+  );
+}
