@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import {
+  addRowsOfEveryKind,
   callRoute,
-  furnish,
   startWithRoutes,
   tokenKindOf,
 } from './testing/everyRoute.js';
@@ -30,8 +30,11 @@ let stranger;
 let guarded;
 before(async () => {
   server = await startWithRoutes();
-  owner = await furnish(server, MARK);
-  stranger = await furnish(await addCompany(server, 'Other'), 'OTHER');
+  owner = await addRowsOfEveryKind(server, MARK);
+  stranger = await addRowsOfEveryKind(
+    await addCompany(server, 'Other'),
+    'OTHER',
+  );
   guarded = server.routes.filter(({ url }) => !OPEN_TO_ALL.includes(url));
 });
 after(() => server.close());

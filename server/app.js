@@ -6,11 +6,11 @@ import operatorRoutes from './accounts/operatorRoutes.js';
 import adminRoutes from './admin/routes.js';
 import catalogueRoutes from './catalogue/routes.js';
 import { contextOf } from './company/context.js';
-import { phoneCountRoutes } from './counts/routes.js';
+import countRoutes from './counts/phoneRoutes.js';
 import deliveries from './deliveries/deliveries.js';
-import diagnosticsRoutes from './diagnostics/routes.js';
-import epcisRoutes from './epcis/routes.js';
-import { phonesFirst } from './epcis/turns.js';
+import diagnosticsRoutes from './diagnostics/phoneRoutes.js';
+import epcisQuery from './epcis/query.js';
+import builtPages from './http/builtPages.js';
 import { replyToClientError } from './http/clientErrors.js';
 import { replyNotFound, replyWithError } from './http/errorReplies.js';
 import safeHeaders from './http/headers.js';
@@ -20,7 +20,6 @@ import largeUploads from './http/largeUploads.js';
 import { loggerOptions } from './http/logging.js';
 import openApi from './http/openApi.js';
 import pacing from './http/pacing.js';
-import pages from './http/pages.js';
 import shutdown from './http/shutdown.js';
 import storableText from './http/text.js';
 import { schemaErrorFormatter, validatorCompiler } from './http/validation.js';
@@ -28,6 +27,7 @@ import ledger from './ledger/ledger.js';
 import ledgerRoutes from './ledger/routes.js';
 import realtimeRoutes from './realtime/routes.js';
 import { createSockets } from './realtime/sockets.js';
+import { phonesFirst } from './work/slices.js';
 
 // Long enough for the largest upload over poor Wi-Fi.
 const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
@@ -96,10 +96,10 @@ export function buildServer({
     .register(catalogueRoutes)
     .register(diagnosticsRoutes)
     .register(healthRoutes)
-    .register(pages, { pagesDir })
+    .register(builtPages, { pagesDir })
     .register(ledgerRoutes)
     .register(deliveries)
-    .register(phoneCountRoutes)
-    .register(epcisRoutes)
+    .register(countRoutes)
+    .register(epcisQuery)
     .register(adminRoutes);
 }

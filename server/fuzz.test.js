@@ -8,8 +8,8 @@ import { item, sscc, uriOf } from './ledger/testing/events.js';
 import { MAX_MESSAGE_BYTES } from './realtime/routes.js';
 import { fromSchema, junk, mutationOf, text } from './testing/arbitraries.js';
 import {
+  addRowsOfEveryKind,
   callRoute,
-  furnish,
   isRead,
   startWithRoutes,
   tokenKindOf,
@@ -60,7 +60,7 @@ let lastLogged;
 before(async () => {
   const stream = { write: line => (lastLogged = line) };
   server = await startWithRoutes({ log: { level: 'error', stream } });
-  company = await furnish(server, 'FUZZ');
+  company = await addRowsOfEveryKind(server, 'FUZZ');
   known = [
     ...Object.values(company.ids),
     PRODUCTS[0].gtin,

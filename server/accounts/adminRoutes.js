@@ -2,7 +2,7 @@ import { canonicalUsername } from '../company/users.js';
 import { ApiError } from '../errors.js';
 import { objectOf, TEXT } from '../http/schemas.js';
 import { usersWithPassword } from './passwords.js';
-import { CREDENTIALS, SIGN_IN_BODY_LIMIT, TYPED } from './schemas.js';
+import { CREDENTIALS, SIGN_IN_BODY_LIMIT, SIGN_IN_TEXT } from './schemas.js';
 import { startSession } from './sessions.js';
 
 // Each candidate costs one password hash.
@@ -59,7 +59,7 @@ export default async function adminSessionRoutes(app) {
       bodyLimit: SIGN_IN_BODY_LIMIT,
       schema: {
         summary: 'Sign in as an administrator',
-        body: objectOf(CREDENTIALS, { company: TYPED }),
+        body: objectOf(CREDENTIALS, { company: SIGN_IN_TEXT }),
         response: {
           200: objectOf({ token: TEXT, ...PROFILE }, { publicUrl: TEXT }),
         },

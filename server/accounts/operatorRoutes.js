@@ -14,7 +14,7 @@ import {
   CREDENTIALS,
   DEVICE_ID,
   SIGN_IN_BODY_LIMIT,
-  TYPED,
+  SIGN_IN_TEXT,
 } from './schemas.js';
 import { endDeviceSession } from './sessions.js';
 
@@ -65,7 +65,7 @@ export default async function operatorRoutes(app) {
     '/enrol',
     call(
       'Enrol a device with an invitation, and sign in',
-      { invitationCode: TYPED, ...CREDENTIALS, deviceId: DEVICE_ID },
+      { invitationCode: SIGN_IN_TEXT, ...CREDENTIALS, deviceId: DEVICE_ID },
       SIGNED_IN,
     ),
     signIn(enrol, body => canonicalCode(body.invitationCode)),

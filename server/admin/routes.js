@@ -1,24 +1,27 @@
-import { adminCountRoutes } from '../counts/routes.js';
-import { objectOf } from '../http/schemas.js';
+import devices from '../company/routes/devices.js';
+import epcisTokens from '../company/routes/epcisTokens.js';
+import invitations from '../company/routes/invitations.js';
+import locations from '../company/routes/locations.js';
+import settings from '../company/routes/settings.js';
+import users from '../company/routes/users.js';
+import counts from '../counts/adminRoutes.js';
+import deliveries from '../deliveries/routes/admin.js';
+import deliveryFiles from '../deliveries/routes/files.js';
+import diagnostics from '../diagnostics/adminRoutes.js';
+import epcisExport from '../epcis/export.js';
+import events from '../events/routes.js';
 import labels from '../labels/routes.js';
+import holds from '../lots/holdRoutes.js';
+import lots from '../lots/traceRoutes.js';
+import partners from '../partners/routes.js';
+import pickLists from '../pickLists/routes.js';
+import products from '../products/routes.js';
+import codeHistory from '../reports/routes/codeHistory.js';
+import eventList from '../reports/routes/eventList.js';
+import stock from '../reports/routes/stock.js';
 import shipments from '../shipments/routes.js';
-import codeHistory from './routes/codeHistory.js';
-import devices from './routes/devices.js';
-import diagnostics from './routes/diagnostics.js';
-import epcisTokens from './routes/epcisTokens.js';
-import eventList from './routes/eventList.js';
-import events from './routes/events.js';
-import holds from './routes/holds.js';
-import { acceptSpreadsheets } from './routes/importing.js';
-import invitations from './routes/invitations.js';
-import locations from './routes/locations.js';
-import lots from './routes/lots.js';
-import partners from './routes/partners.js';
-import pickLists from './routes/pickLists.js';
-import products from './routes/products.js';
-import settings from './routes/settings.js';
-import stock from './routes/stock.js';
-import users from './routes/users.js';
+import { acceptSpreadsheets } from '../spreadsheets/importRoute.js';
+import { adminRouteOf } from './route.js';
 
 const GROUPS = [
   users,
@@ -36,7 +39,10 @@ const GROUPS = [
   codeHistory,
   lots,
   holds,
-  adminCountRoutes,
+  counts,
+  deliveries,
+  deliveryFiles,
+  epcisExport,
   epcisTokens,
   labels,
   shipments,
@@ -45,25 +51,5 @@ const GROUPS = [
 export default async function adminRoutes(app) {
   acceptSpreadsheets(app);
 
-  // The only way that a group declares a route, so none can lack the guard.
-  // `handle` takes the tenant's id, the request and the reply.
-  const route = (
-    method,
-    path,
-    { reply = objectOf({}), bodyLimit, ...schema },
-    handle,
-  ) =>
-    app.route({
-      method,
-      url: `/admin/api${path}`,
-      bodyLimit,
-      onRequest: app.requireAdmin,
-      schema: { ...schema, response: { 200: reply } },
-      handler: async (request, response) => {
-        response.header('cache-control', 'no-store');
-        return (await handle(request.auth.tenantId, request, response)) ?? {};
-      },
-    });
-
-  GROUPS.forEach(group => group(app, route));
+  GROUPS.forEach(group => group(app, adminRouteOf(app)));
 }

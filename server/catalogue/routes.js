@@ -3,7 +3,8 @@ import { CONFIG_SCHEMA, readConfig } from '../company/config.js';
 import { listLocations, LOCATION_SCHEMA } from '../company/locations.js';
 import { listPartners } from '../company/partners.js';
 import { listProducts, PRODUCT_SCHEMA } from '../company/products.js';
-import { listOf, objectOf, TEXT } from '../http/schemas.js';
+import { offerToPhones } from '../http/phoneRoute.js';
+import { BOOLEAN, INTEGER, listOf, objectOf, TEXT } from '../http/schemas.js';
 import { HOLD_FIELDS, standingHolds } from '../lots/holds.js';
 import { listRemainders } from '../pickLists/queries.js';
 import { VERSION } from '../version.js';
@@ -18,14 +19,14 @@ const PICK_LIST = objectOf(
     lines: listOf(
       objectOf({
         gtin: TEXT,
-        expectedQty: { type: 'integer', description: 'What is left to pick' },
+        expectedQty: { ...INTEGER, description: 'What is left to pick' },
       }),
     ),
   },
   {
     counterpartGln: TEXT,
     orderNumber: TEXT,
-    started: { type: 'boolean' },
+    started: BOOLEAN,
     eventIds: { ...listOf(TEXT), description: 'The events already taken off' },
   },
 );
@@ -50,15 +51,7 @@ export default async function catalogueRoutes(app) {
   };
 
   const offer = (url, summary, reply, read, preHandler) =>
-    app.get(
-      url,
-      {
-        onRequest: app.requireOperator,
-        preHandler,
-        schema: { summary, response: { 200: reply } },
-      },
-      request => read(request.auth),
-    );
+    offerToPhones(app, url, { summary, reply, preHandler }, read);
 
   offer('/config', "The company's settings", CONFIG, async ({ tenantId }) => ({
     tenantId,

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { hashToken, newToken } from '../accounts/secrets.js';
 import { invalid } from '../errors.js';
-import { checkedName, findOwned, revokeOwned } from './rows.js';
+import { readName } from '../input/values.js';
+import { findOwned, revokeOwned } from './rows.js';
 
 /**
  * A token is for one partner or, by explicit choice, for the whole company. Only
@@ -32,7 +33,7 @@ export async function addEpcisToken(
     .values({
       id,
       tenantId,
-      name: checkedName(name),
+      name: readName('name', name),
       partnerId: partnerId || null,
       wholeCompany: Number(wholeCompany),
       tokenHash: hashToken(token),

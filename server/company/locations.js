@@ -3,9 +3,10 @@ import { folded } from '../../core/folded.js';
 import { isGln } from '../../core/gs1/index.js';
 import { ApiError, invalid } from '../errors.js';
 import { objectOf, TEXT } from '../http/schemas.js';
+import { readName } from '../input/values.js';
 import { CONFIG_CHANGED } from './context.js';
 import { exclusively } from './exclusively.js';
-import { checkedName, insertNew, updateOwned } from './rows.js';
+import { insertNew, updateOwned } from './rows.js';
 
 const LOCATION_TYPES = ['factory', 'warehouse', 'distribution'];
 
@@ -62,7 +63,12 @@ export async function addLocation(app, tenantId, { gln, name, type }) {
       'type',
     );
   }
-  const location = { id: randomUUID(), gln, name: checkedName(name), type };
+  const location = {
+    id: randomUUID(),
+    gln,
+    name: readName('name', name),
+    type,
+  };
   await exclusively(app.db, tenantId, async db => {
     await requireNoPartner(db, tenantId, gln);
     await insertNew(

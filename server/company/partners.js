@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { invalid } from '../errors.js';
+import { MAX_NAME_LENGTH } from '../input/values.js';
 import { listLocations } from './locations.js';
-import { findOwned, insertNew, MAX_NAME_LENGTH } from './rows.js';
+import { insertNew } from './rows.js';
 
 /** The parts of an address, named as GS1's master data names them. Each is optional. */
 export const ADDRESS_FIELDS = [
@@ -43,10 +44,6 @@ export async function listPartners({ db }, tenantId, glns) {
     .execute();
   return rows.map(fromRow);
 }
-
-/** Throws a 404 for an id that is not this company's. */
-export const findPartner = async ({ db }, tenantId, id) =>
-  fromRow(await findOwned(db, 'partners', { tenantId, id, thing: 'partner' }));
 
 // One GLN as both would make a transfer between sites look like a sale.
 export function requireOutside(locations, gln) {

@@ -1,8 +1,6 @@
-import { chunksOf } from '../../core/chunks.js';
 import { holdsWordsOf } from '../../core/folded.js';
+import { selectAmong, upsertRows } from '../db/batches.js';
 import { listOf, objectOf, TEXT } from '../http/schemas.js';
-
-const GTINS_PER_STATEMENT = 1000;
 
 export const PRODUCT_SCHEMA = objectOf({
   gtin: TEXT,
@@ -23,10 +21,9 @@ const owned = (db, tenantId) =>
     .where('tenantId', '=', tenantId)
     .orderBy('gtin');
 
-async function productsFrom(query) {
-  const rows = await query.execute();
-  return rows.map(row => ({ ...row, altGtins: JSON.parse(row.altGtins) }));
-}
+const fromRow = row => ({ ...row, altGtins: JSON.parse(row.altGtins) });
+
+const productsFrom = async query => (await query.execute()).map(fromRow);
 
 export const listProducts = ({ db }, tenantId) =>
   productsFrom(owned(db, tenantId));
@@ -45,12 +42,9 @@ export async function searchProducts(app, tenantId, text) {
 /** As `ownersOf`, for the products that `gtins` stand for. */
 export async function findOwners({ db }, tenantId, gtins) {
   const wanted = new Set(gtins);
-  const found = [];
-  for (const batch of chunksOf([...wanted], GTINS_PER_STATEMENT)) {
-    found.push(
-      ...(await productsFrom(owned(db, tenantId).where('gtin', 'in', batch))),
-    );
-  }
+  const found = (await selectAmong(owned(db, tenantId), 'gtin', wanted)).map(
+    fromRow,
+  );
   const others =
     found.length < wanted.size
       ? await productsFrom(owned(db, tenantId).where('altGtins', '<>', '[]'))
@@ -64,3 +58,16 @@ export async function findOwners({ db }, tenantId, gtins) {
 /** The product that a GTIN stands for. One that is in no product has no name. */
 export const productOf = async (app, tenantId, gtin) =>
   (await findOwners(app, tenantId, [gtin])).get(gtin) ?? { gtin, altGtins: [] };
+
+/** Adds products, or replaces those of the same GTINs. */
+export const writeProducts = ({ db }, tenantId, products) =>
+  upsertRows(
+    db,
+    'products',
+    products.map(product => ({
+      ...product,
+      tenantId,
+      altGtins: JSON.stringify(product.altGtins),
+    })),
+    { key: ['tenantId', 'gtin'], updated: ['name', 'altGtins'] },
+  );

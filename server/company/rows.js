@@ -1,17 +1,4 @@
-import { ApiError, invalid, notFound } from '../errors.js';
-
-export const MAX_NAME_LENGTH = 200;
-
-export function checkedName(text, label = 'name') {
-  const name = text.trim();
-  if (name === '' || name.length > MAX_NAME_LENGTH) {
-    throw invalid(
-      `The ${label} needs 1 to ${MAX_NAME_LENGTH} characters.`,
-      'name',
-    );
-  }
-  return name;
-}
+import { ApiError, notFound } from '../errors.js';
 
 /** Inserts a row, or refuses with `clash` if one of its unique values is taken. */
 export async function insertNew(db, table, row, { clash, field }) {

@@ -1,14 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { DEFAULT_CONFIG } from '../../core/config.js';
 import { inTransaction } from '../db/transaction.js';
-import { checkedName, insertNew } from './rows.js';
+import { readName } from '../input/values.js';
+import { insertNew } from './rows.js';
 import { addUser } from './users.js';
 
 /** A company with its first administrator, whose password is random. */
 export async function addTenant(app, { name, username = 'admin' }) {
   const tenant = {
     id: randomBytes(8).toString('hex'),
-    name: checkedName(name, 'company name'),
+    name: readName('name', name),
   };
   return inTransaction(app.db, async db => {
     await insertNew(

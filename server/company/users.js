@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { hashPassword, newPassword } from '../accounts/passwords.js';
 import { inTransaction } from '../db/transaction.js';
 import { invalid } from '../errors.js';
-import { checkedName, insertNew, updateOwned } from './rows.js';
+import { readName } from '../input/values.js';
+import { insertNew, updateOwned } from './rows.js';
 
 export const ROLES = ['operator', 'admin'];
 
@@ -25,7 +26,7 @@ export async function addUser(app, tenantId, fields) {
   if (!ROLES.includes(role)) {
     throw invalid(`The role must be one of: ${ROLES.join(', ')}.`, 'role');
   }
-  const name = checkedName(fields.name);
+  const name = readName('name', fields.name);
   const user = { id: randomUUID(), username, name, role };
   const passwordHash = await hashPassword(password);
   await insertNew(
@@ -42,7 +43,7 @@ export const setName = ({ db }, tenantId, id, name) =>
     db,
     'users',
     { tenantId, id, thing: 'user' },
-    { name: checkedName(name) },
+    { name: readName('name', name) },
   );
 
 async function changeAndSignOut(app, tenantId, id, changes) {

@@ -8,8 +8,10 @@ import {
   assertRefused,
   call,
   enrolOperator,
+  postEvent,
   signInAdmin,
   startTestServer,
+  succeeded,
 } from '../testing/index.js';
 
 const [A, B, C, D] = [...'ABCD'].map(serial => item(serial));
@@ -38,11 +40,7 @@ async function send(hour, op, keys, options, from = phone) {
     at: START + hour * HOUR_MS,
     ...options,
   });
-  const reply = await call(server, 'POST', '/events', {
-    token: from.accessToken,
-    body,
-  });
-  assert.equal(reply.status, 200, reply.body.error);
+  await succeeded(postEvent(server, from, body));
   return body.id;
 }
 

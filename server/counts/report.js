@@ -1,4 +1,4 @@
-import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { chunksOf, Count, MAX_CLOCK_LEAD_MS } from '../../core/index.js';
 import { readDecided } from '../ledger/decidedEvent.js';
 import { endOf, History } from '../ledger/history.js';
@@ -84,7 +84,7 @@ async function inStockThroughout(scope, keys, siteGln, start, end) {
 /** `events` are one count's, oldest first. It lasts from its first scan to its last Confirm. */
 export async function reportOfCount(app, tenantId, events, gtins) {
   const read = work =>
-    nextLoopTurn().then(() => app.ledger.read(tenantId, work));
+    yieldToEventLoop().then(() => app.ledger.read(tenantId, work));
   const { siteGln, eventTime: end } = events.at(-1);
   const count = new Count(siteGln, gtins);
   let start = end;

@@ -1,7 +1,7 @@
 import { selectAmong } from '../db/batches.js';
 import { checkEventsAgain } from '../ledger/eventChecks.js';
 import { getSummary } from '../ledger/eventTable.js';
-import { markVoided } from './counts.js';
+import { markVoided } from './checkDelivery.js';
 import { exceptionsOf } from './result.js';
 
 // A supplier takes a shipping event back by repeating it, with an error

@@ -1,49 +1,47 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import fp from 'fastify-plugin';
 import { createInOrder } from '../../core/index.js';
-import { breatherAfter } from '../http/largeUploads.js';
+import { pauseAfter } from '../http/largeUploads.js';
 import { createSharedWork } from '../work/sharedWork.js';
+import { applyOnePart } from './applyParts.js';
 import { importFile } from './importFile.js';
-import adminRoutes from './routes/admin.js';
 import captureRoutes from './routes/capture.js';
-import fileRoutes from './routes/files.js';
 import phoneRoutes from './routes/phone.js';
-import { settleOnePart } from './settle.js';
 import { countAnnounced } from './tally.js';
 
 // Larger files are read one at a time, since each may need most of the heap.
 const SMALL_FILE_BYTES = 8 * 2 ** 20;
 
-/** The routes of deliveries, and `app.deliveries` for work that outlasts a transaction. */
+/** Phones' and partners' routes, and `app.deliveries` for work that outlasts a transaction. */
 export default fp(async function deliveryWork(app) {
   const [smallFiles, largeFiles] = [createInOrder(), createInOrder()];
   const shared = createSharedWork();
   let isClosing = false;
 
-  const settle = (tenantId, id) =>
-    shared.run(`settle ${id}`, async () => {
+  const apply = (tenantId, id) =>
+    shared.run(`apply ${id}`, async () => {
       while (!isClosing) {
         const start = performance.now();
         if (
-          !(await app.ledger.write(tenantId, scope => settleOnePart(scope, id)))
+          !(await app.ledger.write(tenantId, scope => applyOnePart(scope, id)))
         ) {
           return;
         }
-        await sleep(breatherAfter(performance.now() - start));
+        await sleep(pauseAfter(performance.now() - start));
       }
     });
 
   /** `where` is a filter of `supplierDeliveries`. */
-  async function settleAll(where) {
-    const unsettled = await app.db
+  async function applyAll(where) {
+    const unapplied = await app.db
       .selectFrom('supplierDeliveries')
       .select(['tenantId', 'id'])
-      .where(eb => eb('isSettled', '=', eb.lit(0)))
+      .where(eb => eb('isApplied', '=', eb.lit(0)))
       .where(where)
       .orderBy('id')
       .execute();
-    for (const { tenantId, id } of unsettled) {
-      await settle(tenantId, id);
+    for (const { tenantId, id } of unapplied) {
+      await apply(tenantId, id);
     }
   }
 
@@ -54,7 +52,7 @@ export default fp(async function deliveryWork(app) {
 
   /** Carries on with what a process that died has left, in one company or in all. */
   function resume(tenantId) {
-    inBackground(settleAll(eb => eb.and(tenantId ? { tenantId } : {})));
+    inBackground(applyAll(eb => eb.and(tenantId ? { tenantId } : {})));
   }
 
   const countOnce = (tenantId, row) =>
@@ -72,15 +70,15 @@ export default fp(async function deliveryWork(app) {
       ),
 
     /** Resolves when the ledger has all that an accepted file announces or takes back. */
-    settleFile({ result }) {
+    applyFile({ result }) {
       const { deliveries, inError } = JSON.parse(result);
       const ids = [...inError, ...deliveries].map(delivery => delivery.id);
-      return settleAll(eb => eb('id', 'in', ids));
+      return applyAll(eb => eb('id', 'in', ids));
     },
 
     /** After a void: voids the other parts of a delivery, if it was one's. */
-    settleVoids: tenantId =>
-      settleAll(eb =>
+    applyVoids: tenantId =>
+      applyAll(eb =>
         eb('tenantId', '=', tenantId).and('voided', 'is not', null),
       ),
 
@@ -104,7 +102,6 @@ export default fp(async function deliveryWork(app) {
 
   app
     .register(phoneRoutes)
-    .register(adminRoutes)
-    .register(fileRoutes)
+
     .register(captureRoutes);
 });

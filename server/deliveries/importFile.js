@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { partsOf as partsOfKey } from '../../core/index.js';
 import { CONFIG_CHANGED } from '../company/context.js';
 import { listLocations } from '../company/locations.js';
@@ -40,7 +40,7 @@ async function stageDelivery(app, file, { shipment, sourceGln, destGln }) {
         deliveryId: id,
       })
       .execute();
-    await nextLoopTurn();
+    await yieldToEventLoop();
   }
   const { orderNumbers, tzOffset, sourceGlns } = shipment;
   const shippedAt = new Date(shipment.shippedAt).toISOString();
@@ -158,7 +158,7 @@ async function acceptFile(scope, fileId, reading) {
 
 /**
  * Reads a supplier's file whole and then accepts it in one transaction. Nothing
- * shows before that, and from then on its deliveries are settled whatever
+ * shows before that, and from then on its deliveries are applied whatever
  * happens to the server. Resolves to its row of `deliveryFiles`.
  *
  * upload   `{ size, read() }`, which streams the bytes afresh at each call,

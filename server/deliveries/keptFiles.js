@@ -4,9 +4,9 @@ import { v7 as timeOrderedUuid } from 'uuid';
 import { DAY_MS } from '../../core/index.js';
 import { findOwned } from '../company/rows.js';
 import { ApiError } from '../errors.js';
+import { PAGE_SIZE, readPage } from '../http/paging.js';
 
 const CHUNK_BYTES = 2 ** 20;
-const MAX_PAGE_SIZE = 100;
 
 /** Removes files that never reached the ledger, with their chunks and parts. */
 export const discardFiles = ({ db }, tenantId, state) =>
@@ -119,15 +119,13 @@ export const visibleFiles = ({ db }, tenantId) =>
     .where('state', '<>', 'staging');
 
 /** A page of `visibleFiles`, newest first. The cursor is the id of the last. */
-export async function listFiles(query, { cursor, limit = MAX_PAGE_SIZE }) {
-  const size = Math.min(limit, MAX_PAGE_SIZE);
-  const rows = await query
-    .$if(Boolean(cursor), page => page.where('id', '<', cursor))
-    .orderBy('id', 'desc')
-    .limit(size + 1)
-    .execute();
-  return {
-    files: rows.slice(0, size),
-    cursor: rows[size] && rows[size - 1].id,
-  };
+export function listFiles(query, { cursor, size = PAGE_SIZE }) {
+  const files = query
+    .$if(Boolean(cursor), all => all.where('id', '<', cursor))
+    .orderBy('id', 'desc');
+  return readPage(
+    limit => files.limit(limit).execute(),
+    last => last.id,
+    Math.min(size, PAGE_SIZE),
+  );
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { NOWHERE } from '../../core/deliveries/stepFunctions.js';
 import { notFound } from '../errors.js';
+import { readPage } from '../http/paging.js';
 
 const matching = (table, column, ownColumn) => join =>
   join
@@ -37,7 +38,7 @@ const deliveriesOf = ({ db }, tenantId) =>
     ])
     .where('counts.tenantId', '=', tenantId)
     // One that is half in the ledger, or half out of it, is not shown.
-    .where(sql`coalesce(supplier.is_settled, 1)`, '=', 1);
+    .where(sql`coalesce(supplier.is_applied, 1)`, '=', 1);
 
 // A literal, so that the partial index is used.
 const IS_OPEN = sql`counts.outstanding > 0`;
@@ -52,19 +53,17 @@ export const openDeliveries = (app, tenantId, siteGln) =>
     .execute();
 
 /** A page of all sites' deliveries, the last recorded first. */
-export async function listDeliveries(app, tenantId, filter) {
-  const { destGln, closedToo, cursor, limit } = filter;
-  const rows = await deliveriesOf(app, tenantId)
+export function listDeliveries(app, tenantId, filter) {
+  const { destGln, closedToo, cursor } = filter;
+  const matches = deliveriesOf(app, tenantId)
     .$if(Boolean(destGln), query => query.where('counts.siteGln', '=', destGln))
     .$if(!closedToo, query => query.where(IS_OPEN))
     .$if(Boolean(cursor), query => query.where('events.version', '<', cursor))
-    .orderBy('events.version', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return {
-    deliveries: rows.slice(0, limit),
-    cursor: rows[limit] && rows[limit - 1].version,
-  };
+    .orderBy('events.version', 'desc');
+  return readPage(
+    limit => matches.limit(limit).execute(),
+    last => last.version,
+  );
 }
 
 export const findDelivery = (app, tenantId, id) =>
@@ -80,20 +79,13 @@ export const outstandingOf = ({ db }, tenantId, { id, destGln }) =>
       eb.and({ tenantId, siteGln: destGln, state: 'shipped', shipmentId: id }),
     );
 
-/** A page of them, outermost first. The cursor is how many come before it. */
-export async function listOutstanding(
-  app,
-  tenantId,
-  delivery,
-  { cursor = 0, limit },
-) {
-  const rows = await outstandingOf(app, tenantId, delivery)
+/** Some of them, outermost first. */
+export const listOutstanding = (app, tenantId, delivery, { offset, limit }) =>
+  outstandingOf(app, tenantId, delivery)
     .select(['key', 'parentKey', 'level', 'lot', 'expiry'])
     .orderBy(sql`parent_key is not null`)
     .orderBy('levelsInside', 'desc')
     .orderBy('id')
-    .limit(limit + 1)
-    .offset(cursor)
+    .limit(limit)
+    .offset(offset)
     .execute();
-  return { codes: rows.slice(0, limit), cursor: rows[limit] && cursor + limit };
-}

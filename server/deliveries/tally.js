@@ -1,4 +1,4 @@
-import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { NOWHERE } from '../../core/deliveries/stepFunctions.js';
 import { getEvent } from '../ledger/eventTable.js';
@@ -37,7 +37,7 @@ async function batchesOf(scope, eventId) {
   return batches;
 }
 
-async function countByFate(scope, { id, destGln, fileId }, roots) {
+async function countByStatus(scope, { id, destGln, fileId }, roots) {
   const { lookUp } = jsonRows(scope.dialect);
   const { rows } = await sql`
     ${withCodesInside(scope, roots)}
@@ -45,7 +45,7 @@ async function countByFate(scope, { id, destGln, fileId }, roots) {
       case when s.shipment_id = ${id} and s.site_gln = ${NOWHERE} then 'writtenOff'
         when s.shipment_id = ${id} then 'outstanding'
         when s.state = 'shipped' and s.site_gln = ${fileId ? destGln : null} then 'replaced'
-        else 'received' end as fate,
+        else 'received' end as status,
       count(*) as count
     from inside cross join ${lookUp('stock', 's', sql`s.id = inside.id`)}
     group by 1, 2, 3, 4
@@ -63,9 +63,9 @@ export async function tallyDelivery(app, tenantId, delivery) {
   const lines = new Map();
   for (const eventId of await eventIdsWith(app, tenantId, delivery.id)) {
     for (const roots of await read(scope => batchesOf(scope, eventId))) {
-      await nextLoopTurn();
-      const rows = await read(scope => countByFate(scope, delivery, roots));
-      for (const { fate, count, ...goods } of rows) {
+      await yieldToEventLoop();
+      const rows = await read(scope => countByStatus(scope, delivery, roots));
+      for (const { status, count, ...goods } of rows) {
         const name = Object.values(goods).join(' ');
         const line = lines.get(name) ?? {
           ...goods,
@@ -76,7 +76,7 @@ export async function tallyDelivery(app, tenantId, delivery) {
           replaced: 0,
         };
         line.announced += count;
-        line[fate] += count;
+        line[status] += count;
         lines.set(name, line);
       }
     }

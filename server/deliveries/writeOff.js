@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { ApiError } from '../errors.js';
 import { addOfficeEvent } from './officeEvents.js';
 import { PART_SIZE } from './parts.js';
@@ -54,7 +54,7 @@ export async function writeOff(app, tenantId, delivery, who) {
     );
   }
   while (lastId) {
-    await nextLoopTurn();
+    await yieldToEventLoop();
     lastId = await next(lastId);
   }
 }

@@ -8,7 +8,7 @@ import {
   startTestServer,
 } from '../testing/index.js';
 import { uploadDiagnostics, zipOfSize } from '../testing/upload.js';
-import { KEPT_PER_DEVICE } from './routes.js';
+import { KEPT_PER_DEVICE } from './phoneRoutes.js';
 
 let server;
 let token;

@@ -1,25 +1,24 @@
 import { epcisDocument } from '../../core/epcis/index.js';
+import { STREAMED } from '../admin/route.js';
 import { badRequest } from '../errors.js';
+import { setDownload } from '../http/download.js';
 import { TIME } from '../http/schemas.js';
 import { JSON_FORMAT } from './documentStream.js';
 import { instant } from './filters.js';
 import { allPages } from './page.js';
 import { documentOf, queryOf, readerOf, recordStream } from './replies.js';
 
-export default async function exportRoute(app) {
-  app.get(
-    '/admin/api/epcis/export',
+export default function epcisExport(app, route) {
+  route(
+    'GET',
+    '/epcis/export',
     {
-      onRequest: app.requireAdmin,
-      // Fastify would answer HEAD by reading the whole stream.
-      exposeHeadRoute: false,
-      schema: {
-        summary: 'Download the events at or after "from" and before "to"',
-        querystring: queryOf({ from: TIME, to: TIME }),
-        response: documentOf('EPCISDocument'),
-      },
+      summary: 'Download the events at or after "from" and before "to"',
+      querystring: queryOf({ from: TIME, to: TIME }),
+      reply: documentOf('EPCISDocument'),
+      options: STREAMED,
     },
-    async (request, reply) => {
+    (tenantId, request, reply) => {
       const from = instant(request.query.from, 'from');
       const before = instant(request.query.to, 'to');
       if (from > before) {
@@ -27,10 +26,8 @@ export default async function exportRoute(app) {
       }
       const reader = readerOf(request);
       const pages = allPages(reader, { from, before });
-      return reply
-        .type(JSON_FORMAT.type)
-        .header('content-disposition', 'attachment; filename="epcis.jsonld"')
-        .send(recordStream(reader, epcisDocument([], app.now()), pages));
+      setDownload(reply, JSON_FORMAT.type, 'epcis.jsonld');
+      return recordStream(reader, epcisDocument([], app.now()), pages);
     },
   );
 }

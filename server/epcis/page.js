@@ -16,7 +16,7 @@ function placeOf(token) {
 }
 
 /** `{ rows, nextPageToken }`, with no token on the last page. Rows have no bodies. */
-export async function readPage(
+export async function readRecordPage(
   reader,
   filter,
   { perPage = MAX_PER_PAGE, token },
@@ -44,7 +44,7 @@ export async function readPage(
 export async function* allPages(reader, filter) {
   let page = {};
   do {
-    page = await readPage(reader, filter, { token: page.nextPageToken });
+    page = await readRecordPage(reader, filter, { token: page.nextPageToken });
     yield page.rows;
   } while (page.nextPageToken);
 }

@@ -1,12 +1,13 @@
+import accepts from '@fastify/accepts';
 import { epcisQueryDocument } from '../../core/epcis/index.js';
 import { badRequest, notFound } from '../errors.js';
 import { objectOf, TEXT } from '../http/schemas.js';
 import { VERSION } from '../version.js';
 import { FILTER_SCHEMA, filterOf } from './filters.js';
 import { withLinks } from './links.js';
-import { MAX_PER_PAGE, PAGE_TOKEN, readPage } from './page.js';
+import { MAX_PER_PAGE, PAGE_TOKEN, readRecordPage } from './page.js';
 import { documentOf, queryOf, readerOf, recordStream } from './replies.js';
-import { followRest, notAcceptable } from './rest.js';
+import { addGs1Conventions, notAcceptable } from './rest.js';
 import { walkRecords } from './walk.js';
 
 const AS_STORED = 'Never_Translates';
@@ -18,12 +19,14 @@ const EPC_FORMATS = new Map([
   ['Always_GS1_Digital_Link', withLinks],
 ]);
 
-const TAKES_JSON = /(\*|application)\/(\*|(ld\+)?json)/i;
+const JSON_TYPES = ['application/json', 'application/ld+json'].map(
+  type => `${type}; charset=utf-8`,
+);
 
 const epcFormatOf = ({ headers }) => headers['gs1-epc-format'] ?? AS_STORED;
 
 async function agreeFormat(request, reply) {
-  if (!TAKES_JSON.test(request.headers.accept || '*/*')) {
+  if (!request.types(JSON_TYPES)) {
     throw notAcceptable('The query answers in JSON, which Accept rules out.');
   }
   if (!EPC_FORMATS.has(epcFormatOf(request))) {
@@ -52,7 +55,7 @@ function linkTo(request, nextPageToken) {
 
 const sendRows = (request, reply, rows) =>
   reply
-    .type('application/json; charset=utf-8')
+    .type(JSON_TYPES[0])
     .send(
       recordStream(
         readerOf(request),
@@ -63,11 +66,12 @@ const sendRows = (request, reply, rows) =>
     );
 
 export default async function queryRoutes(app) {
-  followRest(app, { 400: 'QueryParameterException' });
+  await app.register(accepts);
+  addGs1Conventions(app, { 400: 'QueryParameterException' });
 
   function resource(url, schema, handler) {
     const hooks = { onRequest: app.requireEpcisToken, preParsing: agreeFormat };
-    const response = documentOf('EPCISQueryDocument');
+    const response = { 200: documentOf('EPCISQueryDocument') };
     app.get(url, { ...hooks, schema: { ...schema, response } }, handler);
     app.options(
       url,
@@ -101,7 +105,7 @@ export default async function queryRoutes(app) {
     },
     async (request, reply) => {
       const { query } = request;
-      const { rows, nextPageToken } = await readPage(
+      const { rows, nextPageToken } = await readRecordPage(
         readerOf(request),
         filterOf(query),
         { perPage: query.perPage, token: query.nextPageToken },

@@ -1,23 +1,17 @@
-import { objectOf } from '../http/schemas.js';
+import { objectOf, RECORD } from '../http/schemas.js';
+import { runSlice, slicesOf } from '../work/slices.js';
 import { documentStream, JSON_FORMAT } from './documentStream.js';
 import { readBodies } from './recordTable.js';
-import { inTurn, turnsOf } from './turns.js';
 
 // Stored text is only copied, which is several times quicker than other work.
-const CODES_COPIED_PER_TURN = 2000;
+const CODES_COPIED_PER_SLICE = 2000;
 
 export const queryOf = parameters => ({
   ...objectOf({}, parameters),
   additionalProperties: false,
 });
 
-export const documentOf = type => ({
-  200: {
-    type: 'object',
-    additionalProperties: true,
-    description: `An ${type}`,
-  },
-});
+export const documentOf = type => ({ ...RECORD, description: `An ${type}` });
 
 export function readerOf({ server: { db, dialect, now }, auth }) {
   const { tenantId, partnerGln } = auth;
@@ -28,8 +22,8 @@ export function readerOf({ server: { db, dialect, now }, auth }) {
 export function recordStream(reader, document, pages, translate = String) {
   async function* bodies() {
     for await (const rows of pages) {
-      for (const some of turnsOf(rows, CODES_COPIED_PER_TURN)) {
-        yield inTurn(async () =>
+      for (const some of slicesOf(rows, CODES_COPIED_PER_SLICE)) {
+        yield runSlice(async () =>
           (await readBodies(reader, some)).map(translate),
         );
       }

@@ -55,7 +55,7 @@ function checkVersions(headers) {
  * Gives a plugin's routes the headers and problem replies of GS1's REST
  * description. `exceptions` replaces the names that it gives to some statuses.
  */
-export function followRest(app, exceptions) {
+export function addGs1Conventions(app, exceptions) {
   const names = { ...EXCEPTIONS, ...exceptions };
   app.addHook('onRequest', async (request, reply) => {
     reply.headers(HEADERS);

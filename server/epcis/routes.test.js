@@ -11,10 +11,11 @@ import { eventBody, item, sscc, uriOf } from '../ledger/testing/events.js';
 import { standing } from '../shipments/testing/trader.js';
 import {
   addCompany,
-  call,
   enrolOperator,
+  postEvent,
   signInAdmin,
   startTestServer,
+  succeeded,
 } from '../testing/index.js';
 import { MAX_CODES_PER_PAGE } from './page.js';
 
@@ -46,11 +47,7 @@ beforeEach(async () => {
 async function record(op, keys, options) {
   const label = () => ({ scannedAt: iso(options.at) });
   const body = eventBody(session, op, keys, { ...options, label });
-  const reply = await call(server, 'POST', '/events', {
-    token: session.accessToken,
-    body,
-  });
-  assert.equal(reply.status, 200, reply.body.error);
+  await succeeded(postEvent(server, session, body));
   return `urn:uuid:${body.id}`;
 }
 

@@ -3,6 +3,7 @@ import { chunksOf, keyFromUri } from '../../core/index.js';
 import { jsonRows, selectArrays } from '../ledger/json.js';
 import { stockByKeys } from '../ledger/stockTable.js';
 import { nextUnpublished, publishShipment } from '../shipments/publish.js';
+import { runSlice, slicesOf } from '../work/slices.js';
 import {
   isOwnRecord,
   lastRecord,
@@ -10,9 +11,8 @@ import {
   recordsBy,
   recordsFor,
 } from './recordTable.js';
-import { inTurn, turnsOf } from './turns.js';
 
-/** How many records one turn looks at, however few of them pass. */
+/** How many records one slice looks at, however few of them pass. */
 const WINDOW = 200;
 
 // Adding 0 keeps the database from choosing another index than the one walked.
@@ -22,13 +22,13 @@ const sequencesOf = async query =>
   (await query.select('sequence').execute()).map(row => row.sequence);
 
 /** Those of some rows whose bodies list the wanted units. */
-async function* listing(reader, matches, rows) {
+async function* rowsListingUnits(reader, matches, rows) {
   const lists = event =>
     matches.every(({ keys, unitsOf }) =>
       unitsOf(event).some(uri => keys.has(keyFromUri(uri))),
     );
-  for (const some of turnsOf(rows)) {
-    yield* await inTurn(async () => {
+  for (const some of slicesOf(rows)) {
+    yield* await runSlice(async () => {
       const bodies = await readBodies(reader, some);
       return some.filter((row, at) => lists(JSON.parse(bodies[at])));
     });
@@ -36,7 +36,7 @@ async function* listing(reader, matches, rows) {
 }
 
 /** The records at `sequences` that pass a filter, in that order. */
-async function* passing(reader, filter, sequences) {
+async function* rowsPassing(reader, filter, sequences) {
   const { equals = [], matches = [] } = filter;
   const tests = [
     [unindexed('eventTime'), '>=', filter.from],
@@ -45,7 +45,7 @@ async function* passing(reader, filter, sequences) {
     [unindexed('recordTime'), '<', filter.recordedBefore],
     ...equals.map(([column, values]) => [column, 'in', values]),
   ].filter(([, , value]) => value !== undefined);
-  const found = await inTurn(() =>
+  const found = await runSlice(() =>
     tests
       .reduce((query, test) => query.where(...test), recordsFor(reader))
       .select(['sequence', 'eventTime', 'codeCount'])
@@ -54,11 +54,11 @@ async function* passing(reader, filter, sequences) {
   );
   const bySequence = new Map(found.map(row => [row.sequence, row]));
   const rows = sequences.flatMap(sequence => bySequence.get(sequence) ?? []);
-  yield* matches.length > 0 ? listing(reader, matches, rows) : rows;
+  yield* matches.length > 0 ? rowsListingUnits(reader, matches, rows) : rows;
 }
 
 /** The sequences of every record that lists one of some codes, and of a few more. */
-async function naming(reader, keys) {
+async function sequencesNaming(reader, keys) {
   const { tenantId, partnerGln } = reader;
   const { lookUp } = jsonRows(reader.dialect);
   const records = test =>
@@ -94,7 +94,7 @@ function candidatesFor(reader, { equals = [], matches: [match] = [] }) {
   const [, ids] = equals.find(([column]) => column === 'id') ?? [];
   return ids
     ? sequencesOf(recordsBy(reader, 'id', ids))
-    : match && naming(reader, match.keys);
+    : match && sequencesNaming(reader, match.keys);
 }
 
 /** The sequence of the first record that was stored at or after a time. */
@@ -112,7 +112,7 @@ async function firstSince(reader, time) {
 /** Lists of the sequences from `first` to `last` that are worth a look. */
 async function* inStoredOrder(reader, filter, first, last) {
   const { recordedFrom, recordedBefore } = filter;
-  const candidates = await inTurn(async () => {
+  const candidates = await runSlice(async () => {
     if (recordedFrom !== undefined) {
       first = Math.max(first, await firstSince(reader, recordedFrom));
     }
@@ -141,7 +141,7 @@ async function* inStoredOrder(reader, filter, first, last) {
 async function* inEventOrder(reader, { before }, { upTo, ...place }) {
   for (let next = place; next;) {
     const { eventTime, sequence } = next;
-    const rows = await inTurn(() =>
+    const rows = await runSlice(() =>
       recordsFor(reader)
         .select(['eventTime', 'sequence'])
         .where(sql`(event_time, sequence) >= (${eventTime}, ${sequence})`)
@@ -164,7 +164,7 @@ async function firstPlace(reader, filter) {
     recordedFrom === undefined &&
     matches.length === 0;
   return {
-    upTo: byEventTime ? (await inTurn(() => lastRecord(reader))).sequence : 0,
+    upTo: byEventTime ? (await runSlice(() => lastRecord(reader))).sequence : 0,
     eventTime: from ?? Number.MIN_SAFE_INTEGER,
     sequence: 1,
   };
@@ -177,7 +177,7 @@ async function* sequencesFrom(reader, filter, start) {
   let first = Math.max(start.sequence, start.upTo + 1);
   for (;;) {
     // In this order, so that a shipment is either still due or all there.
-    const [due, last] = await inTurn(async () => [
+    const [due, last] = await runSlice(async () => [
       reader.partnerGln && (await nextUnpublished(reader)),
       (await lastRecord(reader)).sequence,
     ]);
@@ -202,7 +202,7 @@ async function* sequencesFrom(reader, filter, start) {
 export async function* walkRecords(reader, filter, start) {
   const place = start ?? (await firstPlace(reader, filter));
   for await (const sequences of sequencesFrom(reader, filter, place)) {
-    for await (const row of passing(reader, filter, sequences)) {
+    for await (const row of rowsPassing(reader, filter, sequences)) {
       yield { ...row, upTo: place.upTo };
     }
   }

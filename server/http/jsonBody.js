@@ -17,7 +17,7 @@ export default fp(async function jsonBody(app) {
       if (bytes.length === 0) {
         return undefined;
       }
-      await app.takeTurn(request);
+      await app.waitForEarlierUploads(request);
       checkJsonSize(bytes);
       const text = bytes.toString();
       const body = await new Promise((resolve, reject) =>

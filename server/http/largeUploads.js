@@ -11,7 +11,7 @@ const DISK_ROOM_BYTES = 4 * 2 ** 30;
 
 // Storing a large upload can hold the event loop, so whatever arrived meanwhile
 // is served before the next one starts. A shorter hold leaves less waiting.
-export const breatherAfter = heldMs => Math.min(heldMs / 8, 250);
+export const pauseAfter = heldMs => Math.min(heldMs / 8, 250);
 
 const busy = () =>
   new ApiError(
@@ -21,10 +21,10 @@ const busy = () =>
   );
 
 /**
- * Bounds the memory or disk that large bodies take; small ones never come here.
- * They arrive side by side while there is room, so a slow one holds nobody up. A body
- * grows many times over when it is read, so whoever has one whole first awaits
- * `app.takeTurn(request)`. The turn and the room last until the reply.
+ * Bounds the memory or disk that large bodies take. They arrive side by side while
+ * there is room, so a slow one holds nobody up. Parsing makes a body many times
+ * larger, so they are handled one at a time: a parser first awaits
+ * `app.waitForEarlierUploads(request)`, and the next one waits until the reply.
  */
 export default fp(async function largeUploads(app) {
   const memory = createUploadRoom(app.now);
@@ -101,7 +101,7 @@ export default fp(async function largeUploads(app) {
     done();
   });
 
-  app.decorate('takeTurn', async request => {
+  app.decorate('waitForEarlierUploads', async request => {
     const claim = claims.get(request);
     if (claim) {
       await new Promise(begin =>
@@ -109,7 +109,7 @@ export default fp(async function largeUploads(app) {
           const start = performance.now();
           begin();
           await claim.ended;
-          await sleep(breatherAfter(performance.now() - start));
+          await sleep(pauseAfter(performance.now() - start));
         }),
       );
     }

@@ -1,4 +1,4 @@
-import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import fp from 'fastify-plugin';
 import { createInOrder } from '../../core/index.js';
 
@@ -6,10 +6,10 @@ import { createInOrder } from '../../core/index.js';
 const MAX_ACCEPTS_PER_REQUEST = 100;
 
 /**
- * Starts handlers in order of arrival, one for each turn of the event loop, after
- * taking in the connections that wait. Node accepts only one connection in a
- * turn, and SQLite works on this thread. Unpaced, a turn would serve every phone
- * that is connected, while the others timed out in the listen queue.
+ * Starts handlers in order of arrival, one in each pass of the event loop, after
+ * accepting the connections that wait. Node accepts only one connection in a
+ * pass, and SQLite works on this thread. Otherwise one pass would serve every
+ * phone that is connected, while the others timed out in the listen queue.
  */
 export default fp(async function pacing(app) {
   const inOrder = createInOrder();
@@ -21,7 +21,7 @@ export default fp(async function pacing(app) {
     let before;
     do {
       before = accepted;
-      await nextLoopTurn();
+      await yieldToEventLoop();
     } while (accepted > before && accepted < most);
   }
 

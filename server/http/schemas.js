@@ -17,3 +17,18 @@ export const ERROR = {
   additionalProperties: true,
   description: 'A stable word and a sentence for people',
 };
+
+export const INTEGER = { type: 'integer' };
+export const BOOLEAN = { type: 'boolean' };
+
+/** Wider than what is stored, so that the field's own reader names the cause. */
+export const TYPED = { ...TEXT, maxLength: 2000 };
+
+export const BY_ID = objectOf({ id: TEXT });
+
+export const orNull = schema => ({ ...schema, nullable: true });
+
+export const TIME_OR_NULL = orNull(TIME);
+
+/** An object whose fields are not described. */
+export const RECORD = { type: 'object', additionalProperties: true };

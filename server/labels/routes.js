@@ -1,11 +1,19 @@
-import { BY_ID, INTEGER, TYPED, withIsoTimes } from '../admin/schemas.js';
-import { listOf, objectOf, TEXT, TIME } from '../http/schemas.js';
+import { withIsoTimes } from '../http/isoTimes.js';
+import { pageOf, readPage } from '../http/paging.js';
+import {
+  BY_ID,
+  INTEGER,
+  listOf,
+  objectOf,
+  TEXT,
+  TIME,
+  TYPED,
+} from '../http/schemas.js';
 import { batchesOf, drawBatch, readBatch } from './batches.js';
 import { DOTS_PER_MM, zplOf } from './zpl.js';
 
 const MAX_LABELS = 1000;
 const MAX_NOTE_LENGTH = 60;
-const PAGE = 100;
 
 const BATCH = {
   id: TEXT,
@@ -32,17 +40,17 @@ export default function labels(app, route) {
     {
       summary: 'List batches of SSCC labels, newest first',
       querystring: objectOf({}, { cursor: between(1, 2 ** 31 - 1) }),
-      reply: objectOf({ batches: listOf(objectOf(BATCH)) }, { cursor: TEXT }),
+      reply: pageOf('batches', objectOf(BATCH)),
     },
-    async (tenantId, { query: { cursor } }) => {
-      const rows = await batchesOf(app, tenantId)
-        .$if(Boolean(cursor), query => query.where('number', '<=', cursor))
-        .limit(PAGE + 1)
-        .execute();
-      return {
-        batches: rows.slice(0, PAGE).map(withIsoTimes),
-        cursor: rows[PAGE]?.number,
-      };
+    async (tenantId, { query }) => {
+      const batches = batchesOf(app, tenantId).$if(Boolean(query.cursor), all =>
+        all.where('number', '<', query.cursor),
+      );
+      const { rows, cursor } = await readPage(
+        limit => batches.limit(limit).execute(),
+        last => last.number,
+      );
+      return { batches: rows.map(withIsoTimes), cursor };
     },
   );
 

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_REASON_LENGTH } from '../../core/limits.js';
 import { gtinsOf, productOf } from '../company/products.js';
 import { findOwned } from '../company/rows.js';
-import { ApiError, invalid } from '../errors.js';
+import { ApiError } from '../errors.js';
 import { listOf, TEXT } from '../http/schemas.js';
 
 /** What a phone is told of a hold. */
@@ -51,16 +50,10 @@ export const allHolds = ({ db }, tenantId) =>
       .orderBy(eb => eb('liftedAt', 'is not', null)),
   );
 
-function termsOf({ reason, allowedGlns }) {
-  const text = reason?.trim();
-  if (text === '' || text?.length > MAX_REASON_LENGTH) {
-    throw invalid(
-      `The reason needs 1 to ${MAX_REASON_LENGTH} characters.`,
-      'reason',
-    );
-  }
-  return { reason: text, allowedGlns: JSON.stringify(allowedGlns) };
-}
+const termsOf = ({ reason, allowedGlns }) => ({
+  reason,
+  allowedGlns: JSON.stringify(allowedGlns),
+});
 
 /** `scope` is `{ db, tenantId, now }`. */
 export async function placeHold(

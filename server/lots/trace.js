@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { OPERATIONS, routeOf } from '../../core/index.js';
+import { selectAmong } from '../db/batches.js';
 import { summaryOf } from '../ledger/eventTable.js';
 import { jsonRows } from '../ledger/json.js';
 import { readStock } from '../ledger/stockTable.js';
@@ -33,12 +34,12 @@ async function nestingOf(scope, keys) {
   return new Map([...parents.keys()].map(key => [key, chainFrom(key)]));
 }
 
-async function eventsById({ db, dialect, tenantId }, ids) {
-  const { lookUp, texts } = jsonRows(dialect);
-  const { rows } = await sql`
-    select e.* from ${texts(JSON.stringify([...new Set(ids)]))} as wanted cross join
-    ${lookUp('events', 'e', sql`e.tenant_id = ${tenantId} and e.id = wanted.value`)}
-  `.execute(db);
+async function eventsById({ db, tenantId }, ids) {
+  const owned = db
+    .selectFrom('events')
+    .selectAll()
+    .where('tenantId', '=', tenantId);
+  const rows = await selectAmong(owned, 'id', ids);
   return new Map(rows.map(row => [row.id, summaryOf(row)]));
 }
 

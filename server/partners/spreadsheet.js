@@ -1,15 +1,14 @@
-import { chunksOf } from '../../core/chunks.js';
-import { ROWS_PER_STATEMENT } from '../admin/limits.js';
-import { quoted } from '../admin/quoted.js';
-import { mapRows } from '../admin/spreadsheets/rows.js';
-import { readGln } from '../admin/values.js';
 import { listLocations } from '../company/locations.js';
 import {
   listPartners,
   newPartnerRow,
   requireOutside,
 } from '../company/partners.js';
+import { upsertRows } from '../db/batches.js';
 import { invalid } from '../errors.js';
+import { quoted } from '../input/quoted.js';
+import { readGln } from '../input/values.js';
+import { mapRows } from '../spreadsheets/rows.js';
 import { readPartnerDetails } from './values.js';
 
 const optional = (title, ...fallbacks) => ({
@@ -83,20 +82,13 @@ function changeOf(partner, before) {
   };
 }
 
-async function write({ db, tenantId }, partners) {
-  for (const batch of chunksOf(partners, ROWS_PER_STATEMENT)) {
-    await db
-      .insertInto('partners')
-      .values(batch.map(partner => newPartnerRow(tenantId, partner)))
-      .onConflict(conflict =>
-        conflict.columns(['tenantId', 'gln']).doUpdateSet(eb => ({
-          name: eb.ref('excluded.name'),
-          address: eb.ref('excluded.address'),
-        })),
-      )
-      .execute();
-  }
-}
+const write = ({ db, tenantId }, partners) =>
+  upsertRows(
+    db,
+    'partners',
+    partners.map(partner => newPartnerRow(tenantId, partner)),
+    { key: ['tenantId', 'gln'], updated: ['name', 'address'] },
+  );
 
 /** Adds the file's partners and changes known ones. A column that it lacks changes nothing. */
 async function plan(scope, rows) {
@@ -115,15 +107,11 @@ async function plan(scope, rows) {
     const address = { ...stored.get(gln)?.address, ...texts };
     return { gln, ...readPartnerDetails({ name: texts.name, address }) };
   }).map(({ value }) => value);
-  const changes = partners.map(one => changeOf(one, stored.get(one.gln)));
-  return {
-    changes,
-    write: () =>
-      write(
-        scope,
-        partners.filter((_, at) => changes[at].action !== 'unchanged'),
-      ),
-  };
+  const changes = partners.map(item => ({
+    item,
+    ...changeOf(item, stored.get(item.gln)),
+  }));
+  return { changes, write: differing => write(scope, differing) };
 }
 
 export const PARTNER_IMPORT = { columns: COLUMNS, plan };

@@ -1,7 +1,7 @@
-import { quoted } from '../admin/quoted.js';
-import { readGln, readName } from '../admin/values.js';
 import { ADDRESS_FIELDS } from '../company/partners.js';
 import { invalid } from '../errors.js';
+import { quoted } from '../input/quoted.js';
+import { readGln, readName } from '../input/values.js';
 import { countryCodeOf } from './countries.js';
 
 function readCountryCode(field, text) {

@@ -1,12 +1,10 @@
 import { updateOwned } from '../company/rows.js';
 import { checkEventsAgain } from '../ledger/eventChecks.js';
-import { writingScope } from '../ledger/scope.js';
 import { picksOf } from './queries.js';
 
 /** Counts the events of lists that have just been edited, in the same transaction. */
-export async function countAgain({ db, dialect, tenantId, now }, listIds) {
+export async function countAgain(scope, listIds) {
   for (const id of listIds) {
-    const scope = await writingScope({ db, dialect, now: () => now }, tenantId);
     const picks = await picksOf(scope, id);
     await checkEventsAgain(
       scope,

@@ -10,7 +10,13 @@ import {
   PARTNER_GLN,
   sscc,
 } from '../ledger/testing/events.js';
-import { call, enrolOperator, startTestServer } from '../testing/index.js';
+import {
+  call,
+  enrolOperator,
+  postEvent,
+  startTestServer,
+  succeeded,
+} from '../testing/index.js';
 
 const MINUTE_MS = 60000;
 const START = Date.now() - 600 * MINUTE_MS;
@@ -36,12 +42,8 @@ const container = () => sscc(++last);
 
 async function send(session, op, keys, { minute = 10, ...options } = {}) {
   const at = START + minute * MINUTE_MS;
-  const { status, body } = await call(server, 'POST', '/events', {
-    token: session.accessToken,
-    body: eventBody(session, op, keys, { at, ...options }),
-  });
-  assert.equal(status, 200, body.error);
-  return body;
+  const body = eventBody(session, op, keys, { at, ...options });
+  return succeeded(postEvent(server, session, body));
 }
 
 const pack = (parent, keys, minute) =>

@@ -1,22 +1,7 @@
 import { lineIndex, Tally } from '../../core/scanning/tally.js';
+import { findOwners } from '../company/products.js';
 import { endOf, History, justAfter } from '../ledger/history.js';
 import { HistoryView } from '../ledger/historyView.js';
-
-/** The products whose alternate GTINs may count for some lines. */
-async function productsFor({ db, tenantId }, lines) {
-  const owned = db
-    .selectFrom('products')
-    .select(['gtin', 'altGtins'])
-    .where('tenantId', '=', tenantId);
-  const gtins = lines.map(line => line.gtin);
-  const listed = await owned.where('gtin', 'in', gtins).execute();
-  // A line that is no product may have become another's alternate.
-  const rows =
-    listed.length === lines.length
-      ? listed
-      : await owned.where('altGtins', '<>', '[]').execute();
-  return rows.map(row => ({ ...row, altGtins: JSON.parse(row.altGtins) }));
-}
 
 /** Each scanned code with the moment at which it moved, and so had its contents. */
 function movesOf({ steps, outcomes }) {
@@ -30,7 +15,12 @@ function movesOf({ steps, outcomes }) {
 
 /** Counts an event's goods against each of several sets of lines, with the phone's own Tally. */
 export async function tallyEvent(scope, decided, list, lineSets) {
-  const products = await productsFor(scope, list.lines);
+  const owners = await findOwners(
+    scope,
+    scope.tenantId,
+    list.lines.map(line => line.gtin),
+  );
+  const products = [...new Set(owners.values())];
   const scanned = new Map(decided.event.codes.map(code => [code.key, code]));
   const moves = movesOf(decided);
   const since = [...moves.values()].reduce(

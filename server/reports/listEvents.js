@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { badRequest } from '../errors.js';
+import { readPage } from '../http/paging.js';
 import { summaryOf } from '../ledger/eventTable.js';
 
 function placeOf(cursor) {
@@ -30,7 +31,7 @@ export async function listEvents(app, tenantId, filter) {
   const exact = ['op', 'siteGln', 'counterpartGln', 'userId'].filter(
     column => filter[column],
   );
-  const rows = await app.db
+  const events = app.db
     .selectFrom('events')
     .selectAll()
     .where('tenantId', '=', tenantId)
@@ -50,12 +51,11 @@ export async function listEvents(app, tenantId, filter) {
       ),
     )
     .orderBy('eventTime', 'desc')
-    .orderBy('version', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const last = rows.length > limit && rows[limit - 1];
-  return {
-    events: rows.slice(0, limit).map(summaryOf),
-    cursor: last ? `${last.eventTime}.${last.version}` : undefined,
-  };
+    .orderBy('version', 'desc');
+  const page = await readPage(
+    most => events.limit(most).execute(),
+    last => `${last.eventTime}.${last.version}`,
+    limit,
+  );
+  return { events: page.rows.map(summaryOf), cursor: page.cursor };
 }

@@ -1,3 +1,5 @@
+import { withIsoTimes } from '../http/isoTimes.js';
+import { readPageAt } from '../http/paging.js';
 import { ENTRY_FIELDS } from '../ledger/stockTable.js';
 import { testsFor } from './stockSearch.js';
 
@@ -11,33 +13,31 @@ async function countOf(query) {
   return count;
 }
 
-async function someOf(query, { offset, limit }) {
-  const rows = await query
-    .select(ENTRY_FIELDS)
-    .orderBy('id')
-    .limit(limit)
-    .offset(offset)
-    .execute();
-  return rows.map(row => ({ ...row, updatedAt: new Date(row.updatedAt) }));
+async function entriesAt(query, offset) {
+  const entries = query.select(ENTRY_FIELDS).orderBy('id').offset(offset);
+  const { rows, cursor } = await readPageAt(offset, ({ limit }) =>
+    entries.limit(limit).execute(),
+  );
+  return { entries: rows.map(withIsoTimes), cursor };
 }
 
-/** Part of what is in stock at a site, by product. A search also gives its `total`. */
-export async function codesInStock(scope, filter, range) {
+/** A page of what is in stock at a site, by product. A search also gives its `total`. */
+export async function codesInStock(scope, filter) {
   const query = owned(scope)
     .where('siteGln', '=', filter.siteGln)
     .where('state', '=', 'inStock')
     .where((await testsFor(scope, filter)).ofCodes);
   return {
-    rows: await someOf(
+    ...(await entriesAt(
       query.orderBy('gtin', order => order.nullsFirst()),
-      range,
-    ),
+      filter.cursor,
+    )),
     total: filter.search ? await countOf(query) : undefined,
   };
 }
 
-/** Part of what is directly inside a container, and the `total`. */
-export async function codesInside(scope, key, range) {
+/** A page of what is directly inside a container, and the `total`. */
+export async function codesInside(scope, key, offset) {
   const query = owned(scope).where('parentKey', '=', key);
-  return { rows: await someOf(query, range), total: await countOf(query) };
+  return { ...(await entriesAt(query, offset)), total: await countOf(query) };
 }

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { stepsOf } from '../../core/index.js';
-import { CODES_PER_TURN, inTurn, inTurns } from '../epcis/turns.js';
 import { jsonRows, selectArrays } from '../ledger/json.js';
 import { readStock } from '../ledger/stockTable.js';
+import { CODES_PER_SLICE, inSlices, runSlice } from '../work/slices.js';
 
 const NOTHING = Object.freeze([]);
 
@@ -74,7 +74,7 @@ async function* idsInside(scope, containers, time) {
   // A container may hold one code or thousands, so each read goes by the last.
   for (let next = 0, size = 1; next < containers.length;) {
     const ids = containers.slice(next, next + size).map(code => code.id);
-    const found = await inTurn(() =>
+    const found = await runSlice(() =>
       selectArrays(
         scope,
         sql`code_id`,
@@ -84,7 +84,7 @@ async function* idsInside(scope, containers, time) {
     );
     yield found.flat();
     next += ids.length;
-    size = Math.ceil(ids.length * Math.min(2, CODES_PER_TURN / found.length));
+    size = Math.ceil(ids.length * Math.min(2, CODES_PER_SLICE / found.length));
   }
 }
 
@@ -103,7 +103,7 @@ async function readTrees(scope, event, found, [time, keys]) {
     }
   }
 
-  await inTurns(keys, async some => {
+  await inSlices(keys, async some => {
     const ids = (await readStock(scope, some, ['id'])).map(row => row.id);
     // Their own labels go on record at Confirm, even if they had left by then.
     for (const row of await readRows(scope, ids, event.eventTime, event.id)) {
@@ -111,7 +111,7 @@ async function readTrees(scope, event, found, [time, keys]) {
     }
   });
   for await (const ids of idsInside(scope, containers, time)) {
-    await inTurns(ids, async some => {
+    await inSlices(ids, async some => {
       for (const row of await readRows(scope, some, time, event.id)) {
         const [, parentId] = row;
         if (found.has(parentId)) {
@@ -120,7 +120,7 @@ async function readTrees(scope, event, found, [time, keys]) {
       }
     });
   }
-  await inTurns(containers, some =>
+  await inSlices(containers, some =>
     some.forEach(code => code.children.sort(byKey)),
   );
 }
@@ -131,7 +131,7 @@ async function readTrees(scope, event, found, [time, keys]) {
  */
 export async function readContents(scope, event) {
   const found = new Map();
-  const departures = await inTurn(() => departuresOf(event));
+  const departures = await runSlice(() => departuresOf(event));
   for (const departure of departures) {
     await readTrees(scope, event, found, departure);
   }

@@ -2,7 +2,7 @@ import { epcisDocument, uuidFor } from '../../core/epcis/index.js';
 import { glnUri } from '../../core/index.js';
 import { shipmentEventOf } from '../../core/shipments/records.js';
 import { documentStream, JSON_FORMAT } from '../epcis/documentStream.js';
-import { inTurn, turnsOf } from '../epcis/turns.js';
+import { runSlice, slicesOf } from '../work/slices.js';
 import { readMasterData, vocabulariesOf } from './masterData.js';
 import { nameRecords } from './publish.js';
 import { XML_FORMAT } from './xml.js';
@@ -35,8 +35,8 @@ export async function fileStream(
     format.event(shipmentEventOf(event, record, prefixes));
 
   async function* texts() {
-    for (const some of turnsOf(records)) {
-      yield inTurn(() => some.map(textOf));
+    for (const some of slicesOf(records)) {
+      yield runSlice(() => some.map(textOf));
     }
     await onWritten();
   }

@@ -1,29 +1,15 @@
-import { sql } from 'kysely';
 import { epcUri, glnUri, partsOf, sgtinKey } from '../../core/index.js';
 import { listLocations } from '../company/locations.js';
 import { listPartners } from '../company/partners.js';
-import { inTurn, inTurns } from '../epcis/turns.js';
-import { jsonRows } from '../ledger/json.js';
+import { findOwners } from '../company/products.js';
+import { inSlices, runSlice } from '../work/slices.js';
 
 /** `{ gtin, name }` for those of some GTINs that are in the catalogue, as main or alternate. */
-async function readProducts({ db, dialect }, tenantId, gtins) {
-  const products = db
-    .selectFrom('products')
-    .select(['gtin', 'name', 'altGtins'])
-    .where('tenantId', '=', tenantId);
-  const wanted = jsonRows(dialect).texts(JSON.stringify(gtins));
-  const main = await products
-    .where('gtin', 'in', sql`(select value from ${wanted})`)
-    .execute();
-  const names = new Map(main.map(({ gtin, name }) => [gtin, name]));
-  if (names.size < gtins.length) {
-    for (const row of await products.where('altGtins', '!=', '[]').execute()) {
-      JSON.parse(row.altGtins).forEach(gtin => names.set(gtin, row.name));
-    }
-  }
+async function readProducts(app, tenantId, gtins) {
+  const owners = await findOwners(app, tenantId, gtins);
   return gtins
-    .filter(gtin => names.has(gtin))
-    .map(gtin => ({ gtin, name: names.get(gtin) }));
+    .filter(gtin => owners.has(gtin))
+    .map(gtin => ({ gtin, name: owners.get(gtin).name }));
 }
 
 async function readParties(app, tenantId, { siteGln, counterpartGln }) {
@@ -43,11 +29,11 @@ async function readParties(app, tenantId, { siteGln, counterpartGln }) {
 /** Who and what a shipment names: `companyName`, `source`, `destination` and `products`. */
 export async function readMasterData(app, tenantId, { event, codes }) {
   const gtins = new Set();
-  await inTurns(codes, some =>
+  await inSlices(codes, some =>
     some.forEach(code => gtins.add(partsOf(code.key).gtin ?? code.contentGtin)),
   );
   gtins.delete(null);
-  return inTurn(async () => ({
+  return runSlice(async () => ({
     ...(await readParties(app, tenantId, event)),
     products: await readProducts(app, tenantId, [...gtins].sort()),
   }));

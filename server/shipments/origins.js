@@ -1,6 +1,6 @@
-import { partsOf } from '../../core/index.js';
+import { OPERATIONS, partsOf } from '../../core/index.js';
 import { commissioningOf } from '../deliveries/commissioning.js';
-import { inTurns } from '../epcis/turns.js';
+import { inSlices } from '../work/slices.js';
 
 // Customers' systems want a unit to exist before it is packed.
 const COMMISSIONING_LEAD_MS = 1;
@@ -21,7 +21,7 @@ async function linkEvents({ db, tenantId, sites }, codes, events) {
       .execute();
     for (const row of rows) {
       const makesUnits =
-        row.op === 'aggregation' && sites.get(row.siteGln) === 'factory';
+        OPERATIONS[row.op].packs && sites.get(row.siteGln) === 'factory';
       events.set(row.id, { ...row, makesUnits });
     }
   }
@@ -83,5 +83,5 @@ export async function addOrigins(scope, codes) {
     }
   }
 
-  await inTurns(codes, addTo);
+  await inSlices(codes, addTo);
 }

@@ -8,8 +8,9 @@ import {
   publishedOf,
   readBodies,
 } from '../epcis/recordTable.js';
-import { inTurn, turnsOf } from '../epcis/turns.js';
 import { Rows } from '../ledger/json.js';
+import { createSharedWork } from '../work/sharedWork.js';
+import { runSlice, slicesOf } from '../work/slices.js';
 import { describeShipment } from './describe.js';
 import { updateShipment } from './revisions.js';
 
@@ -22,7 +23,7 @@ import { updateShipment } from './revisions.js';
  * later. Returns the `fresh` ones, and the published rows that are now `untrue`.
  */
 export async function nameRecords(reader, { id, records }) {
-  const { standing, usedIds } = await inTurn(() => publishedOf(reader, id));
+  const { standing, usedIds } = await runSlice(() => publishedOf(reader, id));
   const fresh = [];
   function name(record) {
     const { digest } = record;
@@ -31,8 +32,8 @@ export async function nameRecords(reader, { id, records }) {
       fresh.push(record);
     }
   }
-  for (const some of turnsOf(records)) {
-    await inTurn(() => some.forEach(name));
+  for (const some of slicesOf(records)) {
+    await runSlice(() => some.forEach(name));
   }
   return { fresh, untrue: [...standing.values()] };
 }
@@ -57,7 +58,7 @@ function correctionsAmong(fresh) {
 }
 
 /**
- * The writes that correct what was published, each of a size for one turn. A
+ * The writes that correct what was published, each of a size for one slice. A
  * write takes a reader in a transaction, and the first `sequence` and the
  * `recordTime` to use.
  */
@@ -75,7 +76,7 @@ function* writesFor({ id: eventId, event, prefixes }, { fresh, untrue }) {
     );
 
   const correctionsOf = untrue.length > 0 && correctionsAmong(fresh);
-  for (const rows of turnsOf(untrue)) {
+  for (const rows of slicesOf(untrue)) {
     yield async (reader, { sequence, recordTime }) => {
       const bodies = await readBodies(reader, rows);
       const time = Math.max(recordTime, ...rows.map(row => row.recordTime + 1));
@@ -85,7 +86,7 @@ function* writesFor({ id: eventId, event, prefixes }, { fresh, untrue }) {
       });
     };
   }
-  for (const records of turnsOf(fresh)) {
+  for (const records of slicesOf(fresh)) {
     yield async (reader, { sequence, recordTime }) => {
       await append(reader, sequence, records, record =>
         shipmentEventOf(event, { ...record, recordTime }, prefixes),
@@ -113,10 +114,10 @@ function* writesFor({ id: eventId, event, prefixes }, { fresh, untrue }) {
  */
 async function publish(reader, id) {
   const { tenantId } = reader;
-  let last = await inTurn(() => lastRecord(reader));
+  let last = await runSlice(() => lastRecord(reader));
   const shipment = await describeShipment(reader, tenantId, id);
   const ifUnchanged = (values, write) =>
-    inTurn(() =>
+    runSlice(() =>
       exclusively(reader.db, tenantId, async db => {
         const locked = { ...reader, db };
         const isUnchanged =
@@ -141,17 +142,13 @@ async function publish(reader, id) {
   await ifUnchanged({ publishedVersion: shipment.version });
 }
 
-const underWay = new Map();
+const publishing = createSharedWork();
 
 /** Works on one of a partner's shipments that is due, or waits for the request that does. */
-export function publishShipment(reader, id) {
-  const partner = `${reader.tenantId} ${reader.partnerGln}`;
-  if (!underWay.has(partner)) {
-    const done = () => underWay.delete(partner);
-    underWay.set(partner, publish(reader, id).finally(done));
-  }
-  return underWay.get(partner);
-}
+export const publishShipment = (reader, id) =>
+  publishing.run(`${reader.tenantId} ${reader.partnerGln}`, () =>
+    publish(reader, id),
+  );
 
 /** The id of a partner's oldest shipment that is new or may have changed. */
 export async function nextUnpublished({ db, tenantId, partnerGln }) {

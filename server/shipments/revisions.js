@@ -1,4 +1,4 @@
-import { byStepOrder } from '../../core/index.js';
+import { byStepOrder, OPERATIONS } from '../../core/index.js';
 
 // `shipments` has a row for each shipment from one of our sites. Its version is
 // the tenant's when the goods, as they left, may last have changed. Whatever was
@@ -14,7 +14,7 @@ export async function noteShipments(scope, { events, history, subject }) {
   const { db, tenantId, version, sites } = scope;
   // A replay reads every shipment of a container that holds a changed code.
   for (const { event } of events.values()) {
-    if (event.op === 'shipment' && sites.has(event.siteGln)) {
+    if (OPERATIONS[event.op].ships && sites.has(event.siteGln)) {
       const { id, counterpartGln: destGln, eventTime } = event;
       await db
         .insertInto('shipments')

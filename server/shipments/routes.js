@@ -1,13 +1,17 @@
+import { ApiError } from '../errors.js';
+import { setDownload } from '../http/download.js';
+import { withIsoTimes } from '../http/isoTimes.js';
 import {
   BOOLEAN,
   BY_ID,
   INTEGER,
+  listOf,
+  objectOf,
   orNull,
+  TEXT,
+  TIME,
   TIME_OR_NULL,
-  withIsoTimes,
-} from '../admin/schemas.js';
-import { ApiError } from '../errors.js';
-import { listOf, objectOf, TEXT, TIME } from '../http/schemas.js';
+} from '../http/schemas.js';
 import { describeShipment } from './describe.js';
 import { dismissChange, listChanged, noteFetched } from './fetchedFiles.js';
 import { fileStream, FORMATS } from './file.js';
@@ -77,18 +81,17 @@ export default function shipments(app, route) {
         );
       }
       const format = FORMATS[query.format];
-      const name = shipment.event.docNumber.replace(/[^\w-]+/g, '_');
+
       const stream = await fileStream(app, tenantId, shipment, {
         format,
         onWritten: () =>
           method === 'GET' && noteFetched(app, tenantId, shipment),
       });
-      reply
-        .type(format.type)
-        .header(
-          'content-disposition',
-          `attachment; filename="${name}.${query.format}"`,
-        );
+      setDownload(
+        reply,
+        format.type,
+        `${shipment.event.docNumber}.${query.format}`,
+      );
       return stream;
     },
   );

@@ -1,7 +1,7 @@
 import { epcUri, glnUri } from '../../core/index.js';
 import { PackingList } from '../../core/shipments/packingList.js';
 import { lacksCommissioning } from '../../core/shipments/records.js';
-import { inTurns } from '../epcis/turns.js';
+import { inSlices } from '../work/slices.js';
 import { describeShipment } from './describe.js';
 import { readMasterData } from './masterData.js';
 
@@ -15,7 +15,7 @@ export async function readSummary(app, tenantId, id) {
   const glns = [event.siteGln, event.counterpartGln];
   let links = countLinks(glns.map(gln => glnUri(gln, prefixes)));
   let uncommissioned = 0;
-  await inTurns(codes, some => {
+  await inSlices(codes, some => {
     some.forEach(code => list.count(code));
     uncommissioned += some.filter(lacksCommissioning).length;
     links += countLinks(some.map(code => epcUri(code.key, prefixes)));

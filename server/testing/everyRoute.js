@@ -119,7 +119,7 @@ function examplesFor({ demo, phone, ids, serial }) {
  * device ids. Returns a token for each security scheme, the rows' `ids`, and
  * `examples`.
  */
-export async function furnish(company, mark) {
+export async function addRowsOfEveryKind(company, mark) {
   const { demo } = company;
   const phone = await enrolOperator(company, 0, `phone-${mark}`);
   await enrolOperator(company, 2, `spare-${mark}`);

@@ -73,11 +73,16 @@ export function assertRefused({ status, body }, expectedStatus, code) {
   assert.match(body.error, /\w+ \w+/);
 }
 
-async function succeed(server, url, body) {
-  const reply = await call(server, 'POST', url, { body });
-  assert.equal(reply.status, 200, reply.body.error);
-  return reply.body;
+/** The body of a call's reply, which must be a 200. */
+export async function succeeded(calling) {
+  const { status, body } = await calling;
+  assert.equal(status, 200, body.error);
+  return body;
 }
+
+/** Uploads an event's body from `phone`, which is an enrolment's reply. */
+export const postEvent = (server, phone, body) =>
+  call(server, 'POST', '/events', { token: phone.accessToken, body });
 
 /** A fresh invitation code for a sample operator, at any type of site. */
 export async function inviteOperator({ app, demo }, index, locationType) {
@@ -109,14 +114,12 @@ export async function enrolOperator(
 ) {
   const { username, password } = server.demo.operators[index];
   const invitationCode = await inviteOperator(server, index);
-  return succeed(server, '/enrol', {
-    invitationCode,
-    username,
-    password,
-    deviceId,
-  });
+  const body = { invitationCode, username, password, deviceId };
+  return succeeded(call(server, 'POST', '/enrol', { body }));
 }
 
 /** The reply of the administrator's sign-in, with its `token`. */
 export const signInAdmin = server =>
-  succeed(server, '/admin/api/login', server.demo.admin);
+  succeeded(
+    call(server, 'POST', '/admin/api/login', { body: server.demo.admin }),
+  );

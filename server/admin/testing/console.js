@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { call, signInAdmin } from '../../testing/index.js';
+import { call, signInAdmin, succeeded } from '../../testing/index.js';
 
 /** Calls to the console's API as the sample company's administrator. */
 export async function asAdmin(server) {
@@ -12,11 +12,7 @@ export async function asAdmin(server) {
     });
   return {
     attempt,
-    async ok(...request) {
-      const { status, body } = await attempt(...request);
-      assert.equal(status, 200, JSON.stringify(body));
-      return body;
-    },
+    ok: (...request) => succeeded(attempt(...request)),
     /** The rows in `field` of each page. `path` has a query already. */
     async everyPage(path, field) {
       const rows = [];

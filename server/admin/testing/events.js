@@ -1,6 +1,5 @@
-import assert from 'node:assert/strict';
 import { eventBody, item, sscc } from '../../ledger/testing/events.js';
-import { call } from '../../testing/index.js';
+import { postEvent, succeeded } from '../../testing/index.js';
 
 export const PALLET = sscc(22);
 export const ITEM = item('A/1%2?');
@@ -11,15 +10,12 @@ let lastTime = 0;
 /** Uploads an event from `phone`, an enrolment's reply, later than the one before. */
 export async function sendEvent(server, phone, { op, keys, ...options }) {
   lastTime = Math.max(lastTime + 2, Date.now());
-  const { status, body } = await call(server, 'POST', '/events', {
-    token: phone.accessToken,
-    body: eventBody(phone, op, keys, {
-      at: lastTime,
-      label: () => ({ scannedAt: new Date(lastTime - 1).toISOString() }),
-      ...options,
-    }),
+  const body = eventBody(phone, op, keys, {
+    at: lastTime,
+    label: () => ({ scannedAt: new Date(lastTime - 1).toISOString() }),
+    ...options,
   });
-  assert.equal(status, 200, body.error);
+  await succeeded(postEvent(server, phone, body));
 }
 
 /** The factory packs a pallet and ships it with a stray item; the warehouse receives it. */

@@ -1,7 +1,6 @@
-import assert from 'node:assert/strict';
 import { DAY_MS } from '../../../core/limits.js';
 import { eventBody } from '../../ledger/testing/events.js';
-import { call, enrolOperator } from '../../testing/index.js';
+import { enrolOperator, postEvent, succeeded } from '../../testing/index.js';
 
 const GAP_MS = 10 * 60 * 1000;
 
@@ -13,16 +12,10 @@ export async function phonesAtSites(server) {
   let time = Date.now() - DAY_MS;
   async function phoneOf(operator) {
     const session = await enrolOperator(server, operator);
-    async function send(op, keys, options) {
-      const { status, body } = await call(server, 'POST', '/events', {
-        token: session.accessToken,
-        body: eventBody(session, op, keys, {
-          at: (time += GAP_MS),
-          ...options,
-        }),
-      });
-      assert.equal(status, 200, body.error);
-      return body;
+    function send(op, keys, options) {
+      time += GAP_MS;
+      const body = eventBody(session, op, keys, { at: time, ...options });
+      return succeeded(postEvent(server, session, body));
     }
     return Object.assign(send, { session, gln: session.location.gln });
   }

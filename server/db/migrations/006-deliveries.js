@@ -37,7 +37,7 @@ export default ({ bytes, clustered }) => [
     bytes ${bytes} not null,
     primary key (file_id, number)
   )`,
-  // One is settled when all its parts are in the ledger or, if it is voided, out of it.
+  // One is applied when all its parts are in the ledger or, if it is voided, out of it.
   //
   // fingerprint    the same when the whole delivery is sent again
   // identity       the same for all with its numbers and parties
@@ -53,12 +53,12 @@ export default ({ bytes, clustered }) => [
     has_error integer not null default 0,
     heading text not null,
     voided text,
-    is_settled integer not null default 0,
+    is_applied integer not null default 0,
     unique (tenant_id, fingerprint)
   )`,
   `create index deliveries_by_identity on supplier_deliveries (tenant_id, identity)`,
-  `create index unsettled_deliveries on supplier_deliveries (tenant_id)
-    where is_settled = 0`,
+  `create index unapplied_deliveries on supplier_deliveries (tenant_id)
+    where is_applied = 0`,
   // Each becomes the event with its id. It then has a time, and no codes here.
   `create table delivery_parts (
     id text primary key,

@@ -1,4 +1,5 @@
-import { brokenFile, shortened } from './faults.js';
+import { shortened } from '../../input/quoted.js';
+import { brokenFile } from './faults.js';
 import { nodesIn, textIn } from './outline.js';
 import {
   dayOf,

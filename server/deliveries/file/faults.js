@@ -1,12 +1,5 @@
 import { ApiError } from '../../errors.js';
 
-const MAX_SHOWN = 120;
-
-export const shortened = text =>
-  text.length > MAX_SHOWN
-    ? `${text.slice(0, MAX_SHOWN).toWellFormed()}…`
-    : text;
-
 const atLine = (line, cause) => (line ? `Line ${line}: ${cause}` : cause);
 
 export const brokenFile = (cause, line) =>

@@ -1,4 +1,4 @@
-import { shortened } from './faults.js';
+import { shortened } from '../../input/quoted.js';
 
 const MAX_EXAMPLES = 50;
 

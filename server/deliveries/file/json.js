@@ -1,6 +1,7 @@
 import { Tokenizer, TokenParser, TokenType } from '@streamparser/json';
 import { ApiError } from '../../errors.js';
-import { brokenFile, pastLimit, shortened } from './faults.js';
+import { shortened } from '../../input/quoted.js';
+import { brokenFile, pastLimit } from './faults.js';
 import { MAX_FILE_DEPTH } from './limits.js';
 import { nameIn, undeclaredNamespace } from './names.js';
 
@@ -72,7 +73,7 @@ export function jsonParser(outline, linesBefore) {
     });
   }
 
-  function take({ token, value }) {
+  function readToken({ token, value }) {
     const level = levels.at(-1);
     if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) {
       enter(token === TokenType.LEFT_BRACE);
@@ -106,7 +107,7 @@ export function jsonParser(outline, linesBefore) {
     } catch {
       throw notJson(`unexpected ${JSON.stringify(token.value)}`);
     }
-    take(token);
+    readToken(token);
   };
   tokenizer.onError = error => {
     const found = /^Unexpected ("[^]")/.exec(error.message)?.[1];

@@ -1,5 +1,5 @@
 import { ADDRESS_FIELDS } from '../../company/partners.js';
-import { MAX_NAME_LENGTH } from '../../company/rows.js';
+import { MAX_NAME_LENGTH } from '../../input/values.js';
 import { nodesIn, textIn } from './outline.js';
 import { glnOf, gtinOf } from './values.js';
 

@@ -1,4 +1,4 @@
-const OUR_NAMESPACE = 'urn:supply-chain-tracking:epcis:';
+import { OUR_NAMESPACE } from '../../../core/epcis/documents.js';
 
 // The schema leaves most elements in no namespace, but some files put them all
 // in the document's own.

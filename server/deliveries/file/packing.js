@@ -1,6 +1,7 @@
 import { labelOf } from '../../../core/gs1/index.js';
 import { MAX_NESTING } from '../../../core/limits.js';
-import { brokenFile, pastLimit, shortened } from './faults.js';
+import { shortened } from '../../input/quoted.js';
+import { brokenFile, pastLimit } from './faults.js';
 
 export const LOOSE = -1;
 

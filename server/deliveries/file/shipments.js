@@ -1,4 +1,4 @@
-import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { counted } from '../../../core/counted.js';
 import { MAX_NESTING } from '../../../core/limits.js';
 import { pastLimit } from './faults.js';
@@ -128,7 +128,7 @@ class Goods {
       this.load(shipment, code, LOOSE, 1, line);
       if (this.shippedCount > pauseAt) {
         pauseAt = this.shippedCount + CODES_BETWEEN_PAUSES;
-        await nextLoopTurn();
+        await yieldToEventLoop();
       }
     }
   }
@@ -193,7 +193,7 @@ export async function shipmentsOf(events, file) {
     handled += codes.length + 1;
     if (handled > CODES_BETWEEN_PAUSES) {
       handled = 0;
-      await nextLoopTurn();
+      await yieldToEventLoop();
     }
   }
   return Array.from(goods.shipments.values(), shipment =>

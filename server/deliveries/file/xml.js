@@ -1,5 +1,6 @@
 import { SaxesParser } from 'saxes';
-import { brokenFile, pastLimit, shortened } from './faults.js';
+import { shortened } from '../../input/quoted.js';
+import { brokenFile, pastLimit } from './faults.js';
 import { MAX_FILE_DEPTH, MAX_TOKEN_LENGTH } from './limits.js';
 import { nameIn, undeclaredNamespace } from './names.js';
 

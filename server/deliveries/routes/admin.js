@@ -1,57 +1,60 @@
-import { MAX_REASON_LENGTH } from '../../../core/index.js';
-import { BOOLEAN, BY_ID, INTEGER, withIsoTimes } from '../../admin/schemas.js';
-import { invalid } from '../../errors.js';
-import { listOf, objectOf, TEXT } from '../../http/schemas.js';
+import { withIsoTimes } from '../../http/isoTimes.js';
+import { OFFSET, pageOf, readPageAt } from '../../http/paging.js';
+import {
+  BOOLEAN,
+  BY_ID,
+  INTEGER,
+  listOf,
+  objectOf,
+  TEXT,
+  TYPED,
+} from '../../http/schemas.js';
+import { readRemark } from '../../input/values.js';
 import { findDelivery, listDeliveries, listOutstanding } from '../queries.js';
 import { tallyDelivery } from '../tally.js';
 import { writeOff } from '../writeOff.js';
-import { CODE, DELIVERY, described, LINE } from './schemas.js';
+import { CODE, DELIVERY, LINE } from './schemas.js';
 
-const PAGE_SIZE = 100;
-const CURSOR = { ...INTEGER, minimum: 0, maximum: Number.MAX_SAFE_INTEGER };
+const VERSION = { ...INTEGER, minimum: 0, maximum: Number.MAX_SAFE_INTEGER };
 
 const shown = delivery =>
   withIsoTimes({ ...delivery, isVoided: Boolean(delivery.voided) });
 
-export default async function adminRoutes(app) {
-  app.addHook('onRequest', app.requireAdmin);
+export default function deliveries(app, route) {
   const { withAnnounced } = app.deliveries;
-  const deliveryOf = ({ auth, params }) =>
-    findDelivery(app, auth.tenantId, params.id);
 
-  app.get(
-    '/admin/api/deliveries',
-    described(
-      'A page of open deliveries, or of all',
-      objectOf({ deliveries: listOf(objectOf(DELIVERY)) }, { cursor: INTEGER }),
-      {
-        querystring: objectOf(
-          {},
-          { destGln: TEXT, closedToo: BOOLEAN, cursor: CURSOR },
-        ),
-      },
-    ),
-    async ({ auth: { tenantId }, query }) => {
-      const page = await listDeliveries(app, tenantId, {
-        ...query,
-        limit: PAGE_SIZE,
-      });
-      const deliveries = await withAnnounced(tenantId, page.deliveries);
-      return { ...page, deliveries: deliveries.map(shown) };
+  route(
+    'GET',
+    '/deliveries',
+    {
+      summary: 'A page of open deliveries, or of all',
+      querystring: objectOf(
+        {},
+        { destGln: TEXT, closedToo: BOOLEAN, cursor: VERSION },
+      ),
+      reply: pageOf('deliveries', objectOf(DELIVERY)),
+    },
+    async (tenantId, { query }) => {
+      const { rows, cursor } = await listDeliveries(app, tenantId, query);
+      return {
+        deliveries: (await withAnnounced(tenantId, rows)).map(shown),
+        cursor,
+      };
     },
   );
 
-  app.get(
-    '/admin/api/deliveries/:id',
-    described(
-      'A delivery, with announced against received for each product and lot',
-      objectOf({ ...DELIVERY, lines: listOf(LINE) }),
-      { params: BY_ID },
-    ),
-    async request => {
-      const { tenantId } = request.auth;
+  route(
+    'GET',
+    '/deliveries/:id',
+    {
+      summary:
+        'A delivery, with announced against received for each product and lot',
+      params: BY_ID,
+      reply: objectOf({ ...DELIVERY, lines: listOf(LINE) }),
+    },
+    async (tenantId, { params }) => {
       const [delivery] = await withAnnounced(tenantId, [
-        await deliveryOf(request),
+        await findDelivery(app, tenantId, params.id),
       ]);
       return {
         ...shown(delivery),
@@ -60,35 +63,37 @@ export default async function adminRoutes(app) {
     },
   );
 
-  app.get(
-    '/admin/api/deliveries/:id/outstanding',
-    described(
-      'A page of the codes that are still on their way, outermost first',
-      objectOf({ codes: listOf(CODE) }, { cursor: INTEGER }),
-      { params: BY_ID, querystring: objectOf({}, { cursor: CURSOR }) },
-    ),
-    async request =>
-      listOutstanding(app, request.auth.tenantId, await deliveryOf(request), {
-        cursor: request.query.cursor,
-        limit: PAGE_SIZE,
-      }),
+  route(
+    'GET',
+    '/deliveries/:id/outstanding',
+    {
+      summary:
+        'A page of the codes that are still on their way, outermost first',
+      params: BY_ID,
+      querystring: objectOf({}, OFFSET),
+      reply: pageOf('codes', CODE),
+    },
+    async (tenantId, { params, query }) => {
+      const delivery = await findDelivery(app, tenantId, params.id);
+      const { rows, cursor } = await readPageAt(query.cursor, range =>
+        listOutstanding(app, tenantId, delivery, range),
+      );
+      return { codes: rows, cursor };
+    },
   );
 
-  app.post(
-    '/admin/api/deliveries/:id/write-off',
-    described('Stop expecting the rest of a delivery', objectOf({}), {
+  route(
+    'POST',
+    '/deliveries/:id/write-off',
+    {
+      summary: 'Stop expecting the rest of a delivery',
       params: BY_ID,
-      body: objectOf({ reason: { ...TEXT, maxLength: MAX_REASON_LENGTH } }),
-    }),
-    async request => {
-      const { tenantId, userId } = request.auth;
-      const delivery = await deliveryOf(request);
-      const reason = request.body.reason.trim();
-      if (!reason) {
-        throw invalid('Say why the rest is written off.', 'reason');
-      }
-      await writeOff(app, tenantId, delivery, { reason, userId });
-      return {};
+      body: objectOf({ reason: TYPED }),
     },
+    async (tenantId, { auth: { userId }, params, body }) =>
+      writeOff(app, tenantId, await findDelivery(app, tenantId, params.id), {
+        reason: readRemark('reason', body.reason),
+        userId,
+      }),
   );
 }

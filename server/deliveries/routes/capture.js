@@ -1,13 +1,18 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { withIsoTimes } from '../../admin/schemas.js';
-import { followRest } from '../../epcis/rest.js';
+import { addGs1Conventions } from '../../epcis/rest.js';
 import { ApiError, notFound } from '../../errors.js';
-import { objectOf, TEXT } from '../../http/schemas.js';
+import { withIsoTimes } from '../../http/isoTimes.js';
+import { BY_ID, objectOf, TEXT } from '../../http/schemas.js';
 import { NO_DESTINATION } from '../addressing.js';
 import { MAX_FILE_BYTES, MAX_FILE_EVENTS } from '../file/limits.js';
 import { listFiles, visibleFiles } from '../keptFiles.js';
 import { keepWaiting } from '../waitingFiles.js';
-import { fileRoute, takeFiles, withUpload } from './fileBody.js';
+import {
+  acceptEpcisFiles,
+  FILE_OPTIONS,
+  FILE_SCHEMA,
+  withUpload,
+} from './fileBody.js';
 
 const PATH = '/epcis/capture';
 
@@ -43,7 +48,7 @@ async function jobOf({ db }, { id, createdAt, finishedAt, result }) {
     .selectFrom('supplierDeliveries')
     .select('id')
     .where('fileId', '=', id)
-    .where(eb => eb('isSettled', '=', eb.lit(0)))
+    .where(eb => eb('isApplied', '=', eb.lit(0)))
     .executeTakeFirst();
   const error = {
     type: 'epcisException:ValidationException',
@@ -66,8 +71,8 @@ async function jobOf({ db }, { id, createdAt, finishedAt, result }) {
 
 export default async function captureRoutes(app) {
   const address = (app.publicUrl ?? '').replace(/\/$/, '') + PATH;
-  followRest(app, { 404: 'NoSuchResourceException' });
-  takeFiles(app);
+  addGs1Conventions(app, { 404: 'NoSuchResourceException' });
+  acceptEpcisFiles(app);
   app.addHook('onRequest', async (request, reply) => {
     reply.headers(HEADERS);
   });
@@ -76,7 +81,7 @@ export default async function captureRoutes(app) {
 
   async function capture({ auth, query }, upload) {
     const { tenantId, partnerGln } = auth;
-    const { accept, settleFile, inBackground } = app.deliveries;
+    const { accept, applyFile, inBackground } = app.deliveries;
     let file;
     try {
       file = await accept(tenantId, upload, {
@@ -90,7 +95,7 @@ export default async function captureRoutes(app) {
       throw error;
     }
     await Promise.race([
-      inBackground(settleFile(file)),
+      inBackground(applyFile(file)),
       sleep(REPLY_WITHIN_MS, undefined, { ref: false }),
     ]);
     return file.id;
@@ -105,12 +110,16 @@ export default async function captureRoutes(app) {
 
   app.post(
     PATH,
-    fileRoute({
-      summary: "Announce deliveries by a partner's EPCIS file",
-      response: {
-        202: { type: 'null', description: 'Location names the capture job' },
+    {
+      ...FILE_OPTIONS,
+      schema: {
+        ...FILE_SCHEMA,
+        summary: "Announce deliveries by a partner's EPCIS file",
+        response: {
+          202: { type: 'null', description: 'Location names the capture job' },
+        },
       },
-    }),
+    },
     async (request, reply) => {
       const id = await withUpload(request, upload =>
         capture(request, upload),
@@ -138,9 +147,9 @@ export default async function captureRoutes(app) {
     },
     async ({ auth: { tenantId, partnerGln }, query }, reply) => {
       const { perPage, nextPageToken } = query;
-      const { files, cursor } = await listFiles(
+      const { rows, cursor } = await listFiles(
         visibleFiles(app, tenantId).where('partnerGln', '=', partnerGln),
-        { cursor: nextPageToken, limit: perPage },
+        { cursor: nextPageToken, size: perPage },
       );
       if (cursor) {
         reply.header(
@@ -148,13 +157,13 @@ export default async function captureRoutes(app) {
           `<${address}?perPage=${perPage}&nextPageToken=${cursor}>; rel="next"`,
         );
       }
-      return Promise.all(files.map(file => jobOf(app, file)));
+      return Promise.all(rows.map(file => jobOf(app, file)));
     },
   );
 
   app.get(
     `${PATH}/:id`,
-    { schema: { summary: 'One capture job', params: objectOf({ id: TEXT }) } },
+    { schema: { summary: 'One capture job', params: BY_ID } },
     async ({ auth: { tenantId, partnerGln }, params: { id } }) =>
       jobOf(
         app,

@@ -27,17 +27,17 @@ const DESTINATION = objectOf(
 );
 
 /** Makes the body of a plugin's routes the stream of an EPCIS file. */
-export function takeFiles(app) {
+export function acceptEpcisFiles(app) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser(TYPES, async (request, stream) => stream);
 }
 
-/** The options of such a route. */
-export const fileRoute = schema => ({
+/** What such a route has among its options, and in its schema. */
+export const FILE_OPTIONS = {
   bodyLimit: MAX_FILE_BYTES,
   config: { bodyGoesToDisk: true },
-  schema: { ...schema, consumes: TYPES, querystring: DESTINATION },
-});
+};
+export const FILE_SCHEMA = { consumes: TYPES, querystring: DESTINATION };
 
 async function* chunksOf(file, size) {
   for (let position = 0; position < size; position += CHUNK_BYTES) {
@@ -58,7 +58,7 @@ async function* bytesOf(stream) {
 
 /**
  * Takes in a request's body and runs `work({ size, read() })` on it. The body
- * waits on disk, so that a slow sender holds neither memory nor anyone's turn.
+ * waits on disk, so that a slow sender takes no memory and holds up no other file.
  */
 export async function withUpload({ body }, work) {
   const path = join(tmpdir(), `sct-upload-${randomUUID()}`);

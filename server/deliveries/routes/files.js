@@ -1,6 +1,9 @@
-import { BOOLEAN, BY_ID, withIsoTimes } from '../../admin/schemas.js';
+import { adminRouteOf, STREAMED } from '../../admin/route.js';
 import { notFound } from '../../errors.js';
-import { listOf, objectOf, TEXT } from '../../http/schemas.js';
+import { setDownload } from '../../http/download.js';
+import { withIsoTimes } from '../../http/isoTimes.js';
+import { pageOf } from '../../http/paging.js';
+import { BOOLEAN, BY_ID, objectOf, TEXT } from '../../http/schemas.js';
 import {
   discardFiles,
   keptBytes,
@@ -9,117 +12,121 @@ import {
   visibleFiles,
 } from '../keptFiles.js';
 import { resultOf } from '../result.js';
-import { fileRoute, takeFiles, withUpload } from './fileBody.js';
-import { described, FILE } from './schemas.js';
+import {
+  acceptEpcisFiles,
+  FILE_OPTIONS,
+  FILE_SCHEMA,
+  withUpload,
+} from './fileBody.js';
+import { FILE } from './schemas.js';
 
 const MEDIA_TYPES = { xml: 'application/xml', json: 'application/ld+json' };
 
-export default async function fileRoutes(app) {
-  app.addHook('onRequest', app.requireAdmin);
+export default function deliveryFiles(app, route) {
   const shownFile = async file => withIsoTimes(await resultOf(app, file));
-  const fileOf = ({ auth, params }) =>
-    visibleFiles(app, auth.tenantId)
-      .where('id', '=', params.id)
+
+  const findFile = (tenantId, id) =>
+    visibleFiles(app, tenantId)
+      .where('id', '=', id)
       .executeTakeFirstOrThrow(() => notFound('file'));
 
-  const waitingFileOf = ({ auth, params }) =>
-    requireNotImported(app, auth.tenantId, params.id);
-
-  async function imported({ tenantId, userId }, upload, options) {
+  async function importAndShow({ tenantId, userId }, upload, options) {
     const file = await app.deliveries.accept(tenantId, upload, {
       ...options,
       userId,
     });
-    await app.deliveries.settleFile(file);
+    await app.deliveries.applyFile(file);
     return shownFile(file);
   }
 
+  // Only this route takes a body as a stream.
   app.register(async uploads => {
-    takeFiles(uploads);
-    uploads.post(
-      '/admin/api/deliveries/import',
-      fileRoute({
+    acceptEpcisFiles(uploads);
+    adminRouteOf(uploads)(
+      'POST',
+      '/deliveries/import',
+      {
         summary: "Import a supplier's EPCIS file",
-        response: { 200: FILE },
-      }),
-      request =>
+        ...FILE_SCHEMA,
+        options: FILE_OPTIONS,
+        reply: FILE,
+      },
+      (tenantId, request) =>
         withUpload(request, upload =>
-          imported(request.auth, upload, { destGln: request.query.destGln }),
+          importAndShow(request.auth, upload, {
+            destGln: request.query.destGln,
+          }),
         ),
     );
   });
 
-  app.get(
-    '/admin/api/delivery-files',
-    described(
-      "A page of suppliers' files, newest first",
-      objectOf({ files: listOf(FILE) }, { cursor: TEXT }),
-      { querystring: objectOf({}, { waiting: BOOLEAN, cursor: TEXT }) },
-    ),
-    async ({ auth, query: { waiting, cursor } }) => {
-      const page = await listFiles(
-        visibleFiles(app, auth.tenantId).$if(Boolean(waiting), query =>
-          query.where('state', '=', 'waiting'),
-        ),
-        { cursor },
-      );
-      return { ...page, files: await Promise.all(page.files.map(shownFile)) };
-    },
-  );
-
-  app.get(
-    '/admin/api/delivery-files/:id',
-    described('What importing a file gave', FILE, { params: BY_ID }),
-    async request => shownFile(await fileOf(request)),
-  );
-
-  app.get(
-    '/admin/api/delivery-files/:id/content',
+  route(
+    'GET',
+    '/delivery-files',
     {
-      // Fastify would answer HEAD by reading the whole stream.
-      exposeHeadRoute: false,
-      schema: { summary: 'Download a file as it came', params: BY_ID },
+      summary: "A page of suppliers' files, newest first",
+      querystring: objectOf({}, { waiting: BOOLEAN, cursor: TEXT }),
+      reply: pageOf('files', FILE),
     },
-    async (request, reply) => {
-      const { id, format } = await fileOf(request);
-      return reply
-        .type(MEDIA_TYPES[format])
-        .header('content-disposition', `attachment; filename="${id}.${format}"`)
-        .send(keptBytes(app, id));
-    },
-  );
-
-  app.post(
-    '/admin/api/delivery-files/:id/import',
-    described(
-      'Choose the site for a file that is waiting, and import it',
-      FILE,
-      {
-        params: BY_ID,
-        body: objectOf({ destGln: TEXT }),
-      },
-    ),
-    async request => {
-      const { id, size, partnerGln } = await waitingFileOf(request);
-      const upload = { keptAs: id, size, read: () => keptBytes(app, id) };
-      return imported(request.auth, upload, {
-        partnerGln,
-        destGln: request.body.destGln,
-      });
+    async (tenantId, { query }) => {
+      const files = visibleFiles(app, tenantId).$if(
+        Boolean(query.waiting),
+        all => all.where('state', '=', 'waiting'),
+      );
+      const { rows, cursor } = await listFiles(files, { cursor: query.cursor });
+      return { files: await Promise.all(rows.map(shownFile)), cursor };
     },
   );
 
-  app.delete(
-    '/admin/api/delivery-files/:id',
-    described('Discard a file that is waiting', objectOf({}), {
+  route(
+    'GET',
+    '/delivery-files/:id',
+    { summary: 'What importing a file gave', params: BY_ID, reply: FILE },
+    async (tenantId, { params }) =>
+      shownFile(await findFile(tenantId, params.id)),
+  );
+
+  route(
+    'GET',
+    '/delivery-files/:id/content',
+    {
+      summary: 'Download a file as it came',
       params: BY_ID,
-    }),
-    async request => {
-      const { tenantId, id } = await waitingFileOf(request);
+      reply: TEXT,
+      options: STREAMED,
+    },
+    async (tenantId, { params }, reply) => {
+      const { id, format } = await findFile(tenantId, params.id);
+      setDownload(reply, MEDIA_TYPES[format], `${id}.${format}`);
+      return keptBytes(app, id);
+    },
+  );
+
+  route(
+    'POST',
+    '/delivery-files/:id/import',
+    {
+      summary: 'Choose the site for a file that is waiting, and import it',
+      params: BY_ID,
+      body: objectOf({ destGln: TEXT }),
+      reply: FILE,
+    },
+    async (tenantId, { auth, params: { id }, body: { destGln } }) => {
+      const { size, partnerGln } = await requireNotImported(app, tenantId, id);
+      const upload = { keptAs: id, size, read: () => keptBytes(app, id) };
+      return importAndShow(auth, upload, { partnerGln, destGln });
+    },
+  );
+
+  route(
+    'DELETE',
+    '/delivery-files/:id',
+    { summary: 'Discard a file that is waiting', params: BY_ID },
+    async (tenantId, { params: { id } }) => {
+      await requireNotImported(app, tenantId, id);
       await discardFiles(app, tenantId, 'waiting')
         .where('id', '=', id)
         .execute();
-      return {};
     },
   );
 }

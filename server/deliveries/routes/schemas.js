@@ -1,5 +1,12 @@
-import { BOOLEAN, INTEGER, orNull } from '../../admin/schemas.js';
-import { listOf, objectOf, TEXT, TIME } from '../../http/schemas.js';
+import {
+  BOOLEAN,
+  INTEGER,
+  listOf,
+  objectOf,
+  orNull,
+  TEXT,
+  TIME,
+} from '../../http/schemas.js';
 
 const MAYBE_TEXT = orNull(TEXT);
 
@@ -82,8 +89,3 @@ export const FILE = objectOf(
   },
   { productsAdded: INTEGER, problem: TEXT },
 );
-
-/** A route's options. */
-export const described = (summary, reply, more) => ({
-  schema: { summary, ...more, response: { 200: reply } },
-});

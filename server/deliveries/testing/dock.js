@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { keyFromUri } from '../../../core/index.js';
 import { asAdmin } from '../../admin/testing/console.js';
@@ -7,7 +6,9 @@ import {
   addCompany,
   call,
   enrolOperator,
+  postEvent,
   signInAdmin,
+  succeeded,
 } from '../../testing/index.js';
 import { fileOf, SUPPLIER_GLN } from './files.js';
 
@@ -27,12 +28,6 @@ export async function openDock(shared) {
       headers: { 'content-type': 'application/xml' },
     });
 
-  async function succeed(request) {
-    const { status, body } = await request;
-    assert.equal(status, 200, body.error);
-    return body;
-  }
-
   const upload = (content, destGln = '') =>
     post(
       `/admin/api/deliveries/import?destGln=${destGln}`,
@@ -41,7 +36,7 @@ export async function openDock(shared) {
     );
 
   const get = (path, session = phone) =>
-    succeed(call(server, 'GET', path, { token: session.accessToken }));
+    succeeded(call(server, 'GET', path, { token: session.accessToken }));
 
   return {
     server,
@@ -50,7 +45,8 @@ export async function openDock(shared) {
     capture: (token, content) => post('/epcis/capture', token, content),
 
     /** Imports a file, or a list of events, and gives its first delivery. */
-    announce: async (...file) => (await succeed(upload(...file))).deliveries[0],
+    announce: async (...file) =>
+      (await succeeded(upload(...file))).deliveries[0],
 
     /** A token of the partner with a GLN, which is added if need be. */
     async tokenOf(gln) {
@@ -63,11 +59,12 @@ export async function openDock(shared) {
 
     /** An event of the warehouse's phone, or of `by`, with the supplier as its counterpart. */
     scan: (op, keys, { by = phone, ...options } = {}) =>
-      succeed(
-        call(server, 'POST', '/events', {
-          token: by.accessToken,
-          body: eventBody(by, op, keys, { to: SUPPLIER_GLN, ...options }),
-        }),
+      succeeded(
+        postEvent(
+          server,
+          by,
+          eventBody(by, op, keys, { to: SUPPLIER_GLN, ...options }),
+        ),
       ),
 
     open: session => get('/deliveries', session),

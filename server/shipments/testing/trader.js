@@ -7,7 +7,9 @@ import {
   addCompany,
   call,
   enrolOperator,
+  postEvent,
   signInAdmin,
+  succeeded,
 } from '../../testing/index.js';
 
 let drawn = 0;
@@ -23,11 +25,7 @@ export async function addTrader(root, name = `Trader ${++drawn}`) {
   server.demo.admin.company = name;
   const { token } = await signInAdmin(server);
 
-  async function ok(...request) {
-    const { status, body } = await call(server, ...request);
-    assert.equal(status, 200, JSON.stringify(body));
-    return body;
-  }
+  const ok = (...request) => succeeded(call(server, ...request));
   const admin = (method, path, body, headers) =>
     ok(method, `/admin/api${path}`, { token, body, headers });
 
@@ -44,7 +42,7 @@ export async function addTrader(root, name = `Trader ${++drawn}`) {
   }
 
   const upload = async (phone, body) =>
-    (await ok('POST', '/events', { token: phone.accessToken, body })).id;
+    (await succeeded(postEvent(server, phone, body))).id;
 
   return {
     server,
