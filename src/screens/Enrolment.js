@@ -31,7 +31,7 @@ export default function Enrolment() {
   const [isPresented] = useState(createSight);
   const { host } = readServer(form.values.server);
 
-  function takeInvitation(text) {
+  function fillFromInvitation(text) {
     const invitation = readInvitation(text);
     if (invitation) {
       form.fill(invitation);
@@ -41,7 +41,7 @@ export default function Enrolment() {
   }
 
   function onRead({ text }) {
-    if (!takeInvitation(text) && isPresented(text, Date.now())) {
+    if (!fillFromInvitation(text) && isPresented(text, Date.now())) {
       showToast('danger', t('enrolment.notInvitation'));
     }
   }
@@ -49,7 +49,7 @@ export default function Enrolment() {
   const [submit, busy, problem] = useAction(
     async () => {
       // A pasted QR text changes the server, which must be seen before a password goes there.
-      if (!takeInvitation(form.values.invitationCode) && form.check()) {
+      if (!fillFromInvitation(form.values.invitationCode) && form.check()) {
         await enrol(form.values);
       }
     },
@@ -89,7 +89,7 @@ export default function Enrolment() {
                 onPress: startScanning,
               }
         }
-        onBlur={() => takeInvitation(form.values.invitationCode)}
+        onBlur={() => fillFromInvitation(form.values.invitationCode)}
         {...form.field('invitationCode')}
       />
       <Credentials field={form.field} onSubmit={submit} />

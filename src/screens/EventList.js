@@ -23,7 +23,7 @@ export default function EventList({ route: { params: { status } = {} } }) {
         value={text}
         onChange={setText}
       />
-      <Tabs scrolls tabs={tabs} value={tab} onChange={setTab}>
+      <Tabs tabs={tabs} value={tab} onChange={setTab}>
         <Events
           status={status}
           op={tab === 'all' ? undefined : tab}

@@ -4,22 +4,18 @@ import Notice from '../components/feedback/Notice';
 import Column from '../components/layout/Column';
 import Frame from '../components/layout/Frame';
 import Scroller from '../components/layout/Scroller';
-import { useEvents, useReference, useSession, useSync } from '../store';
+import { useEvents, useReference } from '../store';
 import { OPERATION_ICONS } from '../theme/glyphs';
 import { Boxes, ListChecks, ScanBarcode } from '../theme/icons';
 import useContentStyle from '../theme/useContentStyle';
-import { formatDateTime } from '../utils/format';
-import { showToast } from '../utils/toast';
 import useDeliveryReader from './deliveries/useDeliveryReader';
-import Counts from './home/Counts';
+import CountCards from './home/CountCards';
 import DraftLink from './home/DraftLink';
 import Grid from './home/Grid';
 import HomeBand from './home/HomeBand';
 import OnTheirWay from './home/OnTheirWay';
 import RoundButton from './home/RoundButton';
 import Tile from './home/Tile';
-import useAction from './page/useAction';
-import useSyncStatus from './page/useSyncStatus';
 import useBeginEvent from './preparation/useBeginEvent';
 import ScanCatcher from './reader/ScanCatcher';
 
@@ -29,40 +25,19 @@ const DRAFTS_SHOWN = 3;
 export default function Home({ navigation }) {
   const { t } = useTranslation();
   const content = useContentStyle();
-  const userName = useSession(session => session.user?.name);
-  const location = useReference(reference => reference.location.name);
   const enabledOps = useReference(reference => reference.config.enabledOps);
-  const lastSyncAt = useSync(sync => sync.lastSyncAt);
   // Only one goes above the tiles, which must stay in view on a small phone.
   const [newestDraft, ...olderDrafts] = useEvents(events => events.drafts)
     .slice(0, DRAFTS_SHOWN)
     .map(draft => <DraftLink key={draft.id} draft={draft} />);
   const [begin] = useBeginEvent();
-  const [syncNow] = useAction(async () => {
-    if (await useSync.getState().sync()) {
-      showToast('success', t('sync.done'));
-    } else {
-      showToast('warning', t('sync.unreachable'));
-    }
-  });
   const onRead = useDeliveryReader(t('home.notScanning'));
   const open = screen => () => navigation.navigate(screen);
 
   return (
     <Frame>
       <Scroller bounces={false}>
-        <HomeBand
-          userName={userName}
-          location={location}
-          sync={useSyncStatus()}
-          lastSync={
-            lastSyncAt
-              ? t('sync.last', { time: formatDateTime(t, lastSyncAt) })
-              : t('sync.never')
-          }
-          onSync={syncNow}
-          onSettings={open('Settings')}
-        />
+        <HomeBand />
         <Column gap="sm" style={content}>
           {newestDraft}
           {enabledOps.length === 0 && (
@@ -94,7 +69,7 @@ export default function Home({ navigation }) {
             />
           </Grid>
           <OnTheirWay />
-          <Counts />
+          <CountCards />
           {olderDrafts}
         </Column>
       </Scroller>

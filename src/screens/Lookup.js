@@ -14,8 +14,8 @@ export default function Lookup({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   // In the route, so that it outlasts a lock.
   const { scanned, read } = params;
-  const onRead = useReader(({ key, kind }, taken) =>
-    key ? navigation.setParams({ scanned: key, read: taken }) : kind,
+  const onRead = useReader(({ key, kind }, newRead) =>
+    key ? navigation.setParams({ scanned: key, read: newRead }) : kind,
   );
 
   return (

@@ -43,7 +43,7 @@ export default function Stock() {
         value={text}
         onChange={setText}
       />
-      <Tabs scrolls tabs={tabs} value={tab} onChange={setTab}>
+      <Tabs tabs={tabs} value={tab} onChange={setTab}>
         <StockList state={tab === 'all' ? undefined : tab} text={text} />
       </Tabs>
     </Page>

@@ -6,7 +6,7 @@ import { forgetTap, useLastTap } from './lastTap';
 // Slower than the platforms' 300 ms, as a gloved finger is.
 const DOUBLE_TAP_MS = 450;
 
-const takeTouch = () => true;
+const swallowTouch = () => true;
 
 /**
  * Covers the place of the last tap for a moment, so that a second tap acts neither
@@ -24,7 +24,7 @@ export default function DoubleTapGuard() {
         // Otherwise a phone leaves out a view that draws nothing.
         collapsable={false}
         style={[styles.cover, { left: tap.x, top: tap.y }]}
-        onStartShouldSetResponder={takeTouch}
+        onStartShouldSetResponder={swallowTouch}
       />
     )
   );

@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CircleX } from '../../theme/icons';
+import { noteShownError } from '../../utils/shownErrors';
 import EmptyBody from './EmptyBody';
 import Loading from './Loading';
 
@@ -7,7 +9,13 @@ import Loading from './Loading';
 export default function Awaiting({ queries }) {
   const { t } = useTranslation();
   const failed = queries.filter(query => query.error);
-  return failed.length > 0 ? (
+  const error = failed[0]?.error;
+  useEffect(() => {
+    if (error) {
+      noteShownError(error);
+    }
+  }, [error]);
+  return error ? (
     <EmptyBody
       icon={CircleX}
       tone="danger"

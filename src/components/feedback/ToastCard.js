@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   radii,
   raised,
@@ -16,19 +16,36 @@ import Icon from '../display/Icon';
 import Text from '../display/Text';
 import Bar from '../layout/Bar';
 
-/** With no `action`, a tap anywhere on it closes it. */
+const HEADER_BUTTON_ROOM = sizes.target + space.md;
+
+/**
+ * With no `action`, a tap anywhere on it closes it. Work goes straight on after a
+ * success, so that toast fits between the header's buttons.
+ */
 export default function ToastCard({ tone, title, text, action, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const { icon, solid, text: ink } = TONES[tone];
+  const isBrief = tone === 'success';
+  const { width } = useWindowDimensions();
   return (
-    <Bar style={[styles.toast, { borderLeftColor: colors[solid] }]}>
+    <Bar
+      style={[
+        styles.toast,
+        isBrief && { width: width - 2 * HEADER_BUTTON_ROOM },
+        { borderLeftColor: colors[solid] },
+      ]}
+    >
       <Icon glyph={icon} color={ink} />
       <View role="alert" style={styles.message}>
         <Text variant="value">{title}</Text>
         {text ? (
-          <Text variant="label" color="textMuted" numberOfLines={4}>
+          <Text
+            variant="label"
+            color="textMuted"
+            numberOfLines={isBrief ? 1 : 4}
+          >
             {text}
           </Text>
         ) : null}
@@ -44,7 +61,7 @@ export default function ToastCard({ tone, title, text, action, onClose }) {
         />
       ) : (
         <>
-          <Icon glyph={X} size="iconSmall" color="textMuted" />
+          {!isBrief && <Icon glyph={X} size="iconSmall" color="textMuted" />}
           <Touchable
             aria-label={t('common.dismiss')}
             style={StyleSheet.absoluteFill}

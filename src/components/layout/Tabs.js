@@ -5,19 +5,15 @@ import { sizes, space, themedStyles, typography, useColors } from '../../theme';
 import { ChevronRight } from '../../theme/icons';
 import IconButton from '../buttons/IconButton';
 
-/** Underlined tabs over one filtered list: `children` are shown under whichever tab is chosen. */
-export default function Tabs({
-  tabs,
-  value,
-  onChange,
-  scrolls = false,
-  children,
-}) {
+/**
+ * Underlined tabs over one filtered list: `children` are shown under whichever tab is
+ * chosen. An arrow at their end shows that they scroll.
+ */
+export default function Tabs({ tabs, value, onChange, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { width, fontScale } = useWindowDimensions();
-  const overflows = scrolls || fontScale > 1;
+  const { width } = useWindowDimensions();
   const index = tabs.findIndex(tab => tab.key === value);
   return (
     <TabView
@@ -30,22 +26,20 @@ export default function Tabs({
         <View style={styles.band}>
           <TabBar
             {...props}
-            scrollEnabled={overflows}
+            scrollEnabled
             activeColor={colors.primary}
             inactiveColor={colors.textMuted}
             style={styles.bar}
-            tabStyle={[styles.tab, overflows && styles.fitted]}
+            tabStyle={styles.tab}
             indicatorStyle={styles.underline}
           />
-          {overflows && (
-            <IconButton
-              icon={ChevronRight}
-              color="textMuted"
-              label={t('tabs.next')}
-              repeats
-              onPress={() => onChange(tabs[(index + 1) % tabs.length].key)}
-            />
-          )}
+          <IconButton
+            icon={ChevronRight}
+            color="textMuted"
+            label={t('tabs.next')}
+            repeats
+            onPress={() => onChange(tabs[(index + 1) % tabs.length].key)}
+          />
         </View>
       )}
     />
@@ -62,8 +56,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   bar: { flex: 1, elevation: 0, backgroundColor: colors.card },
-  tab: { minHeight: sizes.target, paddingHorizontal: space.xs },
-  fitted: { width: 'auto', paddingHorizontal: space.lg },
+  tab: { width: 'auto', minHeight: sizes.target, paddingHorizontal: space.md },
   label: { ...typography.value, fontWeight: 'normal' },
   underline: { height: sizes.stroke, backgroundColor: colors.primary },
 }));

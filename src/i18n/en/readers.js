@@ -62,7 +62,7 @@ export default {
   startup: {
     afresh: 'Set it aside and start afresh',
     afreshHelp:
-      'Stock will load again from the server. Drafts and unsent events stay in the damaged copy, which Send diagnostics takes to your administrator.',
+      'Stock will load again from the server. Drafts and unsent events stay in the damaged copy: pass it to your administrator with Send diagnostics, in Settings.',
   },
   settings: {
     title: 'Settings',

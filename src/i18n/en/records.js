@@ -18,7 +18,6 @@ export default {
     list_closed: 'Its list was closed',
     other_counterpart: 'Its list names another place',
     left_site: 'Made after this phone was moved to another site',
-    left_parent: 'Taken from its container',
     not_in_parent: 'Not inside this container',
     at_destination: 'Already at its destination',
     destroyed: 'Recorded as destroyed',

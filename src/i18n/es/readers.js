@@ -19,15 +19,15 @@ export default {
     notYet: 'Lectura no registrada: espera un momento y repítela',
   },
   serialQuestion: {
-    title: '¿Qué serie está impresa?',
-    text: 'El lector puede haber unido la serie (21) a un lote o una fecha. Tu respuesta vale para este producto.',
-    take: 'Usar esta serie',
+    title: '¿Cuál es el n.º de serie?',
+    text: 'El lector pudo unirlo a un lote o una fecha. Elige lo impreso: valdrá para este producto.',
+    take: 'Usar este número',
   },
   scannerTest: {
     title: 'Prueba del lector',
     scan: 'Escanea el código de prueba con tu lector externo',
     where:
-      'Tu administrador lo tiene en la consola, en Devices. También está en la hoja de etiquetas de la demo.',
+      'Tu administrador lo tiene en la consola, en «Devices». También está en la hoja de etiquetas de la demo.',
     ready: 'Este lector está listo',
     change: 'Cambia esto y vuelve a escanear',
     received: 'Lo que llegó',
@@ -36,14 +36,14 @@ export default {
     separator: 'El separador llega',
     letters: 'Las letras y los signos son correctos',
     speed: 'Las teclas llegan a buen ritmo',
-    identifier: 'Indica el tipo de código',
-    no_identifier: 'No indica el tipo de código',
+    identifier: 'El lector indica el tipo de código',
+    no_identifier: 'El lector no indica el tipo de código',
     no_separator: 'El separador se pierde',
     other_separator: 'El separador llega como otra cosa',
-    caps_lock: 'Cambia mayúsculas y minúsculas',
+    caps_lock: 'Las mayúsculas y minúsculas llegan invertidas',
     layout: 'Los teclados no coinciden',
     slow: 'Las teclas llegan tan despacio que cuentan como escritura',
-    affixes: 'Añade texto propio',
+    affixes: 'El lector añade texto propio',
     other_barcode: 'Ese no es el código de prueba',
   },
   scannerRemedy: {
@@ -62,7 +62,7 @@ export default {
   startup: {
     afresh: 'Apartarla y empezar de nuevo',
     afreshHelp:
-      'El stock se cargará otra vez del servidor. Los borradores y los eventos sin enviar quedan en la copia dañada, que Enviar diagnóstico lleva a tu administrador.',
+      'El stock se cargará otra vez del servidor. Los borradores y los eventos sin enviar quedan en la copia dañada: mándala a tu administrador con «Enviar diagnóstico», en Ajustes.',
   },
   settings: {
     title: 'Ajustes',
@@ -78,7 +78,7 @@ export default {
     sendDiagnostics: 'Enviar diagnóstico',
     diagnosticsSent: 'Diagnóstico enviado',
     diagnosticsQueued: 'Diagnóstico en cola',
-    diagnosticsWaiting: 'Hay un envío a la espera de conexión.',
+    diagnosticsWaiting: 'El diagnóstico se enviará cuando haya conexión.',
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Cerrar sesión?',
     signOutText: 'Necesitarás conexión y tu contraseña para volver a entrar.',

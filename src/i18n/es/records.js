@@ -13,12 +13,11 @@ export default {
     other_source: 'Estaba en stock en otra ubicación',
     never_shipped: 'La empresa nunca lo envió',
     contents_left: 'Su contenido anterior se quedó fuera',
-    on_hold: 'Su lote está retenido',
+    on_hold: 'Su lote está bloqueado',
     over_pick: 'Más de lo que quedaba en su lista',
     list_closed: 'Su lista estaba cerrada',
     other_counterpart: 'Su lista indica otro lugar',
     left_site: 'Hecho tras trasladar este teléfono a otra ubicación',
-    left_parent: 'Sacado de su contenedor',
     not_in_parent: 'No está dentro de este contenedor',
     at_destination: 'Ya está en su destino',
     destroyed: 'Consta como destruido',
@@ -33,13 +32,13 @@ export default {
     name: 'Nombre del recuento',
     nameHelp:
       'Tus compañeros se unen, también sin conexión, si hoy escriben el mismo nombre y eligen la misma mercancía.',
-    covers: 'Mercancía que se cuenta',
+    covers: 'Qué se cuenta',
     everything: 'Todo',
   },
   report: {
     events:
       'Incluye los {{events, number}} eventos del recuento en este teléfono.',
-    stockAt: 'El stock es el del {{time}}.',
+    stockAt: 'Stock actualizado el {{time}}.',
     continued: 'El recuento continuó: su último evento indica lo que falta.',
     ownScans:
       'Lo que escanean tus compañeros solo está en el informe de la consola.',
@@ -97,8 +96,8 @@ export default {
     title: 'Stock',
     search: 'Buscar en el stock',
     searchHint: 'Producto, código o lote',
-    matches: '{{count, number}} códigos coinciden',
-    matches_one: '{{count, number}} código coincide',
+    matches: 'Coinciden {{count, number}} códigos',
+    matches_one: 'Coincide {{count, number}} código',
     showMore: 'Mostrar más',
     noMatchesHelp:
       'Prueba otra pestaña, un nombre de producto, el principio de un código o lote, o al menos los tres últimos caracteres de un código.',

@@ -46,7 +46,7 @@ export default function CodeSummary({
     ticked ? t('code.ticked') : manual && t('code.typed'),
   );
   const holds = contents && formatContents(t, contents);
-  // Recorded contents overrule the label's word.
+  // What the label says it holds is shown only if no contents are on record.
   const holdsNone = !contents && !childCount;
   const isUnknown = contents === null && isSscc(key) && !contentsKnown;
   const note = (text, color = 'textMuted') =>

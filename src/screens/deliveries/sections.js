@@ -1,4 +1,5 @@
-import { pickSection, unitSection } from '../events/sections';
+import { unitSection } from '../codes/unitSection';
+import { pickSection } from '../picking/pickSection';
 import MissingCode from './MissingCode';
 
 /** Sections for a List, from a receipt's comparison with its delivery. Without one they are empty. */

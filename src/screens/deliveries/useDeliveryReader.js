@@ -1,19 +1,23 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { createSight } from '../../../core/index.js';
 import { buzz, useDeliveries, useStock } from '../../store';
+import { reasonText } from '../../utils/scanMessages';
 import { showError, showToast } from '../../utils/toast';
 import useReceive from './useReceive';
 
 /** Opens the receipt of the delivery that a label belongs to, or else says `refusal`. */
 export default function useDeliveryReader(refusal) {
+  const { t } = useTranslation();
   const [receive] = useReceive();
   const [isPresented] = useState(createSight);
 
-  async function take(read) {
-    const { ok, key } = useStock.getState().read(read);
+  async function openDelivery(read) {
+    const reading = useStock.getState().read(read);
+    const { ok, key } = reading;
     // The camera also sees a pallet label's other barcodes, which name no unit.
-    const isPassing = () => (ok && !key) || !isPresented(read.text, Date.now());
-    if (read.source === 'camera' && isPassing()) {
+    const isIgnored = () => (ok && !key) || !isPresented(read.text, Date.now());
+    if (read.source === 'camera' && isIgnored()) {
       return;
     }
     const delivery = key && (await useDeliveries.getState().deliveryOf(key));
@@ -21,9 +25,9 @@ export default function useDeliveryReader(refusal) {
       await receive(delivery, read);
     } else {
       buzz('refused');
-      showToast('danger', refusal);
+      showToast('danger', ok ? refusal : reasonText(t, reading));
     }
   }
 
-  return read => take({ source: 'camera', ...read }).catch(showError);
+  return read => openDelivery({ source: 'camera', ...read }).catch(showError);
 }

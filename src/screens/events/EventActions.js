@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Footer from '../../components/layout/Footer';
 import { useEvents } from '../../store';
-import { draftLoss } from '../../utils/draftLoss';
 import { showToast } from '../../utils/toast';
 import Question from '../page/Question';
 import useAction from '../page/useAction';
+import { draftLoss } from './draftLoss';
 import useOpenEvent from './useOpenEvent';
 
 /** Delete and Edit for a draft, Retry and Edit for a failed event, and nothing for the rest. */

@@ -8,7 +8,7 @@ import Column from '../../components/layout/Column';
 import Row from '../../components/layout/Row';
 import { Flag } from '../../theme/icons';
 import { rejectionMessage } from '../../utils/errorMessage';
-import { eventFacts, totalFact } from '../../utils/eventFacts';
+import { eventFacts, totalFact } from './eventFacts';
 import EventHeading from './EventHeading';
 
 function EventCard({ event, onOpen }) {

@@ -3,10 +3,10 @@ import { labelOf, OPERATIONS } from '../../../core/index.js';
 import Facts from '../../components/display/Facts';
 import Card from '../../components/layout/Card';
 import { useReference } from '../../store';
-import { eventFacts } from '../../utils/eventFacts';
 import { formatReason } from '../../utils/format';
 import usePlaceName from '../codes/usePlaceName';
 import useProductName from '../codes/useProductName';
+import { eventFacts } from './eventFacts';
 import EventHeading from './EventHeading';
 
 /** An event's summary card, with all its fields. `more` are further facts. */

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Mark from '../../assets/mark.svg';
 import IconButton from '../../components/buttons/IconButton';
@@ -7,22 +8,35 @@ import Text from '../../components/display/Text';
 import Bar from '../../components/layout/Bar';
 import Column from '../../components/layout/Column';
 import Row from '../../components/layout/Row';
+import { useReference, useSession, useSync } from '../../store';
 import { radii, sizes, space, themedStyles } from '../../theme';
 import { RefreshCw, Settings } from '../../theme/icons';
+import { formatDateTime } from '../../utils/format';
+import { showToast } from '../../utils/toast';
+import useAction from '../page/useAction';
+import useSyncStatus from '../page/useSyncStatus';
 
 const OVERLAP = space.xxl + space.lg;
 
 /** Home's navy band. What follows it overlaps its lower edge. */
-export default function HomeBand({
-  userName,
-  location,
-  sync,
-  lastSync,
-  onSync,
-  onSettings,
-}) {
+export default function HomeBand() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { navigate } = useNavigation();
+  const userName = useSession(session => session.user?.name);
+  const location = useReference(reference => reference.location.name);
+  const lastSyncAt = useSync(sync => sync.lastSyncAt);
+  const status = useSyncStatus();
+  const lastSync = lastSyncAt
+    ? t('sync.last', { time: formatDateTime(t, lastSyncAt) })
+    : t('sync.never');
+  const [syncNow] = useAction(async () => {
+    if (await useSync.getState().sync()) {
+      showToast('success', t('sync.done'));
+    } else {
+      showToast('warning', t('sync.unreachable'));
+    }
+  });
   return (
     <Bar style={styles.band}>
       <Column style={styles.column}>
@@ -45,18 +59,18 @@ export default function HomeBand({
             icon={Settings}
             color="onBand"
             label={t('settings.title')}
-            onPress={onSettings}
+            onPress={() => navigate('Settings')}
           />
         </Row>
         <Touchable
-          aria-label={`${t('sync.now')}. ${sync.label}. ${lastSync}`}
+          aria-label={`${t('sync.now')}. ${status.label}. ${lastSync}`}
           style={styles.sync}
-          onPress={onSync}
+          onPress={syncNow}
         >
-          <Icon glyph={sync.icon} color="onBand" />
+          <Icon glyph={status.icon} color="onBand" />
           <Column gap="xxs" grow>
             <Text variant="value" color="onBand">
-              {sync.label}
+              {status.label}
             </Text>
             <Text variant="label" color="onBandMuted">
               {lastSync}

@@ -2,10 +2,14 @@ import Mark from '../../assets/mark.svg';
 import Icon from '../../components/display/Icon';
 import Text from '../../components/display/Text';
 import Bar from '../../components/layout/Bar';
+import { useReference } from '../../store';
 import { sizes, space, themedStyles } from '../../theme';
+import useSyncStatus from './useSyncStatus';
 
 /** The header's navy band: where the phone is, and whether its work has reached the server. */
-export default function SiteBand({ location, sync }) {
+export default function SiteBand() {
+  const location = useReference(reference => reference.location.name);
+  const sync = useSyncStatus();
   const styles = useStyles();
   return (
     <Bar style={styles.band}>

@@ -7,16 +7,16 @@ import useKeystrokes from '../../device/useKeystrokes';
 import { CornerDownLeft, KeyboardIcon } from '../../theme/icons';
 
 /**
- * `onSubmit(text)` resolves to whether the text was taken. If not, it stays to be
+ * `onSubmit(text)` resolves to whether the text was accepted. If not, it stays to be
  * corrected. `onRead` gets a hardware scan made while this field has the focus.
  */
 export default function ManualEntry({ submitLabel, onSubmit, onRead }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const [keystrokes, keyHandlers] = useKeystrokes(takeScan);
+  const [keystrokes, keyHandlers] = useKeystrokes(forwardScan);
 
   // Text that comes in one piece was pasted, or is the keyboard's suggestion.
-  function takeScan(read, isKeyByKey) {
+  function forwardScan(read, isKeyByKey) {
     const isScan =
       isKeyByKey && read.source === 'scanner' && readScan(read.text, read).ok;
     if (!isScan || !onRead) {

@@ -6,10 +6,10 @@ import { reasonText, subjectText } from '../../utils/scanMessages';
 import { showToast } from '../../utils/toast';
 
 /**
- * Reads labels outside an event. `take(reading, read)` returns the reason for which a
- * valid label is of no use here, or nothing. The result says if it was taken.
+ * Gives an `onRead` for labels outside an event, which says whether the label was used.
+ * `onLabel(reading, read)` gets each valid one, and returns a reason if it is of no use.
  */
-export default function useReader(take) {
+export default function useReader(onLabel) {
   const { t } = useTranslation();
   const [isPresented] = useState(createSight);
 
@@ -19,7 +19,7 @@ export default function useReader(take) {
       return false;
     }
     const reason = reading.ok
-      ? take(reading, { text, format, source })
+      ? onLabel(reading, { text, format, source })
       : reading.reason;
     // A label's other barcodes are no fault of the operator's.
     if (reason && picture.length > 1) {

@@ -14,7 +14,7 @@ export default function ReviewFooter({ event, review }) {
   const navigation = useNavigation();
   const picking = useDraft(draft => draft.picking);
   const obstacle = useDraft(draft => draft.finishObstacle);
-  // `{ continues }` while a short or over pick waits for the operator's word.
+  // `{ continues }` while a short or over pick waits for the operator's answer.
   const [question, setQuestion] = useState(null);
 
   const [save, busy] = useAction(async ({ continues, fields }) => {

@@ -7,19 +7,21 @@ import ListItem from '../../components/layout/ListItem';
 import { useDraft, useReference } from '../../store';
 import { formatLevels } from '../../utils/format';
 import ProductTotal from '../codes/ProductTotal';
+import { unitSection } from '../codes/unitSection';
 import useCodeLinks from '../codes/useCodeLinks';
 import InventoryTotals from '../counts/InventoryTotals';
-import DeclareMissing from '../deliveries/DeclareMissing';
+import { reportSections } from '../counts/reportSections';
 import DeliveryNotices from '../deliveries/DeliveryNotices';
 import { deliveryReviewSections } from '../deliveries/sections';
 import useComparison from '../deliveries/useComparison';
 import EventSummary from '../events/EventSummary';
-import { pickSection, reportSections, unitSection } from '../events/sections';
 import OffList from '../picking/OffList';
+import { pickSection } from '../picking/pickSection';
 import NotAddedScan from '../scan/NotAddedScan';
 import RemoveButton from '../scan/RemoveButton';
 import useListChanges from '../scan/useListChanges';
 import DeclareEmpty from './DeclareEmpty';
+import DeclareMissing from './DeclareMissing';
 
 /** What Confirm would save, with whatever needs attention first. */
 export default function ReviewList({ event, review }) {

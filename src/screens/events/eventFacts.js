@@ -1,4 +1,4 @@
-import { formatDateTime, formatLevels, formatNumber } from './format';
+import { formatDateTime, formatLevels, formatNumber } from '../../utils/format';
 
 /** The Facts that every card of an event starts with. */
 export const eventFacts = (

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countIdFor, MAX_COUNT_NAME_LENGTH } from '../../../core/countName.js';
 import Facts from '../../components/display/Facts';
-import Text from '../../components/display/Text';
 import Dropdown from '../../components/forms/Dropdown';
 import Field from '../../components/forms/Field';
 import { useEvents, useReference } from '../../store';
@@ -72,18 +71,14 @@ export default function CountChoice({ event, onChange }) {
         onChange={choose}
       />
       {!hasJoined && ownChoice === NAMED && (
-        <>
-          <Field
-            autoFocus={isNaming}
-            label={t('count.name')}
-            maxLength={MAX_COUNT_NAME_LENGTH}
-            value={countName ?? ''}
-            onChangeText={rename}
-          />
-          <Text variant="label" color="textMuted">
-            {t('count.nameHelp')}
-          </Text>
-        </>
+        <Field
+          autoFocus={isNaming}
+          label={t('count.name')}
+          hint={t('count.nameHelp')}
+          maxLength={MAX_COUNT_NAME_LENGTH}
+          value={countName ?? ''}
+          onChangeText={rename}
+        />
       )}
       {hasJoined ? (
         <Facts

@@ -1,4 +1,4 @@
-import { labelOf } from '../../core/index.js';
+import { labelOf } from '../../../core/index.js';
 
 /** What deleting a draft loses. */
 export function draftLoss(t, { docNumber, codeCount, parentKey, allChildren }) {

@@ -7,7 +7,7 @@ import CountCard from './CountCard';
 import Grid from './Grid';
 
 /** Each card opens the list of what it counts. */
-export default function Counts() {
+export default function CountCards() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const pending = useEvents(events => events.pendingCount);
