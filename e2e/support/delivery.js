@@ -11,7 +11,7 @@ import {
 const HOUR_MS = 60 * 60 * 1000;
 
 // Neither kind of label has a lot or a date: only the file gives those.
-function labelFor(key) {
+export function labelFor(key) {
   const { sscc, gtin, serial } = partsOf(key);
   return {
     key,

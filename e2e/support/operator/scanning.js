@@ -34,7 +34,7 @@ export function scanning(
   }
 
   async function choose(dropdown, option) {
-    await role('button', `${dropdown}:`, false).click();
+    await role('button', new RegExp(`^${dropdown}:`)).click();
     await role('radio', option).click();
   }
 
@@ -90,6 +90,7 @@ export function scanning(
 
   return {
     start,
+    choose,
     scan,
     holdUp,
     finish,
