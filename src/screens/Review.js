@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Awaiting from '../components/feedback/Awaiting';
 import { useDraft } from '../store';
+import useRoom from '../theme/useRoom';
 import Page from './page/Page';
 import useQuery from './page/useQuery';
 import ScanCatcher from './reader/ScanCatcher';
@@ -14,9 +15,10 @@ export default function Review() {
     useDraft.getState().review,
     useDraft(draft => draft.rows),
   );
+  const { short } = useRoom();
   const review = query.data;
   return (
-    <Page title={t('review.title')}>
+    <Page compact={short} title={t('review.title')}>
       {event && review ? (
         <>
           <ReviewList event={event} review={review} />

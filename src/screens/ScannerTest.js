@@ -11,7 +11,13 @@ import { subjectText } from '../utils/scanMessages';
 import Page from './page/Page';
 import ScanCatcher from './reader/ScanCatcher';
 
-const TONES = { works: 'success', advice: 'info', fault: 'danger' };
+// In the order shown, so that a small screen starts with what must change.
+const TONES = { fault: 'danger', advice: 'info', works: 'success' };
+
+const byGrade = findings =>
+  Object.keys(TONES).flatMap(grade =>
+    findings.filter(finding => finding.grade === grade),
+  );
 
 /** Says, from a scan of the test barcode, what works and what to change. */
 export default function ScannerTest() {
@@ -34,7 +40,7 @@ export default function ScannerTest() {
               result.hasFault ? t('scannerTest.change') : t('scannerTest.ready')
             }
           >
-            {result.findings.map(({ finding, grade }) => (
+            {byGrade(result.findings).map(({ finding, grade }) => (
               <Notice
                 key={finding}
                 tone={TONES[grade]}

@@ -94,10 +94,6 @@ const useStyles = themedStyles(colors => ({
   },
   head: { padding: space.md },
   centred: { textAlign: 'center' },
-  body: { gap: space.md, padding: space.lg },
-  buttons: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingBottom: space.lg,
-  },
+  body: { gap: space.md, padding: space.lg, paddingBottom: space.sm },
+  buttons: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 }));

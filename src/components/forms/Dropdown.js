@@ -82,7 +82,8 @@ export default function Dropdown({
         searchable={items.length >= SEARCH_FROM}
         disableLocalSearch
         onChangeSearchText={setSearch}
-        searchPlaceholder={t('common.search')}
+        // The search field replaces the list's title.
+        searchPlaceholder={t('common.searchOf', { label })}
         searchPlaceholderTextColor={colors.textMuted}
         searchTextInputProps={{
           'aria-label': t('common.search'),

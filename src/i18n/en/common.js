@@ -18,6 +18,7 @@ export default {
     remove: 'Remove',
     undo: 'Undo',
     search: 'Search',
+    searchOf: '{{label}}: search',
     noMatches: 'Nothing matches',
     loading: 'Loading…',
     loadFailed: 'This could not be loaded',

@@ -1,7 +1,7 @@
 export default {
   opHelp: {
     receipt: 'Record goods that arrive here.',
-    shipment: 'Record goods that leave for another location.',
+    shipment: 'Record goods that leave for a customer or another location.',
     aggregation: 'Pack items into a case, or cases on to a pallet.',
     disaggregation: 'Take goods out of a case or off a pallet.',
     return:
@@ -81,9 +81,10 @@ export default {
     partMissing: 'Part of it is missing',
     whichMissing: 'What did not come?',
     whichMissingHelp:
-      'A disaggregation is saved now, and what you tick stays on its way.',
+      'What you tick is disaggregated now, and stays on its way.',
     searchInside: 'Serial or SSCC',
     searchForMore: '{{count, number}} more: type part of a code',
+    leaveOutNone: 'Leave out',
     leaveOut: 'Leave out {{count, number}}',
   },
   remainder: {

@@ -26,8 +26,7 @@ export default {
   scannerTest: {
     title: 'Scanner test',
     scan: 'Scan the test barcode with your hardware scanner',
-    where:
-      'Your administrator has it in the console, under Devices. It is also on the demo’s label sheet.',
+    where: 'Your administrator has it in the console, under Devices.',
     ready: 'This scanner is ready',
     change: 'Change this, then scan again',
     received: 'What arrived',

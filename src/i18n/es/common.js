@@ -18,6 +18,7 @@ export default {
     remove: 'Quitar',
     undo: 'Deshacer',
     search: 'Buscar',
+    searchOf: '{{label}}: buscar',
     noMatches: 'No hay coincidencias',
     loading: 'Cargando…',
     loadFailed: 'No se pudo cargar',

@@ -1,7 +1,8 @@
 export default {
   opHelp: {
     receipt: 'Registra la mercancía que llega aquí.',
-    shipment: 'Registra la mercancía que sale hacia otra ubicación.',
+    shipment:
+      'Registra la mercancía que sale hacia un cliente u otra ubicación.',
     aggregation: 'Mete artículos en una caja, o cajas en un palé.',
     disaggregation: 'Saca mercancía de una caja o de un palé.',
     return:
@@ -85,10 +86,10 @@ export default {
     passedOverHelp: 'Si algo no ha llegado, toca «Falta una parte» al revisar.',
     partMissing: 'Falta una parte',
     whichMissing: '¿Qué no ha llegado?',
-    whichMissingHelp:
-      'Se guarda ahora una desagregación, y lo que marques sigue en camino.',
+    whichMissingHelp: 'Lo que marques se desagrega ahora y sigue en camino.',
     searchInside: 'Serie o SSCC',
     searchForMore: '{{count, number}} más: escribe parte de un código',
+    leaveOutNone: 'Dejar fuera',
     leaveOut: 'Dejar fuera {{count, number}}',
   },
   remainder: {

@@ -26,8 +26,7 @@ export default {
   scannerTest: {
     title: 'Prueba del lector',
     scan: 'Escanea el código de prueba con tu lector externo',
-    where:
-      'Tu administrador lo tiene en la consola, en «Devices». También está en la hoja de etiquetas de la demo.',
+    where: 'Tu administrador lo tiene en la consola, en «Devices».',
     ready: 'Este lector está listo',
     change: 'Cambia esto y vuelve a escanear',
     received: 'Lo que llegó',
@@ -60,7 +59,7 @@ export default {
     other_barcode: 'Escanea el que dice «Scanner test».',
   },
   startup: {
-    afresh: 'Apartarla y empezar de nuevo',
+    afresh: 'Apartarla y continuar',
     afreshHelp:
       'El stock se cargará otra vez del servidor. Los borradores y los eventos sin enviar quedan en la copia dañada: mándala a tu administrador con «Enviar diagnóstico», en Ajustes.',
   },

@@ -28,7 +28,10 @@ export default function MissingQuestion({ announced, onConfirm, onCancel }) {
       tone="warning"
       title={t('delivery.whichMissing')}
       confirm={{
-        label: t('delivery.leaveOut', { count: ticked.length }),
+        label:
+          ticked.length > 0
+            ? t('delivery.leaveOut', { count: ticked.length })
+            : t('delivery.leaveOutNone'),
         disabled: ticked.length === 0,
         onPress: () => onConfirm(ticked),
       }}
