@@ -67,7 +67,7 @@ export const writeProducts = ({ db }, tenantId, products) =>
     products.map(product => ({
       ...product,
       tenantId,
-      altGtins: JSON.stringify(product.altGtins),
+      altGtins: JSON.stringify(product.altGtins ?? []),
     })),
     { key: ['tenantId', 'gtin'], updated: ['name', 'altGtins'] },
   );
