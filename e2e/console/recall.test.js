@@ -45,16 +45,6 @@ async function spreadTheLot() {
   await warehouse('aggregation', [third.key], { parent });
 }
 
-const rowsUnder = async title => {
-  const rows = admin.page
-    .locator('section section', {
-      has: admin.page.getByRole('heading', { name: title }),
-    })
-    .locator('tbody tr');
-  await rows.first().waitFor();
-  return (await rows.allInnerTexts()).map(text => text.split('\t'));
-};
-
 test("a supplier's lot is traced to two customers and held, and a phone refuses its pallet", async t => {
   await admin.open('Deliveries');
   await admin.button('Import file').click();
@@ -71,7 +61,7 @@ test("a supplier's lot is traced to two customers and held, and a phone refuses 
     admin.page,
   );
   assert.deepEqual(
-    (await rowsUnder('Where it is')).sort(),
+    (await admin.rowsUnder('Where it is')).sort(),
     [
       [WAREHOUSE, 'In stock', '4'],
       [DISTRIBUTION, 'Destroyed', '1'],
@@ -81,7 +71,7 @@ test("a supplier's lot is traced to two customers and held, and a phone refuses 
     ].sort(),
   );
   await admin.sees(`${supplier.name} (12)`);
-  const movements = await rowsUnder('Movements');
+  const movements = await admin.rowsUnder('Movements');
   assert.deepEqual(
     movements.slice(1, 6).map(cells => `${cells[0]}: ${cells.at(-1)}`),
     ['RCV-1: 12', 'SHP-1: 4', 'SHP-2: 4', 'RCV-2: 4', 'SHP-3: 1'],

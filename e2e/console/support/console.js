@@ -67,6 +67,17 @@ export async function openConsole(server, options) {
       await dialog.waitFor({ state: 'detached' });
     },
 
+    /** The cells of each row of the table under a heading. */
+    async rowsUnder(name) {
+      const rows = page
+        .locator('section section', {
+          has: page.getByRole('heading', { name }),
+        })
+        .locator('tbody tr');
+      await rows.first().waitFor();
+      return (await rows.allInnerTexts()).map(text => text.split('\t'));
+    },
+
     async download(label = 'Download') {
       const [file] = await Promise.all([
         page.waitForEvent('download'),
