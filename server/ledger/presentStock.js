@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
-import { copyOf, OPERATIONS, partsOf } from '../../core/index.js';
+import { copyOf, partsOf } from '../../core/index.js';
 import { entryBefore, PRESENT, samePlace } from './history.js';
 import { Rows, selectArrays } from './json.js';
 import { moveSomeContents, queueContents } from './moveContents.js';
-import { addToSite, logChanges, showToSite } from './siteViews.js';
+import { logChanges } from './siteViews.js';
 import { countInTotals, LABEL_COLUMNS, labelValuesOf } from './stockTable.js';
+import { widenViews } from './widenViews.js';
 
 const SHARED = [
   'parent_key',
@@ -82,56 +83,6 @@ export async function writeStock(scope, history, changed) {
     }
   }
   await countInTotals(scope, idsOf(changed), 1);
-}
-
-/** Adds to each site's view the codes that it scanned, and those that came to it. */
-async function widenViews(scope, { history, subject, arrivals }, changed) {
-  const isChanged = new Set(changed);
-  const views = new Map();
-  function add(siteGln, code, time) {
-    if (!views.has(siteGln)) {
-      views.set(siteGln, { logged: new Set(), others: [] });
-    }
-    if (isChanged.has(code)) {
-      views.get(siteGln).logged.add(code.id);
-    }
-    if (!isChanged.has(code) || time !== null) {
-      views.get(siteGln).others.push([code.id, time]);
-    }
-  }
-
-  const { event, steps } = subject;
-  if (!OPERATIONS[event.op].onlyCounts && scope.sites.has(event.siteGln)) {
-    for (const { key } of steps) {
-      const code = history.codes.get(key);
-      if (code.rows.length > 0) {
-        add(event.siteGln, code, null);
-      }
-    }
-  }
-  for (const code of changed) {
-    const siteGln = history.entryAt(code.key, PRESENT)?.siteGln;
-    if (scope.sites.has(siteGln)) {
-      add(siteGln, code, null);
-    }
-  }
-  for (const { key, time, siteGln } of arrivals) {
-    const code = history.codes.get(key);
-    // Contents are shown to the site where their container is when they follow it.
-    const contentsFollow =
-      code.levelsInside === 0 ||
-      (isChanged.has(code) &&
-        history.entryAt(key, PRESENT)?.siteGln === siteGln &&
-        code.events.every(other => other.lastTime < time));
-    add(siteGln, code, contentsFollow ? null : time);
-  }
-
-  for (const [siteGln, { logged }] of views) {
-    await addToSite(scope, siteGln, Array.from(logged));
-  }
-  for (const [siteGln, { others }] of views) {
-    await showToSite(scope, siteGln, others);
-  }
 }
 
 /**
