@@ -50,13 +50,16 @@ export async function selectArrays({ db, dialect }, columns, rest) {
   return JSON.parse(rows[0].found);
 }
 
-const NUMBER =
-  /_(id|at|time|count|known)$|^(id|time|until|position|sequence|version|levels_inside)$/;
-const UUID = /^(event|shipment|tenant)_id$/;
+// A value comes out of JSON as text, which PostgreSQL does not take for a number.
+const NUMBER_COLUMNS = new Set(
+  `id code_id parent_id after_id version sequence position time until shipped_at
+  moved_at updated_at handled_at elsewhere_at contents_known content_count
+  levels_inside`.split(/\s+/),
+);
 
 const unpacked = (from, columns) =>
   columns.map((column, at) =>
-    NUMBER.test(column) && !UUID.test(column)
+    NUMBER_COLUMNS.has(column)
       ? `cast(${from} ->> ${at} as bigint) as ${column}`
       : `${from} ->> ${at} as ${column}`,
   );
