@@ -54,7 +54,7 @@ export async function selectArrays({ db, dialect }, columns, rest) {
 const NUMBER_COLUMNS = new Set(
   `id code_id parent_id after_id version sequence position time until shipped_at
   moved_at updated_at handled_at elsewhere_at contents_known content_count
-  levels_inside`.split(/\s+/),
+  levels_inside first_time last_time`.split(/\s+/),
 );
 
 const unpacked = (from, columns) =>
