@@ -4,6 +4,7 @@ import { useDraft } from '../../store';
 import { sizes, space } from '../../theme';
 import { Trash2 } from '../../theme/icons';
 import Unit from '../codes/Unit';
+import useRowLink from './useRowLink';
 
 /**
  * The newest row, for the moment until the list has it. Changing this card's
@@ -11,13 +12,16 @@ import Unit from '../codes/Unit';
  */
 export default function ArrivingRow({ newestListed }) {
   const row = useDraft(draft => draft.rows[0]);
+  const link = useRowLink(row);
   const isListed = row?.key === newestListed;
   return row ? (
     <View
       role={isListed ? undefined : 'listitem'}
       style={isListed ? styles.hidden : styles.shown}
     >
-      <Unit code={row}>{BIN}</Unit>
+      <Unit code={row} link={link}>
+        {BIN}
+      </Unit>
     </View>
   ) : null;
 }

@@ -2,31 +2,19 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ListItem from '../../components/layout/ListItem';
 import { useDraft } from '../../store';
-import { showError } from '../../utils/toast';
 import Unit from '../codes/Unit';
-import useCodeLinks from '../codes/useCodeLinks';
 import RemoveButton from './RemoveButton';
 import SwipeToRemove from './SwipeToRemove';
 import useRemoveCode from './useRemoveCode';
-
-function levelLink(t, { key, sscc, level }) {
-  const other = level === 'case' ? 'pallet' : 'case';
-  return (
-    sscc && {
-      label: t(`scan.markAs.${other}`),
-      onPress: () => useDraft.getState().setLevel(key, other).catch(showError),
-    }
-  );
-}
+import useRowLink from './useRowLink';
 
 function ScannedRow({ row }) {
   const { t } = useTranslation();
-  const { toContents } = useCodeLinks();
   const remove = useRemoveCode(row.key);
   const rejected = useDraft(draft => draft.event?.errorKeys.includes(row.key));
   // In a browser, a drag ends in a click on the row.
   const [swiping, setSwiping] = useState(false);
-  const link = toContents(row) ?? levelLink(t, row);
+  const link = useRowLink(row);
   return (
     <ListItem>
       <SwipeToRemove

@@ -4,10 +4,10 @@ import { useDraft } from '../../store';
 // Less than it takes to see a new row and reach for its bin.
 const CATCH_UP_MS = 200;
 
-const hasOnlyGrown = (rows, last) =>
-  last.length > 0 && rows[rows.length - last.length] === last[0];
+const hasOneMoreOnTop = (rows, last) =>
+  last.length > 0 && rows.length === last.length + 1 && rows[1] === last[0];
 
-/** The draft's rows. New scans come a moment late, and quick ones together. */
+/** The draft's rows. The newest may come a moment late, while `ArrivingRow` shows it. */
 export default function useListedRows() {
   const [listed, setListed] = useState(() => useDraft.getState().rows);
   useEffect(() => {
@@ -18,8 +18,8 @@ export default function useListedRows() {
     }
     catchUp();
     const unsubscribe = useDraft.subscribe(({ rows }, last) => {
-      if (rows.length > last.rows.length && hasOnlyGrown(rows, last.rows)) {
-        timer ??= setTimeout(catchUp, CATCH_UP_MS);
+      if (!timer && hasOneMoreOnTop(rows, last.rows)) {
+        timer = setTimeout(catchUp, CATCH_UP_MS);
       } else if (rows !== last.rows) {
         catchUp();
       }
