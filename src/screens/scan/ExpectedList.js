@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import List from '../../components/layout/List';
 import { useDraft } from '../../store';
-import { pickSection } from '../events/sections';
 import OffList from '../picking/OffList';
+import { pickSection } from '../picking/pickSection';
 import ScannedRow from './ScannedRow';
 
 /** The picking list's lines, then the last scan, which is the one that a mistake undoes. */
