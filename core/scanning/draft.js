@@ -2,7 +2,7 @@ import { holdIndex } from '../holds.js';
 import { MAX_CODES_PER_EVENT } from '../limits.js';
 import { OPERATIONS } from '../operations.js';
 import { keysOf } from '../stock/index.js';
-import { Intake } from './intake.js';
+import { IncomingScans } from './incomingScans.js';
 import { changesBetween, fieldsFrom, listTerms } from './listChanges.js';
 import { preparationProblems } from './preparation.js';
 import { movedSince } from './row.js';
@@ -34,7 +34,7 @@ const byKey = codes =>
  */
 export class Draft {
   constructor({ event, codes, view, nearMatches = new Map(), newId }) {
-    this.intake = new Intake(this, newId);
+    this.incoming = new IncomingScans(this, newId);
     this.reference = { products: [], pickLists: [] };
     this.holds = new Map();
     /** The keys that a failed event named when its edit began. */
@@ -162,7 +162,7 @@ export class Draft {
   }
 
   snapshot() {
-    const { event, problems, rows, count, listChanges, intake } = this;
+    const { event, problems, rows, count, listChanges, incoming } = this;
     return {
       event,
       problems,
@@ -173,9 +173,9 @@ export class Draft {
       picking: this.picking(),
       finishObstacle: this.finishObstacle(),
       listChanges,
-      prompt: intake.question,
-      waiting: intake.waiting,
-      notAdded: intake.notAdded,
+      prompt: incoming.question,
+      waiting: incoming.waiting,
+      notAdded: incoming.notAdded,
     };
   }
 
@@ -289,16 +289,16 @@ export class Draft {
       this.removed = this.codes.get(key);
       this.noteStoredCode(key);
       this.codes.delete(key);
-      this.intake.joiner.forget(key);
+      this.incoming.joiner.forget(key);
       this.recount();
     }
   }
 
-  /** Undo. Gives the removed code, to be judged again. */
-  takeBackRemoved() {
+  /** Gives the removed code, to be judged again. */
+  undoRemove() {
     const code = this.removed;
     this.removed = null;
-    // A verdict would make it the parent. The next parent is judged against it.
+    // Judged now, it would become the parent. So it goes back as a child.
     if (code && this.needsParent) {
       this.put(code);
       return null;
@@ -319,14 +319,14 @@ export class Draft {
   }
 
   /**
-   * Hands `write` the `{ fields, removed, added }` that have changed, if any, and
-   * says whether it did. If the write fails, those changes are taken back.
+   * Hands `write` the `{ fields, removed, added }` that have changed, if any.
+   * If the write fails, those changes are undone.
    */
   async save(write) {
     const { fields, codes } = this.stored;
     const names = Object.keys(fields);
     if (names.length + codes.size === 0) {
-      return false;
+      return;
     }
     this.stored = { fields: {}, codes: new Map() };
     const keys = Array.from(codes.keys());
@@ -338,21 +338,41 @@ export class Draft {
         removed: keys.filter(key => !this.codes.has(key)),
         added: keys.flatMap(key => this.codes.get(key) ?? []),
       });
-      return true;
     } catch (error) {
       this.discard({ fields, codes });
       throw error;
     }
   }
 
-  /** Takes back the changes that are not stored. */
+  /** Undoes the changes that are not stored. Scans that were not added stay listed. */
   discard({ fields, codes } = this.stored) {
+    const { notAdded } = this.notes;
     this.setFields({ ...this.stored.fields, ...fields });
     const before = new Map([...this.codes, ...codes]);
     this.setStored(this.event, Array.from(before.values()).filter(Boolean));
+    if (notAdded) {
+      this.addNotes({ notAdded });
+    }
   }
 
-  /** Takes up the administrator's products, lists and holds as they now are. */
+  /** Follows a correction of the clock that storage has had. `correct` maps a time. */
+  correctTimes(correct) {
+    const corrected = code =>
+      code && { ...code, scannedAt: correct(code.scannedAt) };
+    const { createdAt, listedAt, eventTime, parent } = this.event;
+    this.setEvent({
+      ...this.event,
+      createdAt: correct(createdAt),
+      listedAt: correct(listedAt),
+      eventTime: eventTime && correct(eventTime),
+      parent: corrected(parent),
+    });
+    this.codes = byKey(Array.from(this.codes.values(), corrected));
+    this.removed = corrected(this.removed);
+    this.recount();
+  }
+
+  /** Follows the administrator's products, lists and holds as they now are. */
   follow(reference) {
     const { products, pickLists, holds = [] } = reference;
     this.reference = reference;
@@ -373,7 +393,7 @@ export class Draft {
     this.addNotes({ seenTerms: this.notes.terms });
   }
 
-  /** Fields that the operator has filled in. A list of their own choosing is no news. */
+  /** Fields that the operator has filled in. A list that they chose is not reported as changed. */
   fillIn(fields) {
     this.setFields(fields);
     if ('pickListId' in fields || 'pickLines' in fields) {

@@ -1,7 +1,7 @@
 export { heldGoods, holdIndex } from '../holds.js';
 export { Draft } from './draft.js';
 export { createFrameReader } from './frames.js';
-export { tickedScan } from './intake.js';
+export { codeFrom, tickedScan } from './incomingScans.js';
 export { JOIN_WINDOW_MS } from './joiner.js';
 export { textOf, withLabelFacts } from './labelFacts.js';
 export { nearMatchesAmong, swapYZ } from './nearMatch.js';

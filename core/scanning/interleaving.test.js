@@ -50,8 +50,8 @@ const forAny = (readsOf, check) =>
 
 /** Answers as an operator who can see the labels. */
 function answerTruly(labels, draft, now) {
-  while (draft.intake.question) {
-    const { reason, key, keys, scan } = draft.intake.question;
+  while (draft.incoming.question) {
+    const { reason, key, keys, scan } = draft.incoming.question;
     const own = labels.find(({ barcodes }) =>
       scan.texts.every(text => barcodes.includes(text)),
     )?.row.key;
@@ -69,19 +69,29 @@ const wrongCodes = (labels, draft) =>
     return !row || FACTS.some(fact => code[fact] && code[fact] !== row[fact]);
   });
 
-// Barcodes of two labels that are read back to back, and that agree, are exactly
-// what one label looks like. That is the only way left to go wrong unasked.
+const MISPRINTED = '00395212340000000228';
+
+// Barcodes of two labels that are read back to back, that agree, and that the last
+// row has no use for, are exactly what one label looks like. No reader can tell.
 test('of barcodes in any order, only an unbroken run is joined without a question', () => {
   forAny(
-    labels => shuffled(labels.flatMap(label => label.barcodes)),
+    labels =>
+      shuffled([MISPRINTED, ...labels.flatMap(label => label.barcodes)]),
     (labels, texts, draft) => {
       for (const text of texts) {
         give(draft, scanOf(text, { source: 'scanner' }));
-        if (draft.intake.question) {
+        if (draft.incoming.question) {
           break;
         }
       }
-      for (const { raw } of wrongCodes(labels, draft)) {
+      const wrong = wrongCodes(labels, draft);
+      for (const { raw, seq } of wrong) {
+        const last = Array.from(draft.codes.values())[seq - 2];
+        const lastLabel = labels.find(({ row }) => row.key === last?.key);
+        const lacked = (!wrong.includes(last) && lastLabel?.barcodes) || [];
+        expect(raw.split(' ').filter(text => lacked.includes(text))).toEqual(
+          [],
+        );
         const places = raw.split(' ').map(text => texts.indexOf(text));
         expect(Math.max(...places) - Math.min(...places)).toBe(
           places.length - 1,

@@ -13,7 +13,7 @@ export const JOIN_WINDOW_MS = 10000;
 /** As many as a question has room to offer. */
 const RECENT_LABELS = 3;
 
-const ruled = (scan, outcome, reason, facts) => ({
+const withVerdict = (scan, outcome, reason, facts) => ({
   ...scan,
   verdict: { outcome, reason, ...facts },
 });
@@ -26,17 +26,18 @@ export function lackOf({ gtin, serial }) {
   return gtin ? 'product' : 'details';
 }
 
-const notJoined = part => ruled(part, 'lapse', lackOf(part.reading));
+const notJoined = part => withVerdict(part, 'lapse', lackOf(part.reading));
 
-const ofAnotherLabel = scan => ruled(scan, 'skip', 'several_labels');
+const ofAnotherLabel = scan => withVerdict(scan, 'skip', 'several_labels');
 
 const whichLabel = (part, keys, order) =>
-  ruled(part, 'confirm', 'label', { keys, order });
+  withVerdict(part, 'confirm', 'label', { keys, order });
 
 /**
  * Joins the barcodes of a label that are read one after another. Its methods
  * give the scans to act on. One that has a `verdict` is not judged further, and
- * one that `completes` adds to a label that was read before.
+ * one that `completes` adds to a label that was read before. A part is a scan
+ * with no key.
  *
  * A draft's `labelOrder` is 'keyFirst' or 'keyLast' once the operator has said
  * whether they scan the SSCC or serial before the other barcodes or after them.
@@ -44,10 +45,15 @@ const whichLabel = (part, keys, order) =>
 export class Joiner {
   constructor(draft) {
     this.draft = draft;
-    /** The scan that waits for its key. */
+    /**
+     * The part that waits for its key. It `isRepeat` if the last label says the
+     * same, and `mustAsk` if no order can tell whose it is.
+     */
     this.waiting = undefined;
-    /** The last scans that had one, newest first, accepted or not. */
+    /** The last scans that had a key, newest first, accepted or not. */
     this.recent = [];
+    /** Whether a scan that could not be used has come since the last of those. */
+    this.isInterrupted = false;
   }
 
   add(scan) {
@@ -73,13 +79,28 @@ export class Joiner {
       : [notJoined(waiting)];
   }
 
-  /** The answer to `whichLabel`: a key, 'next', or false for neither. */
-  assign(part, choice, now) {
+  /** A scan that could not be used may be the key of the parts around it. */
+  interrupt() {
+    this.waiting &&= { ...this.waiting, mustAsk: true };
+    this.isInterrupted = true;
+  }
+
+  /**
+   * The answer to `whichLabel`: a key, 'next', or false for neither. `follows`
+   * is the part that was waiting when this one came.
+   */
+  assign({ follows, ...part }, choice, now) {
     const answered = { ...part, seenAt: now };
-    if (choice === 'next') {
-      return this.wait(answered, { isRepeat: false, mustAsk: false });
+    if (choice !== 'next') {
+      const result = choice ? this.complete(choice, answered) : notJoined(part);
+      return follows ? [notJoined(follows), result] : [result];
     }
-    return [choice ? this.complete(choice, answered) : notJoined(part)];
+    this.draft.keepLabelOrder(follows?.reading.serial ? 'keyFirst' : 'keyLast');
+    const whole = follows ? joined(follows, answered) : answered;
+    const mustAsk = Boolean(follows?.mustAsk);
+    return whole.reading.key
+      ? [this.presentJoined(whole, mustAsk)]
+      : this.wait(whole, { isRepeat: false, mustAsk });
   }
 
   forget(key) {
@@ -87,7 +108,7 @@ export class Joiner {
   }
 
   /** All that has been read of a label, from its row if it has one. */
-  labelOf(key) {
+  readSoFar(key) {
     const code = this.draft.codeOf(key);
     return code
       ? {
@@ -101,11 +122,12 @@ export class Joiner {
   remember(scan) {
     this.forget(scan.reading.key);
     this.recent = [scan, ...this.recent].slice(0, RECENT_LABELS);
+    this.isInterrupted = false;
     return scan;
   }
 
   complete(key, scan) {
-    const whole = joined(this.labelOf(key), scan);
+    const whole = joined(this.readSoFar(key), scan);
     return this.remember({ ...whole, completes: true });
   }
 
@@ -114,7 +136,7 @@ export class Joiner {
     return this.recent
       .filter(scan => seenAt - scan.seenAt <= JOIN_WINDOW_MS)
       .map(scan => scan.reading.key)
-      .filter(key => addsTo(this.labelOf(key).reading, reading));
+      .filter(key => addsTo(this.readSoFar(key).reading, reading));
   }
 
   addUnit(scan) {
@@ -148,15 +170,23 @@ export class Joiner {
   /** A label that comes back with a barcode that its row lacked is no duplicate. */
   present(scan) {
     const { key } = scan.reading;
-    const earlier = scan.texts.length > 1 && this.labelOf(key);
+    const earlier = scan.texts.length > 1 && this.readSoFar(key);
     return earlier && addsTo(earlier.reading, scan.reading)
       ? this.complete(key, scan)
       : this.remember(scan);
   }
 
+  /** A GTIN and a serial that were read apart. */
+  presentJoined(whole, mustAsk) {
+    const { key } = whole.reading;
+    return mustAsk
+      ? withVerdict(this.remember(whole), 'confirm', 'join', { key })
+      : this.present(whole);
+  }
+
   addToHeldLabel(scan) {
     const { key } = scan.reading;
-    const earlier = this.labelOf(key);
+    const earlier = this.readSoFar(key);
     if (earlier && addsTo(earlier.reading, scan.reading)) {
       return [this.complete(key, scan)];
     }
@@ -167,24 +197,24 @@ export class Joiner {
 
   addPart(part) {
     const { waiting } = this;
-    const whole =
-      waiting && fit(waiting.reading, part.reading) && joined(waiting, part);
-    if (whole?.reading?.key) {
-      this.waiting = undefined;
-      const { key } = whole.reading;
-      return [
-        waiting.mustAsk
-          ? ruled(this.remember(whole), 'confirm', 'join', { key })
-          : this.present(whole),
-      ];
-    }
-
     const order = this.draft.labelOrder;
     const keys = this.lacking(part);
     const [last] = this.recent;
-    const continues = whole && !waiting.isRepeat;
-    if (keys.length > 0 && order !== 'keyLast' && !continues) {
-      const isClear = keys.length === 1 && keys[0] === last.reading.key;
+    const fitsLast = keys.length > 0 && keys[0] === last.reading.key;
+    const whole =
+      waiting && fit(waiting.reading, part.reading) && joined(waiting, part);
+    const continues = whole && (whole.reading.key || !waiting.isRepeat);
+
+    if (continues && fitsLast && !order) {
+      this.waiting = undefined;
+      return [whichLabel({ ...part, follows: waiting }, keys)];
+    }
+    if (continues && whole.reading.key) {
+      this.waiting = undefined;
+      return [this.presentJoined(whole, waiting.mustAsk)];
+    }
+    if (!continues && keys.length > 0 && order !== 'keyLast') {
+      const isClear = fitsLast && keys.length === 1 && !this.isInterrupted;
       return [
         ...this.stopWaiting(),
         order && isClear
@@ -193,7 +223,7 @@ export class Joiner {
       ];
     }
 
-    const lastLabel = last && this.labelOf(last.reading.key).reading;
+    const lastLabel = last && this.readSoFar(last.reading.key).reading;
     const isRepeat =
       Boolean(last) &&
       part.seenAt - last.seenAt <= JOIN_WINDOW_MS &&
@@ -212,6 +242,6 @@ export class Joiner {
 
   wait(part, marks) {
     this.waiting = { ...part, ...marks };
-    return [ruled(part, 'hint', lackOf(part.reading))];
+    return [withVerdict(part, 'hint', lackOf(part.reading))];
   }
 }

@@ -13,8 +13,9 @@ import {
 
 const [P, Q, R] = [1, 2, 3].map(sscc);
 const CONTENT = `02${TEA}3748`;
+const MISPRINTED = '00395212340000000228';
 const lotsIn = draft => draft.rows.map(row => row.lot).reverse();
-const listedIn = draft => draft.intake.notAdded.map(({ text }) => text);
+const listedIn = draft => draft.incoming.notAdded.map(({ text }) => text);
 
 describe.each(['camera', 'scanner'])('from the %s', source => {
   /** The one row that these barcodes make, with yes for any question. */
@@ -57,7 +58,7 @@ describe.each(['camera', 'scanner'])('from the %s', source => {
 test('a barcode with no key waits for 10 s, and is then listed as not added', () => {
   const draft = draftOf('receipt');
   expect(results(draft, '10L1')).toEqual(['details']);
-  expect(draft.intake.waiting.reading.lot).toBe('L1');
+  expect(draft.incoming.waiting.reading.lot).toBe('L1');
   scan(draft, P, { seenAt: 10000 });
   scan(draft, '10L2', { seenAt: 30000 });
   scan(draft, Q, { seenAt: 40001 });
@@ -99,6 +100,33 @@ describe('details that could complete the last row', () => {
     results(draft, Q, R);
     expect(scan(draft, '10L2').keys).toEqual([R, Q]);
   });
+
+  test('are asked about again after a barcode that could not be read', () => {
+    const draft = asked();
+    answer(draft, P);
+    expect(results(draft, Q, MISPRINTED, '10L2').pop()).toBe('label');
+    expect(lotsIn(draft)).toEqual(['L1', null]);
+  });
+
+  test('are asked about although they also fit a barcode that waits', () => {
+    const draft = draftOf('receipt');
+    expect(results(draft, item('A'), CONTENT, '10L1').pop()).toBe('label');
+    answer(draft, 'next');
+    expect(scan(draft, P)).toMatchObject({ contentCount: 48, lot: 'L1' });
+  });
+
+  test('follow their key from then on, if they were a waiting serial’s', () => {
+    const draft = draftOf('receipt');
+    expect(results(draft, P, '21A', `01${TEA}10L1`).pop()).toBe('label');
+    expect(answer(draft, 'next')).toMatchObject({ key: item('A'), lot: 'L1' });
+    expect(draft.labelOrder).toBe('keyFirst');
+  });
+});
+
+test('the details of a misprinted label do not join the next one unasked', () => {
+  const draft = draftOf('receipt');
+  expect(results(draft, '10L1', MISPRINTED, P).pop()).toBe('label');
+  expect(lotsIn(draft)).toEqual([null]);
 });
 
 test('boxes with two barcodes follow one another with no question', () => {
@@ -184,7 +212,10 @@ describe('in a camera frame', () => {
     show(0, P);
     expect(show(100, '10L1')).toEqual(['label']);
     show(200, P, '10L1');
-    expect([draft.intake.question, rowIn(draft, P).lot]).toEqual([null, 'L1']);
+    expect([draft.incoming.question, rowIn(draft, P).lot]).toEqual([
+      null,
+      'L1',
+    ]);
   });
 
   test('boxes that also show their retail barcode are rows and nothing else', () => {

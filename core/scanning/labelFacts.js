@@ -1,8 +1,8 @@
 import { isSscc, MAX_SCAN_LENGTH, readScan, sgtinKey } from '../gs1/index.js';
 
 // What one barcode says, and how it combines with another of the same label.
-// A scan is `{ reading, texts, source, time, seenAt }`: `time` dates its row,
-// and `seenAt` is by a clock that never jumps.
+// A scan is `{ reading, texts, source, seenAt }`, with `seenAt` by a clock that
+// never jumps.
 
 const FACTS = [
   'key',
@@ -81,7 +81,6 @@ export const joined = (earlier, later) => ({
   reading: merged(earlier.reading, later.reading),
   texts: Array.from(new Set([...earlier.texts, ...later.texts])),
   source: earlier.source === 'typed' ? 'typed' : later.source,
-  time: later.time,
   seenAt: later.seenAt,
 });
 

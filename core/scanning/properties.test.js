@@ -61,7 +61,7 @@ const holdsNothing = ({ stock }, key) =>
 test('a verdict changes nothing, so neither does a refusal', () => {
   afterAnyShift(({ labels }, draft) => {
     const before = shown(draft);
-    labels.forEach(label => verdictOn(scanOf(label), draft));
+    labels.forEach(label => verdictOn(scanOf(label), NOW, draft));
     expect(shown(draft)).toEqual(before);
   });
 });

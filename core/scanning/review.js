@@ -58,6 +58,7 @@ export function confirmedFields(draft) {
     docNumber: event.docNumber.trim(),
     orderNumber: event.orderNumber?.trim() || null,
     reason: event.reason?.trim() || null,
+    draftState: null,
     totals: { ...draft.tally.levels },
     ...(picking && { pickLines: picking.lines }),
   };

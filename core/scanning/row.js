@@ -41,7 +41,7 @@ function holdOn(code, { view, holds }, destGln) {
 /** The hold that forbids this shipment. The goods of an edited event have gone already. */
 export function holdAgainst(code, draft) {
   const { op, counterpartGln, eventTime } = draft.event;
-  return OPERATIONS[op].counterpart === 'destGln' && !eventTime
+  return OPERATIONS[op].ships && !eventTime
     ? holdOn(code, draft, counterpartGln)
     : undefined;
 }

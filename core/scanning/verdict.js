@@ -17,7 +17,16 @@ import { holdAgainst, isRefusedAsDestroyed, movedSince, rowOf } from './row.js';
  * confirm  it needs the operator's answer to a question
  * refuse   nothing is added
  */
-const OUTCOMES = 'ignore lapse hint accept warn skip confirm refuse'.split(' ');
+const OUTCOMES = [
+  'ignore',
+  'lapse',
+  'hint',
+  'accept',
+  'warn',
+  'skip',
+  'confirm',
+  'refuse',
+];
 
 /** The last of the most serious. */
 export const mostSerious = verdicts =>
@@ -178,8 +187,8 @@ function objectionTo(code, scan, draft) {
  * The verdict on a scan that has a key. It changes nothing. The scan is
  * `confirmed` once the operator has said that it is the parent.
  */
-export function verdictOn(scan, draft) {
-  const { reading, time, completes } = scan;
+export function verdictOn(scan, time, draft) {
+  const { reading, completes } = scan;
   const { key } = reading;
   const code = { key, scannedAt: time, ...keptFacts(reading) };
   const hasRow = completes && draft.codeOf(key);

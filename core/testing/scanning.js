@@ -50,23 +50,25 @@ export function scanOf(text, { source = 'camera', ...rest } = {}) {
     reading: withLabelFacts(readScan(text, { source, today }), today),
     texts: [text],
     source,
-    time: NOW,
     seenAt: 0,
     ...rest,
   };
 }
 
-const judged = ({ intake }, scans) => scans.map(each => intake.judge(each));
+const judged = ({ incoming }, scans, time = NOW) =>
+  scans.map(each => incoming.judge(each, time));
 
 /** Gives a scan to a draft as the app does, and returns all the verdicts. */
-export const give = (draft, one) => judged(draft, draft.intake.join(one));
+export const give = (draft, one) =>
+  judged(draft, draft.incoming.join(one), one.time);
 
 /** The verdict on a label, which is added to the draft if it passes. */
 export const scan = (draft, text, options) =>
   give(draft, scanOf(text, options)).pop();
 
 export const answer = (draft, choice, now = 0) =>
-  judged(draft, draft.intake.answer(choice, now)).pop();
+  draft.incoming.question &&
+  judged(draft, draft.incoming.answer(choice, now)).pop();
 
 export const rowIn = (draft, key) =>
   [draft.parentRow, ...draft.rows].find(row => row?.key === key);

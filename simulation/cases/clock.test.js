@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { DAY_MS } from '../../core/index.js';
 import { begin, perform, scan } from '../support/operator.js';
 import { seededRandom } from '../support/seededRandom.js';
@@ -189,6 +190,74 @@ for (const jump of [-DAY_MS, DAY_MS]) {
     );
   });
 }
+
+/** Calls `task` once corrected times are stored, before the app has heard so. */
+function onCorrection(phone, task) {
+  const [db] = phone.databases.values();
+  const { batch } = db;
+  return new Promise(resolve => {
+    db.batch = async list => {
+      await batch(list);
+      if (list.some(([sql]) => sql.startsWith('UPDATE codes SET scannedAt'))) {
+        db.batch = batch;
+        resolve(task());
+        await letOthersRun();
+      }
+    };
+  });
+}
+
+for (const jump of [-DAY_MS, DAY_MS]) {
+  async function draftAfterJump(t, op) {
+    const { phone, sleep, start } = await offlinePhone(t);
+    await begin(phone, op);
+    sleep(MINUTE_MS, () => (phone.skew = jump));
+    await scan(phone, A);
+    const confirm = async () =>
+      secondsAfter(start, phone, await phone.draft.confirm());
+    return { phone, confirm };
+  }
+
+  test(`a scan that waits for an answer is corrected for a jump of ${jump} ms`, async t => {
+    const { phone, confirm } = await draftAfterJump(t, 'aggregation');
+    await syncAll(phone);
+    await phone.draft.answer(true);
+    await scan(phone, B);
+    assert.deepEqual(await confirm(), [60, 60, 60]);
+  });
+
+  test(`a scan that Undo brings back is corrected for a jump of ${jump} ms`, async t => {
+    const { phone, confirm } = await draftAfterJump(t, 'receipt');
+    await phone.draft.remove(A);
+    await syncAll(phone);
+    await phone.draft.undoRemove();
+    assert.deepEqual(await confirm(), [60, 60]);
+  });
+
+  test(`a scan and Confirm during the correction of ${jump} ms get their true times`, async t => {
+    const { phone, confirm } = await draftAfterJump(t, 'receipt');
+    const times = onCorrection(phone, () => {
+      scan(phone, B);
+      return confirm();
+    });
+    await syncAll(phone);
+    assert.deepEqual(await times, [60, 60, 60]);
+  });
+}
+
+test('a kill during a correction leaves no stock dated tomorrow', async t => {
+  const { phone, sleep, wait } = await offlinePhone(t);
+  sleep(MINUTE_MS, () => (phone.skew = DAY_MS));
+  await perform(phone, 'receipt', [A]);
+  const killed = onCorrection(phone, phone.kill);
+  phone.setOnline(true);
+  await killed;
+  phone.online = false;
+  await phone.restart();
+  wait();
+  await perform(phone, 'shipment', [A]);
+  assert.deepEqual(await statesOf(phone, A), ['shipped']);
+});
 
 for (const restarts of [false, true]) {
   test(`after a reset to 1970 ${restarts ? 'across a restart' : 'in use'}, a label expires in 2030 and its event syncs`, async t => {

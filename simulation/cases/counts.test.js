@@ -12,6 +12,7 @@ import {
   C,
   COLLEAGUE,
   D,
+  OTHER_BOX,
   phonesAt,
   syncAll,
   WAREHOUSE,
@@ -65,6 +66,26 @@ test('goods that come or go during a count are neither missing nor extra', async
     extra: [STRAY],
     eventCount: 2,
   });
+});
+
+test('goods that are repacked during a count, here or by a colleague, can still be missing', async t => {
+  const phones = await phonesAt(t, WAREHOUSE, COLLEAGUE);
+  const [phone, other] = phones;
+  await perform(phone, 'receipt', [A, B, C]);
+  const { id } = await perform(phone, 'inventory', [A]);
+  await syncAll(phone, other);
+  phones.wait();
+  await perform(other, 'receipt', [D]);
+  await syncAll(other, phone);
+  await perform(other, 'aggregation', [BOX, B, D]);
+  await syncAll(other, phone);
+  phone.setOnline(false);
+  await perform(phone, 'aggregation', [OTHER_BOX, C]);
+  await begin(phone, 'inventory');
+  await phone.draft.update({ countId: id });
+  assert.deepEqual((await reportAfter(phone)).missing, [B, C]);
+  await syncAll(phone);
+  assert.deepEqual((await reportAfter(phone)).missing, [B, C]);
 });
 
 test('a count of one product takes in its alternate GTINs, and nothing else', async t => {

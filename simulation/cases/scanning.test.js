@@ -110,3 +110,50 @@ test('a 33rd level of nesting is refused', async t => {
   await scan(phone, sscc(33));
   assert.equal((await scan(phone, sscc(32))).reason, 'too_deep');
 });
+
+test('scans that were not added stay listed when the draft is left or the app is killed', async t => {
+  const [phone] = await phonesAt(t, WAREHOUSE);
+  const listed = () => phone.draft.notAdded.map(({ text }) => text);
+  await begin(phone, 'receipt');
+  const { id } = phone.draft.event;
+  await scan(phone, item('A'));
+  await scan(phone, 'hello');
+  await phone.restart();
+  await phone.draft.open(id);
+  assert.deepEqual(listed(), ['hello']);
+
+  assert.equal((await scan(phone, '21B')).outcome, 'hint');
+  await phone.draft.close();
+  await phone.draft.open(id);
+  assert.deepEqual(listed(), ['21B', 'hello']);
+});
+
+test('on a full disk every lost scan is listed, and a refusal keeps its own reason', async t => {
+  const [phone] = await phonesAt(t, WAREHOUSE);
+  await begin(phone, 'receipt');
+  const [db] = phone.databases.values();
+  db.batch = () => Promise.reject(new Error('database or disk is full'));
+  for (const text of [item('A'), item('B'), 'hello']) {
+    await scan(phone, text);
+  }
+  assert.deepEqual(
+    phone.draft.notAdded.map(({ reason }) => reason),
+    ['not_gs1', 'not_stored', 'not_stored'],
+  );
+});
+
+test('an answer given twice does not answer the next question too', async t => {
+  const [phone] = await phonesAt(t, WAREHOUSE);
+  const box = item('BOX');
+  await begin(phone, 'aggregation');
+  await scan(phone, box);
+  await phone.draft.answer(true);
+  await scan(phone, item('A'));
+  await phone.draft.confirm();
+  await perform(phone, 'shipment', [box]);
+
+  await begin(phone, 'aggregation');
+  await scan(phone, box);
+  await Promise.all([phone.draft.answer(true), phone.draft.answer(true)]);
+  assert.equal(phone.draft.prompt?.reason, 'contents');
+});

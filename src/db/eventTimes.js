@@ -1,3 +1,5 @@
+import { updateEvent } from './events.js';
+
 const shifted = column =>
   `${column} = ${column} + CASE WHEN ${column} > ?2 THEN ?3 ELSE 0 END`;
 
@@ -6,21 +8,18 @@ const SHIFT = [
   `UPDATE codes SET ${shifted('scannedAt')} WHERE eventId = ?1`,
 ];
 
-/** Statements that, for each shift, add `by` to an event's times after `since`. */
+/** Each shift adds its `by` to the times after its `since`. */
+export const shiftedTime = (time, shifts) =>
+  shifts.reduce((at, { since, by }) => (at > since ? at + by : at), time);
+
+/** Statements that do the same to all of an event's times. */
 export function shiftTimes({ id, parent }, shifts) {
   const statements = shifts.flatMap(({ since, by }) =>
     SHIFT.map(sql => [sql, [id, since, by]]),
   );
   if (parent) {
-    const scannedAt = shifts.reduce(
-      (time, { since, by }) => (time > since ? time + by : time),
-      parent.scannedAt,
-    );
-    // A draft may have been given another parent meanwhile.
-    statements.push([
-      'UPDATE events SET parent = ? WHERE id = ? AND parent = ?',
-      [JSON.stringify({ ...parent, scannedAt }), id, JSON.stringify(parent)],
-    ]);
+    const scannedAt = shiftedTime(parent.scannedAt, shifts);
+    statements.push(updateEvent(id, { parent: { ...parent, scannedAt } }));
   }
   return statements;
 }

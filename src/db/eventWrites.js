@@ -66,7 +66,7 @@ export function eventWrites({
     /** Makes a draft pending, with `edits` to its fields, in one transaction. */
     confirm: (event, codes, time, edits, draftView) =>
       inOrder(async () => {
-        // The clock may have been corrected while this call waited.
+        // Confirm comes after every stored scan, whatever the clock has done.
         const eventTime = Math.max(time, (await events.latestTime()) + 1);
         const { fields, view, changes } = await takeSteps(
           { ...event, ...edits },

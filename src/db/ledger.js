@@ -76,7 +76,7 @@ export async function openLedger(parts) {
   /** Makes stock follow the local events as they are stored now. */
   async function applyAgain(statements, options) {
     const { changes } = await applyLocal(await events.notIncluded(), options);
-    await commit(changes, statements);
+    await commit(changes, statements, { stockIsStale: false });
   }
 
   if (meta.siteGln !== siteGln) {
@@ -91,8 +91,8 @@ export async function openLedger(parts) {
         pull: null,
       },
     );
-  } else if ((await events.count('failed')) > 0) {
-    // The app may have been killed during an edit.
+  } else if (meta.stockIsStale || (await events.count('failed')) > 0) {
+    // The app may have been killed during a correction of times, or an edit.
     await applyAgain();
   }
 
@@ -126,7 +126,7 @@ export async function openLedger(parts) {
         return (await applyLocal(others)).view.load(keys, source);
       }),
 
-    /** Shows the effect of the codes that failed events hold now. */
+    /** Shows the effect of the codes and times that local events have now. */
     followEdits: () => inOrder(() => applyAgain()),
 
     /** Stores `fields` of a failed event together with the effect of its edits. */
@@ -140,24 +140,28 @@ export async function openLedger(parts) {
     storeAnswer: (event, { fields, eventTime, destroyed }) =>
       inOrder(async () => {
         const by = eventTime - event.eventTime;
-        await write([
-          updateEvent(event.id, fields),
-          ...(by === 0
-            ? []
-            : shiftTimes(event, [{ since: Number.MIN_SAFE_INTEGER, by }])),
-        ]);
-        if (by !== 0 || destroyed.length > 0) {
-          await applyAgain([], { destroyed });
+        const answer = updateEvent(event.id, fields);
+        if (by === 0 && destroyed.length === 0) {
+          await write([answer]);
+          return;
         }
+        const shift = { since: Number.MIN_SAFE_INTEGER, by };
+        await write([answer, ...shiftTimes(event, [shift])], {
+          stockIsStale: true,
+        });
+        await applyAgain([], { destroyed });
       }),
 
-    /** Moves the times of drafts and unsent events, and stores the clock's `values`. */
+    /**
+     * Moves the times of drafts and unsent events, and stores the clock's
+     * `values`. Stock shows the new times after `followEdits`.
+     */
     correctTimes: (shifts, values) =>
       inOrder(async () => {
         const unsent = shifts.length > 0 ? await events.unsent() : [];
         await write(
           unsent.flatMap(event => shiftTimes(event, shifts)),
-          values,
+          { ...values, ...(unsent.length > 0 && { stockIsStale: true }) },
         );
       }),
   };

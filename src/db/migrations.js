@@ -139,10 +139,14 @@ const MIGRATIONS = [
       'contentCount INTEGER',
       'ticked INTEGER NOT NULL DEFAULT 0',
     ]),
-    // Their "It is empty" was dated after the scan of its container.
+    // Older events keep taking effect at Confirm. By scan time, their "It is empty"
+    // would come after the move of its container, and not before.
     `UPDATE events SET movesAtConfirm = 'true'`,
     ...MEND_1970,
-    ...addColumns('stock', NEW_ENTRY_COLUMNS),
+    // A clock that has been set by the server is not in doubt.
+    `INSERT INTO meta (name, value) SELECT 'clockGaps', '[]' FROM meta WHERE name = 'lastSyncAt'`,
+    // "inStockSince" is set on a code that has moved without leaving the site's stock.
+    ...addColumns('stock', [...NEW_ENTRY_COLUMNS, 'inStockSince INTEGER']),
     `CREATE INDEX stockByDelivery ON stock (deliveryId, parentKey)
       WHERE deliveryId IS NOT NULL`,
     // Rows that local events changed are few, and leaving them out keeps Confirm quick.

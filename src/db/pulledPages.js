@@ -62,9 +62,10 @@ const MERGE = [
     ) changes GROUP BY state, gtin`,
   `DELETE FROM stock WHERE key IN
     (SELECT key FROM pulledStock p WHERE ${IN_RANGE} AND state = '${REMOVED}')`,
-  `INSERT OR REPLACE INTO stock (${ENTRY_COLUMNS.join()})
-    SELECT ${ENTRY_COLUMNS.join()} FROM pulledStock p
-    WHERE ${IN_RANGE} AND state <> '${REMOVED}'`,
+  `INSERT OR REPLACE INTO stock (${ENTRY_COLUMNS.join()}, inStockSince)
+    SELECT ${ENTRY_COLUMNS.join()}, (SELECT coalesce(s.inStockSince, s.updatedAt) FROM stock s
+      WHERE s.key = p.key AND +s.state = 'inStock' AND p.state = 'inStock')
+    FROM pulledStock p WHERE ${IN_RANGE} AND state <> '${REMOVED}'`,
 ];
 
 /**

@@ -86,7 +86,8 @@ export function stockQueries(db, siteGln) {
     unscanned: (eventId, time) =>
       db.query(
         `SELECT key, parentKey FROM stock s WHERE state = 'inStock' AND NOT EXISTS
-          (SELECT 1 FROM codes c WHERE c.eventId = ? AND c.key = s.key) AND updatedAt < ?`,
+          (SELECT 1 FROM codes c WHERE c.eventId = ?1 AND c.key = s.key)
+          AND (updatedAt < ?2 OR inStockSince < ?2)`,
         [eventId, time],
       ),
 

@@ -94,6 +94,11 @@ function createTotals() {
   };
 }
 
+const inStockSince = (from, to) =>
+  from?.state === 'inStock' && to.state === 'inStock'
+    ? (from.inStockSince ?? from.updatedAt)
+    : null;
+
 /** Statements for changes `{ key, from, to, pulled }`; no `to` drops the entry. */
 export function writeStock(changes, siteGln) {
   const rows = [];
@@ -106,7 +111,7 @@ export function writeStock(changes, siteGln) {
     if (to) {
       const values = valuesOf(to, siteGln);
       totals.add(values, 1);
-      values.push(pulled);
+      values.push(pulled, inStockSince(from, to));
       rows.push(values);
     } else {
       dropped.push(key);
@@ -114,7 +119,11 @@ export function writeStock(changes, siteGln) {
   }
   // In key order, each statement touches few pages.
   rows.sort((a, b) => (a[0] < b[0] ? -1 : 1));
-  return replaceRows('stock', [...ENTRY_COLUMNS, 'pulled'], rows).concat(
+  return replaceRows(
+    'stock',
+    [...ENTRY_COLUMNS, 'pulled', 'inStockSince'],
+    rows,
+  ).concat(
     statementsIn('DELETE FROM stock WHERE key', dropped),
     totals.statements(),
   );

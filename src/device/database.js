@@ -63,7 +63,7 @@ async function connect(name) {
  */
 export async function setDamagedAside() {
   // It is still open if the damage showed only in a later query.
-  await latest.database?.close().catch(() => {});
+  await latest.database?.close();
   await setAside(latest.name);
 }
 
@@ -74,8 +74,8 @@ export async function openDatabase(name) {
   const inOrder = createInOrder();
 
   // The library never answers a call on a closed connection and refuses to
-  // close a busy one, so calls take turns here, each on an open connection.
-  const inTurn = work =>
+  // close a busy one, so calls run one at a time, each on an open connection.
+  const whenConnected = work =>
     inOrder(async () => {
       if (isClosed) {
         throw new Error(`The database ${name} is closed`);
@@ -91,26 +91,29 @@ export async function openDatabase(name) {
   }
 
   const database = {
-    query: (sql, params) => inTurn(() => select(connection, sql, params)),
+    query: (sql, params) =>
+      whenConnected(() => select(connection, sql, params)),
 
     // Not transaction(), which can commit early and still report success.
     batch: statements =>
-      inTurn(() =>
+      whenConnected(() =>
         settle((done, fail) => connection.sqlBatch(statements, done, fail)),
       ),
 
     // The library has no backup call. Closing folds the write-ahead log into
     // the file, and the next call reopens it.
     snapshot: () =>
-      inTurn(async () => {
+      whenConnected(async () => {
         await disconnect();
         return copyOut(name);
       }),
 
     close: () =>
-      inTurn(() => {
+      inOrder(async () => {
         isClosed = true;
-        return disconnect();
+        if (connection) {
+          await disconnect();
+        }
       }),
   };
   latest = { name, database };

@@ -166,6 +166,8 @@ test.each([
     };
     await expect(read()).rejects.toMatchObject({ code: 'database_damaged' });
     await setDamagedAside();
+    // As the app does when it starts again.
+    await database.close();
     await expect(read()).rejects.toThrow('no such table');
 
     const snapshot = await database.snapshot();

@@ -1,3 +1,5 @@
+import { readScan } from '../../core/index.js';
+
 // Scanners send a key every 1 to 30 ms; quick typists stay well above this.
 const HUMAN_GAP_MS = 60;
 
@@ -13,8 +15,8 @@ const SHORTEST_SCAN = 4;
 // look like a field that had kept its text.
 const CLEAR_ABOVE = 256;
 
-// The silence that ends a scan. From a scanner that ended its last scan with a
-// key, a silence is more likely a stall of its radio, so it gets longer.
+// The silence that ends a scan. Unless the last scan ended that way too, a
+// silence is more likely a stall of the scanner's radio, so it gets longer.
 const PAUSE_MS = 300;
 const STALL_MS = 800;
 
@@ -24,6 +26,14 @@ const TICK_MS = 50;
 // Some scanners, such as Zebra's DataWedge, send these as text and not as keys.
 const END = /[\r\n\t]/;
 
+const namesUnit = text => Boolean(readScan(text, { source: 'scanner' }).key);
+
+/** Most gaps are short, or else their mean is: a busy phone hands keys over in bursts. */
+const isQuick = (length, { slowKeys, firstAt, lastAt }) =>
+  length >= SHORTEST_SCAN &&
+  (slowKeys < length * HUMAN_SHARE ||
+    lastAt - firstAt < (length - 1) * HUMAN_GAP_MS);
+
 /**
  * Splits the growing text of one field into scans, and judges their speed.
  * `onRead` gets `{ text, source }`, and whether the text came key by key.
@@ -32,7 +42,7 @@ export function trackKeystrokes({ onRead, clearField }) {
   let consumed = '';
   let isClearing = false;
   let unread = '';
-  let patience = PAUSE_MS;
+  let silenceLimit = STALL_MS;
   let timer;
   /** The keys since the last silence. */
   let run;
@@ -48,19 +58,25 @@ export function trackKeystrokes({ onRead, clearField }) {
     startRun();
   }
 
-  /** Stray keys from before a scan are left out of it. */
   function pendingRead() {
     const text = unread.slice(run.start);
-    return text.length >= SHORTEST_SCAN &&
-      run.slowKeys < text.length * HUMAN_SHARE
-      ? { text, source: 'scanner' }
-      : { text: unread, source: 'typed' };
+    if (!isQuick(text.length, run)) {
+      return { text: unread, source: 'typed' };
+    }
+    // Keys from before the silence are stray, unless a check digit shows that a
+    // scanner stalled after its first few.
+    const hasStalled =
+      run.start > 0 &&
+      run.start < SHORTEST_SCAN &&
+      namesUnit(unread) &&
+      !namesUnit(text);
+    return { text: hasStalled ? unread : text, source: 'scanner' };
   }
 
-  function end(nextPatience) {
+  function end(nextSilenceLimit) {
     const read = pendingRead();
     const isKeyByKey = run.changes >= SHORTEST_SCAN;
-    patience = nextPatience;
+    silenceLimit = nextSilenceLimit;
     reset(consumed + unread);
     if (clearField && consumed.length > CLEAR_ABOVE) {
       isClearing = true;
@@ -75,7 +91,7 @@ export function trackKeystrokes({ onRead, clearField }) {
     clearInterval(timer);
     timer = setInterval(() => {
       silence += TICK_MS;
-      if (silence < patience) {
+      if (silence < silenceLimit) {
         return;
       }
       if (pendingRead().source === 'scanner') {
@@ -104,6 +120,7 @@ export function trackKeystrokes({ onRead, clearField }) {
     unread = text;
     run.start = Math.min(run.start, text.length);
     run.changes += 1;
+    run.firstAt = text === '' ? undefined : (run.firstAt ?? at);
     run.lastAt = text === '' ? undefined : at;
   }
 

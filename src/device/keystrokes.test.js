@@ -103,6 +103,28 @@ test('a stall neither ends a scan nor makes it typing, from a scanner that sends
   expect(field.enter()).toEqual({ text: LABEL, source: 'scanner' });
 });
 
+test('a stall does not cut short the first scan, whose ending is not known yet', () => {
+  const field = openField();
+  field.type(LABEL.slice(0, -1), 5);
+  field.type(LABEL.at(-1), 600);
+  field.enter();
+  expect(field.reads).toEqual([{ text: LABEL, source: 'scanner' }]);
+});
+
+test('a scanner that wakes slowly keeps its first key, without which a unit reads as a lot', () => {
+  const field = openField();
+  field.type(LABEL[0], 5);
+  jest.advanceTimersByTime(2000);
+  field.type(LABEL.slice(1), 5);
+  expect(field.enter()).toEqual({ text: LABEL, source: 'scanner' });
+});
+
+test('a busy phone that hands over two keys in each slow frame does not make a scan typing', () => {
+  const field = openField();
+  [...LABEL].forEach((key, at) => field.type(key, at % 2 ? 0 : 100));
+  expect(field.enter().source).toBe('scanner');
+});
+
 test('a pause does not end typing', () => {
   const field = openField();
   field.type(LABEL, 200);

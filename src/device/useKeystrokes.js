@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { trackKeystrokes } from './keystrokes.js';
+import { keyTimeOf } from './keyTime';
 
 /** A `trackKeystrokes` for the life of a field, and the TextInput props that feed it. */
 export default function useKeystrokes(onRead, clearField) {
@@ -21,7 +22,7 @@ export default function useKeystrokes(onRead, clearField) {
       // Android's ScannerKeys.kt finds the field by this name.
       nativeID: 'takes-scans',
       onChange: event =>
-        keystrokes.change(event.nativeEvent.text, event.timeStamp),
+        keystrokes.change(event.nativeEvent.text, keyTimeOf(event)),
       // In a browser. On phones the native projects turn Tab into text.
       onKeyPress(event) {
         if (event.nativeEvent.key === 'Tab' && keystrokes.submit()) {

@@ -1,4 +1,5 @@
 import { createInOrder, DAY_MS } from '../../core/index.js';
+import { shiftedTime } from '../db/eventTimes.js';
 import { BEFORE_FIRST_CONTACT, shiftsFor, TOLERANCE_MS } from './clockGaps.js';
 
 // Leaves room for what is dated just before a scan.
@@ -25,15 +26,17 @@ const errorWithin = (serverTime, askedAt, answeredAt) =>
  * the phone sleeps. So time gained in the background or between runs is taken on
  * trust, and the next contact corrects what was dated since.
  */
-export async function openClock({ device, events, ledger, log, onCorrected }) {
+export async function openClock({ device, events, ledger, log }) {
   const inOrder = createInOrder();
   const { clockOffset, clockGaps, lastSyncAt } = ledger.meta();
   let offset = clockOffset ?? 0;
-  let gaps = clockGaps ?? (lastSyncAt ? [] : [BEFORE_FIRST_CONTACT]);
+  let gaps = clockGaps ?? [BEFORE_FIRST_CONTACT];
   // Rises whenever a comparison with the server that is under way goes stale.
   let revision = 0;
   let latestGiven = await events.latestTime();
   let isInBackground = false;
+  let runCorrection = task => task();
+  const listeners = [];
 
   const latest = () => Math.max(latestGiven, ledger.meta().latestPulled ?? 0);
 
@@ -88,8 +91,8 @@ export async function openClock({ device, events, ledger, log, onCorrected }) {
     revision += 1;
     if (shifts.length > 0) {
       log.write(`unsent times were corrected by ${error} ms`);
+      listeners.forEach(tell => tell(time => shiftedTime(time, shifts)));
       await reload();
-      onCorrected();
       await ledger.followEdits();
     }
   }
@@ -103,6 +106,14 @@ export async function openClock({ device, events, ledger, log, onCorrected }) {
     nextTime: () => (latestGiven = Math.max(read(), latest() + SPACING_MS)),
 
     reload,
+
+    /** `listener` gets a function from each stored time to what it has become. */
+    onCorrected: listener => listeners.push(listener),
+
+    /** From now on, a correction of stored times is a task that is given to `run`. */
+    queueCorrectionsIn(run) {
+      runCorrection = run;
+    },
 
     setForeground(isActive) {
       read(isActive);
@@ -121,11 +132,15 @@ export async function openClock({ device, events, ledger, log, onCorrected }) {
       const askedIn = revision;
       const reply = await request();
       const error = errorWithin(Date.parse(reply.serverTime), askedAt, read());
-      await inOrder(async () => {
-        if (revision === askedIn && (error !== 0 || gaps.length > 0)) {
-          await correctBy(error);
-        }
-      });
+      const correct = () =>
+        inOrder(async () => {
+          if (revision === askedIn && (error !== 0 || gaps.length > 0)) {
+            await correctBy(error);
+          }
+        });
+      await (Math.abs(error) > TOLERANCE_MS
+        ? runCorrection(correct)
+        : correct());
       return reply;
     },
   };

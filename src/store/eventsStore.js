@@ -96,9 +96,9 @@ export function createEventsStore(app) {
     },
   }));
 
-  app.onEnter(({ onTimesCorrected, log }) => {
+  app.onEnter(({ clock, log }) => {
     const { refresh } = store.getState();
-    onTimesCorrected(() =>
+    clock.onCorrected(() =>
       refresh().catch(error => log.write(`events: ${error.message}`)),
     );
     return refresh();

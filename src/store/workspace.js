@@ -19,25 +19,20 @@ export async function openWorkspace(device, session, listeners) {
   const stockListeners = [];
   let db;
   let repository;
+  let clock;
   try {
     db = await device.openDatabase(`tenant-${tenantId.replace(/\W/g, '')}`);
     repository = await openRepository(namingStorageErrors(db), {
       siteGln: location.gln,
       onStockChange: changes => stockListeners.forEach(tell => tell(changes)),
     });
+    clock = await openClock({ ...repository, device, log });
   } catch (error) {
     logError(error);
     await db?.close();
     throw error;
   }
 
-  const timeListeners = [];
-  const clock = await openClock({
-    ...repository,
-    device,
-    log,
-    onCorrected: () => timeListeners.forEach(tell => tell()),
-  });
   const { now, nextTime } = clock;
 
   const cleanUps = [
@@ -65,7 +60,6 @@ export async function openWorkspace(device, session, listeners) {
     clock,
     now,
     nextTime,
-    onTimesCorrected: listener => timeListeners.push(listener),
     api: sessionCalls(request),
     accessToken,
     onStockChange: listener => stockListeners.push(listener),

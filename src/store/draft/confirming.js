@@ -1,14 +1,13 @@
-import { v4 as uuid } from 'react-native-uuid/dist/v4.js';
 import {
+  codeFrom,
   confirmedFields,
   failure,
   firstScanOf,
-  labelOf,
-  levelOf,
   OPERATIONS,
   reviewOf,
+  tickedScan,
 } from '../../../core/index.js';
-import { newEvent } from './newEvent.js';
+import { newEvent, newId } from './newEvent.js';
 
 const codesOf = draft => Array.from(draft.codes.values());
 
@@ -31,14 +30,9 @@ export async function unpackBeforeScan(app, open, key, childKeys) {
   const time = firstScanOf(key, draft) - 1;
   const { event } = await newEvent(app, 'disaggregation');
   const codes = (childKeys ?? []).map((child, at) => ({
-    id: uuid(),
+    ...codeFrom(tickedScan(child), draft.view),
+    id: newId(),
     seq: at + 1,
-    key: child,
-    raw: labelOf(child),
-    level: levelOf(child, draft.view),
-    scannedAt: time,
-    manual: true,
-    ticked: true,
   }));
   const tally = draft.summary.emptyTally();
   if (childKeys) {

@@ -28,6 +28,14 @@ export function createDraftQueue(show) {
         }
       }),
 
+    /** An edit that no operator asked for, so a failure is only logged. */
+    editQuietly(change) {
+      const log = queue.open?.workspace.log;
+      return queue
+        .edit(change)
+        .catch(error => log?.write(`updating a draft: ${error.message}`));
+    },
+
     publish(open, more) {
       if (queue.open === open) {
         show({ ...open.draft.snapshot(), ...more });

@@ -39,23 +39,16 @@ const CLOSED = {
   completedBy: null,
 };
 
+/** What an open draft follows of the reference store. */
 const FOLLOWED = ['products', 'pickLists', 'holds'];
 
 /** Carries one event through Preparation, Scan and Review. */
 export function createDraftStore(app) {
   const queue = createDraftQueue(state => store.setState(state));
-  const { stopWaiting, ...scanning } = scanActions(app, queue);
+  const { editQuietly } = queue;
   /** The id of a draft that was begun here and not filled in since. */
   let blankId;
   let endPull = () => {};
-
-  /** An edit that no operator asked for, and so has nobody to tell of a failure. */
-  function editQuietly(change) {
-    const log = queue.open?.workspace.log;
-    return queue
-      .edit(change)
-      .catch(error => log?.write(`updating a draft: ${error.message}`));
-  }
 
   async function show(workspace, event, codes, { fields, ready }) {
     const open = await loadDraft(workspace, event, codes);
@@ -63,6 +56,7 @@ export function createDraftStore(app) {
     open.draft.fillIn(fields ?? {});
     queue.open = open;
     store.setState({ ...CLOSED, ...open.draft.snapshot(), ready });
+    // Stores what `follow` and `fillIn` have changed.
     editQuietly(() => {});
   }
 
@@ -113,8 +107,10 @@ export function createDraftStore(app) {
     if (!queue.open) {
       return;
     }
-    const { workspace, draft } = queue.open;
+    const { workspace, draft, save } = queue.open;
     try {
+      draft.incoming.stopWaiting();
+      await save();
       if (draft.event.eventTime) {
         await workspace.ledger.followEdits();
       } else if (draft.event.id === blankId && draft.count === 0) {
@@ -161,7 +157,7 @@ export function createDraftStore(app) {
 
   const store = create(() => ({
     ...CLOSED,
-    ...scanning,
+    ...scanActions(app, queue),
 
     /** Makes a draft, with any of the event's `fields`. `ready` follows the pull. */
     begin: (op, fields) =>
@@ -220,7 +216,7 @@ export function createDraftStore(app) {
 
     /** Ask again when `rows` changes. */
     review() {
-      stopWaiting();
+      editQuietly(draft => draft.incoming.stopWaiting());
       return queue.read(review);
     },
 
@@ -259,9 +255,14 @@ export function createDraftStore(app) {
     workspace.onStockChange(changes =>
       editQuietly((_, open) => open.followStock(changes)),
     );
-    workspace.onTimesCorrected(() =>
-      editQuietly((_, open) => open.reloadEvent()),
-    );
+    // So no scan or Confirm is dated before a correction and stored after it.
+    workspace.clock.queueCorrectionsIn(queue.add);
+    workspace.clock.onCorrected(correct => {
+      if (queue.open) {
+        queue.open.draft.correctTimes(correct);
+        queue.publish(queue.open);
+      }
+    });
     workspace.onClose(forget);
   });
   return store;

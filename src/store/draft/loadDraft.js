@@ -1,4 +1,3 @@
-import { v4 as uuid } from 'react-native-uuid/dist/v4.js';
 import {
   Draft,
   isSscc,
@@ -6,12 +5,13 @@ import {
   nearMatchesAmong,
   OPERATIONS,
 } from '../../../core/index.js';
+import { newId } from './newEvent.js';
 
 /** Storage for one Draft: it loads the stock that the draft needs, and writes its changes. */
 export async function loadDraft(workspace, event, codes) {
   const { events, ledger, stock } = workspace;
   const { id, op, siteGln, eventTime } = event;
-  const draft = new Draft({ event, codes, newId: () => uuid() });
+  const draft = new Draft({ event, codes, newId });
 
   async function findNearMatches(keys, view, found) {
     const absent = keys.filter(
@@ -58,9 +58,6 @@ export async function loadDraft(workspace, event, codes) {
         await reloadStock();
       }
     },
-
-    reloadEvent: async () =>
-      draft.setStored(await events.get(id), await events.codes(id)),
 
     save: () => draft.save(change => events.change(id, change)),
   };

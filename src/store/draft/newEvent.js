@@ -1,6 +1,8 @@
 import { v4 as uuid } from 'react-native-uuid/dist/v4.js';
 import { dayOf, formatDocNumber } from '../../../core/index.js';
 
+export const newId = () => uuid();
+
 /**
  * A draft's fields, and `numberWith`, which writes its number in any pattern.
  * No number is drawn for one that comes with its `docNumber`.
@@ -18,7 +20,7 @@ export async function newEvent(app, op, docNumber) {
       deviceId: device.id,
     });
   const event = {
-    id: uuid(),
+    id: newId(),
     op,
     status: 'draft',
     userId: user.id,

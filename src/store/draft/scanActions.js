@@ -30,17 +30,17 @@ export function scanActions(app, queue) {
   /** `verdicts` has a list for each scan. The operator hears of the most serious. */
   function signal(open, verdicts) {
     const { draft } = open;
-    const told = verdicts.flat().filter(isSignalled);
-    if (told.length === 0) {
+    const signalled = verdicts.flat().filter(isSignalled);
+    if (signalled.length === 0) {
       queue.publish(open);
       return verdicts;
     }
-    const feedback = { ...mostSerious(told), id: ++feedbackId };
+    const feedback = { ...mostSerious(signalled), id: ++feedbackId };
     const completes =
-      told.some(isAccepted) &&
+      signalled.some(isAccepted) &&
       draft.event.config.autoNextOnComplete &&
       draft.picking()?.exact &&
-      !draft.intake.question;
+      !draft.incoming.question;
     queue.publish(open, {
       feedback,
       ...(completes && { completedBy: feedback.id }),
@@ -48,8 +48,12 @@ export function scanActions(app, queue) {
     if (SIGNALS[feedback.outcome]) {
       device.buzz(SIGNALS[feedback.outcome]);
     }
-    if (told.some(({ outcome }) => outcome === 'hint')) {
-      device.after(JOIN_WINDOW_MS + 100, () => stopWaiting(device.elapsed()));
+    if (signalled.some(({ outcome }) => outcome === 'hint')) {
+      device.after(JOIN_WINDOW_MS + 100, () =>
+        queue.editQuietly(({ incoming }) =>
+          incoming.stopWaiting(device.elapsed()),
+        ),
+      );
     }
     return verdicts;
   }
@@ -60,14 +64,6 @@ export function scanActions(app, queue) {
       signal(open, await judgeAndSave(open, scansOf(open.draft, open))),
     );
 
-  // Nothing is stored, so nothing can fail.
-  const stopWaiting = now =>
-    queue.read(open => {
-      const { intake } = open.draft;
-      intake.joiner.stopWaiting(now).forEach(scan => intake.judge(scan));
-      queue.publish(open);
-    });
-
   /** Scans that arrive during a write wait for it together. */
   async function judgeInBatch(scans) {
     if (!batch || batch.done !== queue.last) {
@@ -76,14 +72,13 @@ export function scanActions(app, queue) {
         if (batch === next) {
           batch = undefined;
         }
-        const join = scan => open.draft.intake.join(scan);
+        const join = scan => open.draft.incoming.join(scan);
         return signal(open, await judgeAndSave(open, next.scans, join));
       });
       batch = next;
     }
-    const { nextTime } = app.workspace();
     const from = batch.scans.length;
-    scans.forEach(scan => batch.scans.push({ ...scan, time: nextTime() }));
+    batch.scans.push(...scans);
     const verdicts = (await batch.done) ?? [];
     return verdicts.slice(from, from + scans.length).flat();
   }
@@ -111,8 +106,6 @@ export function scanActions(app, queue) {
     return scans.length > 0 ? judgeInBatch(scans) : [];
   }
 
-  const tick = key => tickedScan(key, app.workspace().nextTime());
-
   /** "All but one" is a row for each of the others, which the limit counts. */
   function ticksForAllBut(key, draft) {
     const { view, event, count, limit } = draft;
@@ -120,15 +113,17 @@ export function scanActions(app, queue) {
       .childrenOf(event.parentKey)
       .filter(each => each !== key);
     if (count + others.length > limit) {
-      return [{ ...tick(key), verdict: refuse('too_many_to_tick', { limit }) }];
+      return [
+        { ...tickedScan(key), verdict: refuse('too_many_to_tick', { limit }) },
+      ];
     }
     draft.setAllChildren(false);
-    return others.map(tick);
+    return others.map(tickedScan);
   }
 
   return {
     /**
-     * Takes a read from the camera, a 'scanner' or 'typed' text. Resolves to its
+     * Judges a read from the camera, a 'scanner' or 'typed' text. Resolves to its
      * verdict once that is stored, or to undefined for a label held in view.
      */
     async scan(read) {
@@ -139,20 +134,26 @@ export function scanActions(app, queue) {
       return (await verdicts).pop();
     },
 
-    /** Takes every `{ text, format }` in one camera frame. Resolves to the verdicts on what is new. */
+    /** Judges every `{ text, format }` in one camera frame. Resolves to the verdicts on what is new. */
     scanFrame,
 
-    /** Lists as not added a barcode that still waits for the rest of its label. */
-    stopWaiting,
-
-    /** Answers `prompt`, with a choice that `Intake.answer` describes. */
+    /** Answers `prompt`, with a choice that `IncomingScans.answer` describes. */
     async answer(choice) {
-      if (queue.open?.draft.intake.question?.reason === 'separator' && choice) {
+      const asked = app.useDraft.getState().prompt;
+      if (asked?.reason === 'separator' && choice) {
         await app.useSettings.getState().settleDoubt(choice);
         choice = withLabelFacts(choice, new Date(app.workspace().now()));
       }
-      await judge(({ intake }, open) => {
-        const scans = intake.answer(choice, device.elapsed());
+      await judge(({ incoming }, open) => {
+        // A second tap, or one on a question that the camera has since settled.
+        if (
+          !asked ||
+          !incoming.question ||
+          incoming.question.scan !== asked.scan
+        ) {
+          return [];
+        }
+        const scans = incoming.answer(choice, device.elapsed());
         // The dialog closes first, or it would take the verdict's toast with it.
         queue.publish(open);
         return scans;
@@ -162,10 +163,8 @@ export function scanActions(app, queue) {
     /** Puts the code that was removed last back in its place, if it still passes. */
     undoRemove: () =>
       judge(draft => {
-        const code = draft.takeBackRemoved();
-        return code
-          ? [{ reading: code, texts: [code.raw], time: code.scannedAt, code }]
-          : [];
+        const code = draft.undoRemove();
+        return code ? [{ reading: code, texts: [code.raw], code }] : [];
       }),
 
     /** A disaggregation's checkbox. A tick is judged and signalled as a scan is. */
@@ -177,7 +176,7 @@ export function scanActions(app, queue) {
         }
         return draft.event.allChildren
           ? ticksForAllBut(key, draft)
-          : [tick(key)];
+          : [tickedScan(key)];
       }),
   };
 }

@@ -11,13 +11,23 @@ import {
 
 const MAX_LISTED = 100;
 const NOT_ADDED = ['lapse', 'skip', 'refuse'];
+const NONE = Object.freeze([]);
 
 /** Stands in for the scan of a code that was chosen on the screen. */
-export const tickedScan = (key, time) => ({
+export const tickedScan = key => ({
   reading: { ok: true, key },
   texts: [labelOf(key)],
   source: 'ticked',
-  time,
+});
+
+/** The fields of a stored code that come from its scan. */
+export const codeFrom = (scan, view) => ({
+  key: scan.reading.key,
+  raw: textOf(scan),
+  level: levelOf(scan.reading.key, view),
+  ...keptFacts(scan.reading),
+  manual: scan.source === 'typed' || scan.source === 'ticked',
+  ticked: scan.source === 'ticked',
 });
 
 /**
@@ -27,15 +37,18 @@ export const tickedScan = (key, time) => ({
  * A scan goes through `join`, which needs no stock. Each scan that this gives
  * goes through `judge`, once the draft's view holds its key.
  */
-export class Intake {
+export class IncomingScans {
   constructor(draft, newId) {
     this.draft = draft;
     this.newId = newId;
     this.joiner = new Joiner(draft);
     /** Verdicts that need an answer, oldest first, each with its `scan`. */
     this.questions = [];
-    /** The verdicts on scans that were not added, newest first. */
-    this.notAdded = [];
+  }
+
+  /** The verdicts on scans that were not added, newest first. */
+  get notAdded() {
+    return this.draft.notes.notAdded ?? NONE;
   }
 
   /** `{ reason, reading }` of a barcode that waits for the rest of its label. */
@@ -51,11 +64,16 @@ export class Intake {
       : (this.questions[0] ?? null);
   }
 
+  /** Lists the waiting barcode as not added, if its time is over by `now`. */
+  stopWaiting(now) {
+    this.joiner.stopWaiting(now).forEach(scan => this.judge(scan));
+  }
+
   join(scan) {
     const { reading } = scan;
     const refusal = textRefusal(scan, this.draft.event);
     if (refusal) {
-      return [{ ...scan, verdict: refusal }];
+      return this.refuse(scan, refusal);
     }
     if (reading.key) {
       // The camera has seen which label it is.
@@ -64,18 +82,24 @@ export class Intake {
       );
     }
     if (this.question && !scan.stillInView) {
-      return [{ ...scan, verdict: refusalWhileAsking(reading, this.draft) }];
+      return this.refuse(scan, refusalWhileAsking(reading, this.draft));
     }
     return reading.doubt
       ? [{ ...scan, verdict: { outcome: 'confirm', reason: 'separator' } }]
       : this.joiner.add(scan);
   }
 
-  judge({ verdict: given, ...scan }) {
-    const verdict = given ?? verdictOn(scan, this.draft);
+  refuse(scan, verdict) {
+    this.joiner.interrupt();
+    return [{ ...scan, verdict }];
+  }
+
+  /** Gives the verdict and acts on it. A new row is dated `time`. */
+  judge({ verdict: given, ...scan }, time) {
+    const verdict = given ?? verdictOn(scan, time, this.draft);
     verdict.text = textOf(scan);
     if (isAccepted(verdict)) {
-      this.accept(scan, verdict);
+      this.accept(scan, time, verdict);
     } else if (verdict.outcome === 'confirm') {
       this.questions = this.questions
         .filter(({ key }) => !key || key !== verdict.key)
@@ -86,19 +110,17 @@ export class Intake {
     return verdict;
   }
 
-  accept(scan, { key, asParent, text }) {
+  accept(scan, time, { key, asParent }) {
     const { draft } = this;
     const earlier = draft.codeOf(key);
     const code = scan.code ?? {
-      id: earlier?.id ?? this.newId(),
-      seq: earlier?.seq ?? draft.nextSeq,
-      key,
-      raw: text,
-      level: earlier?.level ?? levelOf(key, draft.view),
-      ...keptFacts(scan.reading),
-      scannedAt: earlier?.scannedAt ?? scan.time,
-      manual: scan.source === 'typed' || scan.source === 'ticked',
-      ticked: scan.source === 'ticked',
+      id: this.newId(),
+      seq: draft.nextSeq,
+      scannedAt: time,
+      ...earlier,
+      ...codeFrom(scan, draft.view),
+      // The operator may have set it.
+      ...(earlier && { level: earlier.level }),
     };
     if (asParent) {
       draft.setParent(code);
@@ -114,13 +136,17 @@ export class Intake {
   list(verdict) {
     const subject = verdict.key ?? verdict.text;
     this.unlist(listed => (listed.key ?? listed.text) === subject);
-    this.notAdded = [verdict, ...this.notAdded].slice(0, MAX_LISTED);
+    this.draft.addNotes({
+      notAdded: [verdict, ...this.notAdded].slice(0, MAX_LISTED),
+    });
     return verdict;
   }
 
   unlist(test) {
     if (this.notAdded.some(test)) {
-      this.notAdded = this.notAdded.filter(listed => !test(listed));
+      this.draft.addNotes({
+        notAdded: this.notAdded.filter(listed => !test(listed)),
+      });
     }
   }
 
@@ -131,7 +157,7 @@ export class Intake {
    */
   answer(choice, now) {
     const { draft, joiner } = this;
-    const { reason, scan, keys, order, containerKey } = this.question ?? {};
+    const { reason, scan, keys, order, containerKey } = this.question;
     if (reason === 'contents') {
       if (choice === undefined) {
         draft.clearParent();
@@ -142,12 +168,13 @@ export class Intake {
     }
     this.questions = this.questions.slice(1);
     if (reason === 'label') {
-      if (choice) {
-        draft.keepLabelOrder(choice === 'next' ? 'keyLast' : order);
+      if (choice && choice !== 'next') {
+        draft.keepLabelOrder(order);
       }
       return joiner.assign(scan, choice === true ? keys[0] : choice, now);
     }
-    if (!choice || !scan) {
+    if (!choice) {
+      joiner.interrupt();
       return [];
     }
     if (reason === 'separator') {

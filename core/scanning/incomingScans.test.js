@@ -14,13 +14,13 @@ describe('a parent with contents on record', () => {
 
   test('keeps them with no question if it is in stock here', () => {
     const draft = packing();
-    expect(draft.intake.question).toBeNull();
+    expect(draft.incoming.question).toBeNull();
     expect(draft.event.keepContents).toBe(true);
   });
 
   test('that was elsewhere takes no scan until the operator says if they are inside', () => {
     const draft = packing(SHIPPED);
-    expect(draft.intake.question.reason).toBe('contents');
+    expect(draft.incoming.question.reason).toBe('contents');
     expect(results(draft, B)).toEqual(['answer_first']);
     answer(draft, true);
     expect(draft.event.keepContents).toBe(true);
@@ -55,7 +55,7 @@ describe('a parent with contents on record', () => {
     draft.setStock(viewOf(stocked([CASE, A])), new Map());
     expect(draft.event.keepContents ?? null).toBeNull();
     draft.setStock(viewOf(stocked([CASE, A], SHIPPED)), new Map());
-    expect(draft.intake.question.reason).toBe('contents');
+    expect(draft.incoming.question.reason).toBe('contents');
   });
 
   test('does not pass its answer on to the parent that replaces it', () => {
@@ -92,7 +92,7 @@ describe('an item scanned as the parent of a disaggregation', () => {
 
 test('a refused code is listed once, until it is accepted', () => {
   const draft = draftOf('receipt', { config: { maxUnitsPerEvent: 1 } });
-  const listed = () => draft.intake.notAdded.map(({ reason }) => reason);
+  const listed = () => draft.incoming.notAdded.map(({ reason }) => reason);
   results(draft, A, B, 'hello', B);
   expect(listed()).toEqual(['limit', 'not_gs1']);
   draft.remove(A);
