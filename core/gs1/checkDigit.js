@@ -13,7 +13,7 @@ for (let number = 0; number < 10000; number++) {
 }
 
 /**
- * GS1's sum of digits, weighted 1 and 3 in turn from the right. It is taken by
+ * GS1's sum of digits, weighted 1, 3, 1… from the right. It is worked out by
  * arithmetic, which costs Hermes far less than a call for each character.
  */
 function weightedSum(digits) {

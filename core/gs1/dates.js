@@ -3,6 +3,7 @@ import { RELEASE_YEAR } from './aiTable.js';
 const COMMON_YEAR = 2001;
 const MONTH_DAYS = [0, 31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
+// The two-digit number at a place. 528 is 11 times the character code of '0'.
 const pairAt = (digits, at) =>
   digits.charCodeAt(at) * 10 + digits.charCodeAt(at + 1) - 528;
 

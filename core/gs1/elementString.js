@@ -1,7 +1,7 @@
 /* eslint-disable no-bitwise */
 import { pairRefusal } from './checks.js';
 import { ruleAt } from './identifiers.js';
-import { blankReading, identified, takeValue } from './reading.js';
+import { blankReading, identified, addValue } from './reading.js';
 import { refusal } from './refusal.js';
 
 export const GS = '\x1d';
@@ -44,7 +44,7 @@ export function readElementString(text, today) {
     const overruns = separator > start + max;
     at = overruns && predefinedLength ? start + max : separator;
     const value = text.slice(start, at);
-    const fault = takeValue(reading, rule, value, today);
+    const fault = addValue(reading, rule, value, today);
     if (fault) {
       const hint = overruns && !predefinedLength && { hint: 'separator' };
       return { ...refusal(fault, ai), ...hint };

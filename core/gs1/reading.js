@@ -8,7 +8,7 @@ const [SSCC, GTIN, LOT, EXPIRY, SERIAL] = ['00', '01', '10', '17', '21'].map(
   ai => RULES.get(ai),
 );
 
-/** A reading of `ais`, before `takeValue` has seen each and `identified` the whole. */
+/** A reading of `ais`, before `addValue` has seen each and `identified` the whole. */
 export const blankReading = ais => ({
   ok: true,
   kind: 'details',
@@ -21,7 +21,7 @@ export const blankReading = ais => ({
 });
 
 /** Checks one AI's value and notes what it says. Gives the fault, if it has one. */
-export function takeValue(reading, rule, value, today) {
+export function addValue(reading, rule, value, today) {
   const fault = valueFault(rule, value, today);
   if (fault) {
     return fault;
@@ -60,7 +60,7 @@ export function readingOf(ais, today) {
     const ai = ais[index][0];
     const rule = RULES.get(ai);
     const fault = rule
-      ? takeValue(reading, rule, ais[index][1], today)
+      ? addValue(reading, rule, ais[index][1], today)
       : 'unknown_ai';
     if (fault) {
       return refusal(fault, ai);

@@ -64,7 +64,7 @@ export function confirmedFields(draft) {
   };
 }
 
-/** What the event that follows a saved one takes over: an inventory's is part of the same count. */
+/** What the event that follows a saved one starts with: after an inventory, the same count. */
 export const continuedFields = ({ op, id, docNumber, ...saved }) =>
   OPERATIONS[op].onlyCounts && {
     countId: saved.countId ?? id,

@@ -81,7 +81,10 @@ function problemWith(code, draft) {
 const stateOf = (key, { event, view }) =>
   view.isInbound(key, event.siteGln) ? 'inbound' : view.get(key)?.state;
 
-/** A container answers for its contents, and stock as it is now says nothing of an earlier step. */
+/**
+ * Whether to warn of where stock has a code. Not if its container's row already
+ * does, or if it has moved since a step that took effect at its scan.
+ */
 function isPlaceInQuestion(code, draft) {
   const { op, parentKey } = draft.event;
   const container = draft.containerOf(code.key);

@@ -119,7 +119,7 @@ function duplicate({ key }, draft, { keysInView }) {
 const destroyed = (code, draft) =>
   isRefusedAsDestroyed(code, draft) && refuse('destroyed');
 
-/** An edit keeps the event's time. */
+/** An edit keeps the event's time, so it cannot add a code that has moved since. */
 const moved = (code, draft) =>
   Boolean(draft.event.eventTime) &&
   movedSince(code, draft) &&

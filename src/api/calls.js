@@ -7,7 +7,8 @@ const BULK_TIMEOUT_MS = 5 * 60 * 1000;
 const isSession = reply => reply.accessToken && reply.device && reply.location;
 
 // A server that no longer has this event answers 'history_lost'.
-const after = lastEventId => lastEventId && { 'X-Last-Event': lastEventId };
+const lastEventHeader = lastEventId =>
+  lastEventId && { 'X-Last-Event': lastEventId };
 
 export const enrol = (client, body) =>
   client.post('/enrol', body, { expects: isSession });
@@ -46,7 +47,7 @@ export function sessionCalls(request) {
       request({
         url: '/stock',
         params: { locationId, cursor },
-        headers: after(lastEventId),
+        headers: lastEventHeader(lastEventId),
         expects: page => Array.isArray(page.entries) && page.cursor,
       }),
 
@@ -54,7 +55,7 @@ export function sessionCalls(request) {
       request({
         method: 'post',
         url: '/events',
-        headers: after(lastEventId),
+        headers: lastEventHeader(lastEventId),
         data,
         timeout: TIMEOUT_MS + UPLOAD_MS_PER_CODE * data.codes.length,
         expects: reply => reply.id === data.id && reply.status === 'synced',

@@ -14,6 +14,9 @@ function toFailure(error) {
     : failure('network', error.message);
 }
 
+// Only these, from our own server, say that trying again cannot help.
+export const isRejection = error => [400, 413, 422].includes(error.status);
+
 /** A Wi-Fi portal answers 200 too, so each call says what its reply looks like. */
 function checkReply({ status, headers, data, config }) {
   if (config.tagged && status === NOT_MODIFIED) {

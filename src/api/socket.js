@@ -14,7 +14,7 @@ function typeOf(text) {
 }
 
 /**
- * Keeps a socket to the server open. A phone's socket can die without a word,
+ * Keeps a socket to the server open. A phone's socket can die with no close event,
  * so one that stays silent from one ping to the next is replaced.
  */
 export function keepSocket({
@@ -80,10 +80,10 @@ export function keepSocket({
 
   function connect() {
     drop();
-    const mine = attempt;
+    const thisAttempt = attempt;
     accessToken()
-      .then(token => mine === attempt && open(token))
-      .catch(() => mine === attempt && retry());
+      .then(token => thisAttempt === attempt && open(token))
+      .catch(() => thisAttempt === attempt && retry());
   }
 
   connect();

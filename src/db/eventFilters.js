@@ -1,7 +1,7 @@
 import { sgtinKey } from '../../core/index.js';
 import { END } from './sql.js';
 
-// A test is `[sql, ...params]`.
+// A test, here, is a condition as `[sql, ...params]`.
 const joined = (word, tests) => {
   const wanted = tests.filter(Boolean);
   return [

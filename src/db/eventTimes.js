@@ -1,4 +1,4 @@
-import { updateEvent } from './events.js';
+import { updateEvent } from './eventRows.js';
 
 const shifted = column =>
   `${column} = ${column} + CASE WHEN ${column} > ?2 THEN ?3 ELSE 0 END`;

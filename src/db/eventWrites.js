@@ -6,7 +6,7 @@ import {
   insertEvent,
   insertFindings,
   updateEvent,
-} from './events.js';
+} from './eventRows.js';
 import { changesOnTop } from './localEvents.js';
 
 /** The part of the ledger that saves new events. */
@@ -36,7 +36,7 @@ export function eventWrites({
   }
 
   /** What saving makes of an event: its new fields and its changes to stock. */
-  async function takeSteps(event, codes, eventTime, knownView) {
+  async function effectsOf(event, codes, eventTime, knownView) {
     const tzOffset = moment(eventTime).format('Z');
     const timed = { ...event, eventTime, tzOffset, codes };
     const view = await viewToChange(keysOf(timed), knownView);
@@ -68,7 +68,7 @@ export function eventWrites({
       inOrder(async () => {
         // Confirm comes after every stored scan, whatever the clock has done.
         const eventTime = Math.max(time, (await events.latestTime()) + 1);
-        const { fields, view, changes } = await takeSteps(
+        const { fields, view, changes } = await effectsOf(
           { ...event, ...edits },
           codes,
           eventTime,
@@ -94,7 +94,7 @@ export function eventWrites({
           ...code,
           scannedAt: time,
         }));
-        const { fields, changes } = await takeSteps(
+        const { fields, changes } = await effectsOf(
           { ...event, parent, parentKey: parent.key },
           codes,
           time,

@@ -1,108 +1,20 @@
 import { DAY_MS } from '../../core/index.js';
 import { whereEvents } from './eventFilters.js';
-import { replaceRows, selectIn, statementsIn } from './sql.js';
-
-const JSON_FIELDS = [
-  'parent',
-  'allChildren',
-  'pickLines',
-  'config',
-  'flags',
-  'report',
-  'errorKeys',
-  'keepContents',
-  'docNumberDrawn',
-  'movesAtConfirm',
-  'closesList',
-  'totals',
-  'voided',
-  'draftState',
-];
-
-const CODE_FIELDS = [
-  'seq',
-  'id',
-  'key',
-  'raw',
-  'level',
-  'lot',
-  'expiry',
-  'scannedAt',
-  'manual',
-  'ticked',
-  'contentGtin',
-  'contentCount',
-];
-
-const CODE_BOOLEANS = ['manual', 'ticked'];
+import {
+  CODE_FIELDS,
+  insertCodes,
+  insertEvent,
+  toCode,
+  toEvent,
+  updateEvent,
+} from './eventRows.js';
+import { selectIn, statementsIn } from './sql.js';
 
 const RESEND_MS = 30 * DAY_MS;
 
 const SELECT_EVENTS = `SELECT *, CASE WHEN status IN ('draft', 'failed')
   THEN (SELECT count(*) FROM codes WHERE eventId = events.id)
   ELSE codeCount END AS count FROM events`;
-
-// iOS can bind '' as NULL, which the column of document numbers does not take.
-const BLANK = ' ';
-
-function toValue([name, value = null]) {
-  if (JSON_FIELDS.includes(name)) {
-    return JSON.stringify(value);
-  }
-  if (value === '') {
-    return name === 'docNumber' ? BLANK : null;
-  }
-  return value;
-}
-
-const toValues = fields => Object.entries(fields).map(toValue);
-
-function toEvent({ count, ...row }) {
-  for (const name of JSON_FIELDS) {
-    row[name] = JSON.parse(row[name]);
-  }
-  return {
-    ...row,
-    docNumber: row.docNumber.trim(),
-    codeCount: count,
-    parentKey: row.parent?.key ?? null,
-  };
-}
-
-export const insertEvent = event =>
-  replaceRows('events', Object.keys(event), [toValues(event)]);
-
-export const updateEvent = (id, fields) => [
-  `UPDATE events SET ${Object.keys(fields).join(' = ?, ')} = ? WHERE id = ?`,
-  [...toValues(fields), id],
-];
-
-export const insertCodes = (id, codes) =>
-  replaceRows(
-    'codes',
-    ['eventId', ...CODE_FIELDS],
-    codes.map(code => [
-      id,
-      ...CODE_FIELDS.map(name =>
-        CODE_BOOLEANS.includes(name)
-          ? Number(Boolean(code[name]))
-          : (code[name] ?? null),
-      ),
-    ]),
-  );
-
-export const insertFindings = (id, { missing, extra }) =>
-  replaceRows(
-    'findings',
-    ['eventId', 'kind', 'key'],
-    missing
-      .map(key => [id, 'missing', key])
-      .concat(extra.map(key => [id, 'extra', key])),
-  );
-
-/** What a count's earlier events had yet to find is of no use once it has gone on. */
-export const deleteMissing = ids =>
-  statementsIn(`DELETE FROM findings WHERE kind = 'missing' AND eventId`, ids);
 
 export function eventsTable(db) {
   const select = async (rest, params = []) =>
@@ -138,7 +50,7 @@ export function eventsTable(db) {
     count: status =>
       single('SELECT count(*) AS value FROM events WHERE status = ?', [status]),
 
-    /** The latest time of any event or of any draft's scan. */
+    /** The latest time of any event, or of any draft's scan that counts from its own time. */
     async latestTime() {
       const times = [
         await single('SELECT max(eventTime) AS value FROM events'),
@@ -168,11 +80,7 @@ export function eventsTable(db) {
         `SELECT ${CODE_FIELDS.join()} FROM codes WHERE eventId = ? ORDER BY seq`,
         [id],
       );
-      for (const row of rows) {
-        row.manual = row.manual === 1;
-        row.ticked = row.ticked === 1;
-      }
-      return rows;
+      return rows.map(toCode);
     },
 
     /** An inventory's report, with the missing and the extra keys. */

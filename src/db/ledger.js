@@ -1,5 +1,5 @@
 import { createInOrder, OPERATIONS, StockView } from '../../core/index.js';
-import { updateEvent } from './events.js';
+import { updateEvent } from './eventRows.js';
 import { shiftTimes } from './eventTimes.js';
 import { eventWrites } from './eventWrites.js';
 import { applyLocalEvents } from './localEvents.js';
@@ -18,7 +18,7 @@ export async function openLedger(parts) {
   const inOrder = createInOrder();
   let meta = await readMeta(db);
 
-  // The views that were begun since stock last changed.
+  // The views that were begun since stock last changed, and so are still true.
   let currentViews = new WeakSet();
 
   function onChange(changes) {

@@ -1,5 +1,5 @@
 import { DAY_MS, SHIPPED_RETENTION_MS } from '../../core/index.js';
-import { updateEvent } from './events.js';
+import { updateEvent } from './eventRows.js';
 import {
   CLEAR_PAGES,
   insertPage,
@@ -8,7 +8,7 @@ import {
 } from './pulledPages.js';
 import { CLEAR_STOCK, writeStock } from './stockRows.js';
 
-/** The part of the ledger that takes in the server's stock. */
+/** The part of the ledger that stores the server's stock. */
 export function pullWrites({
   db,
   events,
@@ -30,7 +30,7 @@ export function pullWrites({
       event.status === 'synced' && event.version <= version;
     const included = waiting.filter(isIncluded);
     const merge = await planMerge(site);
-    const hasNews =
+    const changesStock =
       pull.isWhole || merge.statements.length > 0 || included.length > 0;
     const values = {
       cursor,
@@ -38,7 +38,7 @@ export function pullWrites({
       lastSyncAt: serverTime,
       latestPulled: Math.max(pull.latest, meta().latestPulled ?? 0),
     };
-    if (!hasNews) {
+    if (!changesStock) {
       await write([], values);
       return;
     }

@@ -34,11 +34,11 @@ export function sourceAfterPull(site, isWhole) {
         'stock',
         'NOT EXISTS (SELECT 1 FROM pulledStock p WHERE p.key = stock.key)',
       );
-  const fromBoth = name => async keys =>
+  const combined = name => async keys =>
     (await waiting[name](keys)).concat(await rest[name](keys));
   return {
-    byKeys: fromBoth('byKeys'),
-    byParents: fromBoth('byParents'),
+    byKeys: combined('byKeys'),
+    byParents: combined('byParents'),
     where: rest.where,
   };
 }

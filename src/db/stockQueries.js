@@ -3,6 +3,7 @@ import { selectIn } from './sql.js';
 import { ENTRY_COLUMNS, SSCC_GROUP, toEntry } from './stockRows.js';
 import { inStates, searchesFor, startingWith } from './stockSearch.js';
 
+// A key below '01' is an SSCC's.
 const ROW = `SELECT ${ENTRY_COLUMNS.map(name => `s.${name}`).join()},
   (SELECT count(*) FROM stock c WHERE c.parentKey = s.key) AS childCount,
   EXISTS (SELECT 1 FROM stock c WHERE c.parentKey = s.key AND (c.key < '01' OR c.contentsKnown

@@ -45,13 +45,13 @@ export function toEntry(row, siteGln) {
   row.inbound = row.state === 'inbound';
   row.siteGln = row.inbound || row.state === 'inStock' ? siteGln : null;
   row.state = row.inbound ? 'shipped' : row.state;
-  // Steps carry this along for as long as the goods stay with their shipment.
+  // A delivery's id is its shipment's. Steps keep `placedBy` until the goods move.
   row.placedBy = row.deliveryId;
   row.contentsKnown = Boolean(row.contentsKnown);
   return row;
 }
 
-// Old SQLite takes the partial index only for a test of its column.
+// Old SQLite uses the index `stockChangedHere` only if `updatedAt` is tested too.
 export const IS_CHANGED_HERE = 'pulled IS NOT NULL AND updatedAt >= 0';
 
 /** The entries that a StockView loads, from the rows of a table that pass a test. */

@@ -1,4 +1,5 @@
 import { wrap } from 'comlink';
+import { failure } from '../../core/index.js';
 
 export async function openDatabase(name) {
   const worker = new Worker(
@@ -13,9 +14,7 @@ export async function openDatabase(name) {
 
   try {
     if (!(await Promise.race([remote.open(name), unloadable]))) {
-      throw Object.assign(new Error('The app is open in another tab'), {
-        code: 'open_elsewhere',
-      });
+      throw failure('open_elsewhere', 'The app is open in another tab');
     }
   } catch (error) {
     worker.terminate();

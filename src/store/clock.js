@@ -5,7 +5,7 @@ import { BEFORE_FIRST_CONTACT, shiftsFor, TOLERANCE_MS } from './clockGaps.js';
 // Leaves room for what is dated just before a scan.
 const SPACING_MS = 2;
 
-// A clock that gains more than this out of sight was set, not left in a drawer.
+// A larger gain while the app is away means that the clock was set.
 const MAX_ABSENCE_MS = 365 * DAY_MS;
 
 const MAX_GAPS = 500;
@@ -51,7 +51,7 @@ export async function openClock({ device, events, ledger, log }) {
     latestGiven = Math.max(latest(), previous.time);
     gaps = [...gaps.slice(1 - MAX_GAPS), { ...gap, since: latestGiven }];
     revision += 1;
-    inOrder(save).catch(error => log.write(`clock: ${error.message}`));
+    inOrder(save).catch(log.failureOf('clock'));
   }
 
   /** `isBack` says that the app has just started or come to the foreground. */

@@ -27,15 +27,16 @@ export function shiftsFor(gaps, error) {
     return [{ since, by: error }];
   }
   // No gap can have added more than its own length.
-  const blamed =
+  const likeliest =
     latestFirst.find(gap => gap.length + TOLERANCE_MS >= -error) ??
     latestFirst.sort((a, b) => b.length - a.length)[0];
-  if (blamed.length <= 0) {
+  if (likeliest.length <= 0) {
     return [];
   }
-  const by = Math.max(error, -blamed.length);
-  const others = gaps.filter(gap => gap !== blamed);
-  return [{ since: blamed.since, by }, ...shiftsFor(others, error - by)].sort(
-    (a, b) => b.since - a.since,
-  );
+  const by = Math.max(error, -likeliest.length);
+  const others = gaps.filter(gap => gap !== likeliest);
+  return [
+    { since: likeliest.since, by },
+    ...shiftsFor(others, error - by),
+  ].sort((a, b) => b.since - a.since);
 }

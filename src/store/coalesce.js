@@ -1,6 +1,6 @@
 /**
  * Wraps `work` so that one run is under way at a time. Callers who arrive
- * during a run share the next, since the present one may have missed their news.
+ * during a run share the next, since the present one may have begun before their change.
  */
 export function coalesce(work) {
   let running = Promise.resolve();

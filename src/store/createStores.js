@@ -13,12 +13,12 @@ import { createSyncStore } from './syncStore.js';
  * itself from the workspace that a sign-in opens.
  */
 export function createStores(device) {
-  const entering = [];
+  const enterListeners = [];
   let workspace;
 
   const app = {
     device,
-    onEnter: listener => entering.push(listener),
+    onEnter: listener => enterListeners.push(listener),
 
     workspace() {
       if (!workspace) {
@@ -29,7 +29,7 @@ export function createStores(device) {
 
     async enter(next) {
       workspace = next;
-      for (const listener of entering) {
+      for (const listener of enterListeners) {
         await listener(next);
       }
     },

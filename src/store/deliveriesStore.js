@@ -7,6 +7,7 @@ import { coalesce } from './coalesce.js';
 export function createDeliveriesStore(app) {
   const inOrder = createInOrder();
   let counts = new Map();
+  // The promise of the latest count.
   let counted;
   // Kept from one scan to the next, until stock changes.
   let check;
@@ -25,7 +26,8 @@ export function createDeliveriesStore(app) {
     }
     const keys = rows.map(row => row.key).reverse();
     let added = keys.filter(key => !check.scanned.has(key));
-    if (check.scanned.size + added.length > keys.length) {
+    const hasLostRows = check.scanned.size + added.length > keys.length;
+    if (hasLostRows) {
       check.clear();
       added = keys;
     }
@@ -101,9 +103,7 @@ export function createDeliveriesStore(app) {
     });
     function followStock() {
       store.setState(({ revision }) => ({ revision: revision + 1 }));
-      counted = recount().catch(error =>
-        workspace.log.write(`deliveries: ${error.message}`),
-      );
+      counted = recount().catch(workspace.log.failureOf('deliveries'));
     }
     workspace.onStockChange(followStock);
     followStock();

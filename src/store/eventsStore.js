@@ -98,9 +98,7 @@ export function createEventsStore(app) {
 
   app.onEnter(({ clock, log }) => {
     const { refresh } = store.getState();
-    clock.onCorrected(() =>
-      refresh().catch(error => log.write(`events: ${error.message}`)),
-    );
+    clock.onCorrected(() => refresh().catch(log.failureOf('events')));
     return refresh();
   });
   return store;

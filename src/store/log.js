@@ -6,7 +6,7 @@ export async function openLog({ storage, now }, tenantId) {
   const name = `log:${tenantId}`;
   let lines = (await storage.getItem(name))?.split('\n') ?? [];
   let previous;
-  return {
+  const log = {
     write(message) {
       // A day offline would otherwise fill the log with one line.
       if (message === previous) {
@@ -21,6 +21,10 @@ export async function openLog({ storage, now }, tenantId) {
       // On a full disk the line still reaches diagnostics from memory.
       storage.setItem(name, lines.join('\n')).catch(() => {});
     },
+    /** A rejection handler for background work, which has no screen to tell. */
+    failureOf: work => error =>
+      log.write(`${work}: ${error.code} ${error.message}`),
     text: () => lines.join('\n'),
   };
+  return log;
 }

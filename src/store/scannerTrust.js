@@ -43,7 +43,7 @@ export function scannerTrust(get) {
       return findings;
     },
 
-    /** Takes the reading that the operator chose from a `doubt`. */
+    /** Learns from the reading that the operator chose from a `doubt`. */
     async settleDoubt(reading) {
       if (reading.gtin) {
         const learnt = { [reading.gtin]: layoutOf(reading) };

@@ -28,18 +28,17 @@ export function createSessionStore(app) {
   let leftAt = null;
 
   return create((set, get) => {
-    function show(phase, notice = null) {
-      set({
-        phase,
-        notice,
-        server: session?.server ?? device.defaultServer,
-        user: session?.user ?? null,
-        device: session?.device ?? null,
-        location: session?.location ?? null,
-        hasPin: pin !== null,
-        pinAttemptsLeft: PIN_ATTEMPTS - (pin?.failures ?? 0),
-      });
-    }
+    const stateIn = (phase, notice = null) => ({
+      phase,
+      notice,
+      server: session?.server ?? device.defaultServer,
+      user: session?.user ?? null,
+      device: session?.device ?? null,
+      location: session?.location ?? null,
+      hasPin: pin !== null,
+      pinAttemptsLeft: PIN_ATTEMPTS - (pin?.failures ?? 0),
+    });
+    const show = (phase, notice) => set(stateIn(phase, notice));
 
     async function keepSession(next) {
       await savedSession.write(next);
@@ -129,14 +128,7 @@ export function createSessionStore(app) {
     });
 
     return {
-      phase: 'loading',
-      notice: null,
-      server: device.defaultServer,
-      user: null,
-      device: null,
-      location: null,
-      hasPin: false,
-      pinAttemptsLeft: PIN_ATTEMPTS,
+      ...stateIn('loading'),
 
       start: () =>
         inOrder(restore).catch(error =>

@@ -110,7 +110,7 @@ export function createStockStore(app) {
       }));
     }
     workspace.onStockChange(() =>
-      recount().catch(error => workspace.log.write(`stock: ${error.message}`)),
+      recount().catch(workspace.log.failureOf('stock')),
     );
     await recount();
   });

@@ -2,11 +2,15 @@ import { backoffMs } from '../api/backoff.js';
 import { TIMEOUT_MS } from '../api/client.js';
 import { keepSocket } from '../api/socket.js';
 import { coalesce } from './coalesce.js';
-import { sendDiagnostics } from './diagnostics.js';
+import { createDiagnosticsQueue } from './diagnosticsQueue.js';
 import { KINDS_BEFORE_EVENT, REFERENCE_KINDS } from './referenceStore.js';
 import { saved } from './saved.js';
 import { createStockPull } from './stockPull.js';
-import { isRejection, sendEvent } from './uploads.js';
+import { sendEvent } from './uploads.js';
+
+/** As `Promise.all`, but it fails only once every promise has settled. */
+const allFinished = promises =>
+  Promise.allSettled(promises).then(() => Promise.all(promises));
 
 /** Keeps one workspace and the server in step, and tells `show` how it goes. */
 export async function startSyncer(app, workspace, show) {
@@ -50,7 +54,7 @@ export async function startSyncer(app, workspace, show) {
   async function refreshReference() {
     if (referenceIsStale) {
       referenceIsStale = false;
-      await pullReference(Object.keys(pullers)).catch(error => {
+      await pullReference(REFERENCE_KINDS).catch(error => {
         referenceIsStale = true;
         throw error;
       });
@@ -74,46 +78,11 @@ export async function startSyncer(app, workspace, show) {
     }
   }
 
-  const sendWaitingDiagnostics = coalesce(async () => {
-    if (queue.diagnostics && workspace.isOpen) {
-      try {
-        await sendDiagnostics(workspace, device);
-      } catch (error) {
-        await keepQueue({ diagnostics: !isRejection(error) });
-        throw error;
-      }
-      await keepQueue({ diagnostics: false });
-    }
+  const diagnostics = createDiagnosticsQueue(workspace, device, {
+    isQueued: () => queue.diagnostics,
+    setQueued: isQueued => keepQueue({ diagnostics: isQueued }),
+    sync: () => sync(),
   });
-
-  let diagnosticsFailures = 0;
-  let cancelDiagnosticsRetry;
-
-  /** Beside the sync, so that no event waits behind a slow upload. */
-  async function sendDiagnosticsAside() {
-    try {
-      await sendWaitingDiagnostics();
-      diagnosticsFailures = 0;
-    } catch (error) {
-      log.write(`diagnostics: ${error.code} ${error.message}`);
-      cancelDiagnosticsRetry?.();
-      if (workspace.isOpen) {
-        cancelDiagnosticsRetry = device.after(
-          backoffMs(diagnosticsFailures++),
-          sync,
-        );
-      }
-    }
-  }
-
-  /** Both run to their end, and the first error is thrown. */
-  async function runBoth(first, second) {
-    const results = await Promise.allSettled([first(), second()]);
-    const failed = results.find(({ status }) => status === 'rejected');
-    if (failed) {
-      throw failed.reason;
-    }
-  }
 
   const sync = coalesce(async () => {
     cancelRetry?.();
@@ -123,11 +92,12 @@ export async function startSyncer(app, workspace, show) {
     show({ syncing: true });
     let failures = 0;
     try {
-      await runBoth(() => sendQueue().finally(pullStock), refreshReference);
+      await allFinished([sendQueue().finally(pullStock), refreshReference()]);
       if (await app.useDeliveries.getState().hasUnlisted()) {
         await pullReference(['deliveries']);
       }
-      sendDiagnosticsAside();
+      // Not awaited, so that no event waits behind a slow upload.
+      diagnostics.sendQueued();
     } catch (error) {
       log.write(`sync: ${error.code} ${error.message}`);
       if (workspace.isOpen) {
@@ -184,7 +154,6 @@ export async function startSyncer(app, workspace, show) {
   workspace.onClose(device.watchForeground(isActive => isActive && resume()));
   workspace.onClose(() => {
     cancelRetry?.();
-    cancelDiagnosticsRetry?.();
     socket.close();
   });
 
@@ -206,18 +175,6 @@ export async function startSyncer(app, workspace, show) {
           .finally(cancel);
       }),
 
-    async sendDiagnostics() {
-      await keepQueue({ diagnostics: true });
-      try {
-        await sendWaitingDiagnostics();
-        return 'sent';
-      } catch (error) {
-        if (isRejection(error)) {
-          throw error;
-        }
-        sync();
-        return 'queued';
-      }
-    },
+    sendDiagnostics: diagnostics.send,
   };
 }

@@ -1,9 +1,7 @@
+import { isRejection } from '../api/client.js';
 import { eventBody } from '../api/wire.js';
 
 const LARGE_EVENT = 1000;
-
-// Only these, from our own server, say that trying again cannot help.
-export const isRejection = error => [400, 413, 422].includes(error.status);
 
 /** Sends one pending event and stores the answer. It throws if there is none yet. */
 export async function sendEvent(workspace, event, prefixes) {

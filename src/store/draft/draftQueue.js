@@ -31,9 +31,7 @@ export function createDraftQueue(show) {
     /** An edit that no operator asked for, so a failure is only logged. */
     editQuietly(change) {
       const log = queue.open?.workspace.log;
-      return queue
-        .edit(change)
-        .catch(error => log?.write(`updating a draft: ${error.message}`));
+      return queue.edit(change).catch(log?.failureOf('updating a draft'));
     },
 
     publish(open, more) {
