@@ -103,7 +103,9 @@ program
   .command('sessions')
   .description('manage sessions')
   .command('end')
-  .description('sign out every phone and administrator')
+  .description(
+    'after a restore: sign everyone out, and revoke EPCIS tokens and unused invitations',
+  )
   .addOption(data())
   .action(run('accounts', 'sessionsEnd'));
 

@@ -9,7 +9,6 @@ import {
   signInOnDevice,
 } from './operatorSessions.js';
 import { noteSeen } from './presence.js';
-import { endSessionsOfDump } from './restores.js';
 import {
   CREDENTIALS,
   DEVICE_ID,
@@ -44,10 +43,6 @@ const call = (summary, fields, reply) => ({
 });
 
 export default async function operatorRoutes(app) {
-  if (app.dialect === 'postgres') {
-    await endSessionsOfDump(app.db);
-  }
-
   const signIn = (identify, targetOf) => async (request, reply) => {
     const { body } = request;
     const user = await app.limitFailures(request, reply, targetOf(body), () =>

@@ -1,10 +1,10 @@
-import { endAllSessions } from '../accounts/restores.js';
 import { addTenant } from '../company/tenants.js';
 import {
   canonicalUsername,
   setDisabled,
   setPassword,
 } from '../company/users.js';
+import { noteRestore } from '../db/restores.js';
 import { SetupError } from '../errors.js';
 import { existingStoreOf, storeOf, withStore, withTenant } from './store.js';
 
@@ -48,6 +48,11 @@ export const adminReset = (typed, options) =>
 /** For a restore that the server cannot notice, such as one of a disk's snapshot. */
 export const sessionsEnd = options =>
   withStore(existingStoreOf(options), async app => {
-    const { numDeletedRows } = await endAllSessions(app.db);
-    console.log(`Sessions ended: ${numDeletedRows}. Everyone signs in again.`);
+    const { numDeletedRows } = await app.db
+      .deleteFrom('sessions')
+      .executeTakeFirst();
+    await noteRestore(app.db, app.now());
+    console.log(
+      `Sessions ended: ${numDeletedRows}. Everyone signs in again. Issue new EPCIS tokens and invitations.`,
+    );
   });

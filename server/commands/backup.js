@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import Database from 'better-sqlite3';
+import { restoreStatements } from '../db/restores.js';
 import { sqliteFile } from '../db/sqlite.js';
 import { SetupError } from '../errors.js';
 import { existingStoreOf } from './store.js';
@@ -18,11 +19,10 @@ function copyInto(source, target) {
   }
 }
 
-/** A session that came back with a restore could belong to a phone revoked since. */
-function removeSessions(file) {
+function prepareForRestore(file) {
   const copy = new Database(file);
   try {
-    copy.exec('delete from sessions');
+    copy.exec(restoreStatements(Date.now()).join(';'));
   } finally {
     copy.close();
   }
@@ -46,7 +46,7 @@ export async function backup(file, options) {
   try {
     await writeFile(partial, '', { mode: 0o600, flag: 'wx' });
     copyInto(sqliteFile(dataDir), partial);
-    removeSessions(partial);
+    prepareForRestore(partial);
     await rename(partial, target);
   } finally {
     await rm(partial, { force: true });

@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely } from 'kysely';
 import { upgradeLedger } from '../ledger/upgrade.js';
 import { migrate } from './migrate.js';
 import { connectPostgres } from './postgres.js';
+import { noticeLoadedDump } from './restores.js';
 import { connectSqlite } from './sqlite.js';
 
 /**
@@ -27,6 +28,9 @@ export async function openDatabase({ dataDir, databaseUrl }) {
       ownDb?.withPlugin(new CamelCasePlugin()) ?? db,
       dialect,
     );
+    if (databaseUrl) {
+      await noticeLoadedDump(db, Date.now());
+    }
   } catch (error) {
     await db.destroy();
     throw error;

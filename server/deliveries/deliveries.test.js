@@ -396,3 +396,27 @@ test('a waiting file that two administrators import at once keeps the first resu
   assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 409]);
   assert.equal((await admin.ok('GET', path)).deliveries[0].repeated, false);
 });
+
+test('goods that turn up at another place first are not counted as received', async () => {
+  const dock = await openDock(server);
+  const by = await enrolOperator(dock.server, 2);
+  const { factory, warehouse } = LOCATIONS;
+  await dock.scan('aggregation', [A, B, C], { by, at: T, parent: CASE1 });
+  const { id } = await dock.scan('shipment', [CASE1], {
+    by,
+    at: T + HOUR,
+    to: warehouse.gln,
+  });
+  await dock.scan('shipment', [A], { by, at: T + 2 * HOUR, to: CUSTOMER });
+  await dock.scan('shipment', [B], { by, at: T + 2 * HOUR, to: warehouse.gln });
+  await dock.scan('receipt', [CASE1], { at: T + 3 * HOUR, to: factory.gln });
+  await dock.scan('shipment', [CASE1], { at: T + 4 * HOUR, to: CUSTOMER });
+  const { lines } = await dock.admin.ok('GET', `/deliveries/${id}`);
+  assert.deepEqual(
+    lines.map(line => [line.received, line.replaced, line.elsewhere]),
+    [
+      [1, 0, 0],
+      [1, 1, 1],
+    ],
+  );
+});

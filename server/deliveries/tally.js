@@ -2,7 +2,6 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { NOWHERE } from '../../core/deliveries/stepFunctions.js';
 import { getEvent } from '../ledger/eventTable.js';
-import { withCodesInside } from '../ledger/historyTable.js';
 import { jsonRows } from '../ledger/json.js';
 import { readStock } from '../ledger/stockTable.js';
 import { eventIdsWith } from './parts.js';
@@ -10,6 +9,7 @@ import { eventIdsWith } from './parts.js';
 // A query takes about this many codes, reckoning so many children to a container.
 const CODES_AT_ONCE = 5000;
 const CHILDREN = 50;
+const NEVER = String(Number.MAX_SAFE_INTEGER);
 
 /** `[id, time]` of the outermost codes that an event sent, in batches. */
 async function batchesOf(scope, eventId) {
@@ -37,17 +37,46 @@ async function batchesOf(scope, eventId) {
   return batches;
 }
 
-async function countByStatus(scope, { id, destGln, fileId }, roots) {
+/**
+ * Starts a query with `goods (id, here_at, elsewhere_at)`: the `roots` and all that
+ * they held. The times are the first at which the destination, and anyone else,
+ * then handled the code or a container that it left in.
+ */
+function withGoods({ dialect }, roots, destGln) {
+  const { elements, lookUp } = jsonRows(dialect);
+  const firstHandled = (operator, codeId, since, atLatest) => sql`coalesce(
+    (select min(later.time) from history later
+      where later.code_id = ${sql.raw(codeId)} and later.handled_by ${sql.raw(operator)} ${destGln}
+        and later.time > ${sql.raw(since)} and later.handled_at > ${sql.raw(since)}
+        and later.time < ${sql.raw(atLatest)}), ${sql.raw(atLatest)})`;
+  const isHeld = sql`h.parent_id = goods.id and h.until > goods.time and h.time <= goods.time`;
+  return sql`with recursive goods (id, time, here_at, elsewhere_at) as (
+    select root.id, root.time,
+      ${firstHandled('=', 'root.id', 'root.time', NEVER)},
+      ${firstHandled('<>', 'root.id', 'root.time', NEVER)}
+    from (select cast(value ->> 0 as bigint) as id, cast(value ->> 1 as bigint) as time
+      from ${elements(JSON.stringify(roots))}) as root
+    union
+    select h.code_id, goods.time,
+      ${firstHandled('=', 'h.code_id', 'goods.time', 'goods.here_at')},
+      ${firstHandled('<>', 'h.code_id', 'goods.time', 'goods.elsewhere_at')}
+    from goods cross join ${lookUp('history', 'h', isHeld)}
+  )`;
+}
+
+async function countByStatus(scope, { id, destGln }, roots) {
   const { lookUp } = jsonRows(scope.dialect);
   const { rows } = await sql`
-    ${withCodesInside(scope, roots)}
+    ${withGoods(scope, roots, destGln)}
     select s.gtin, s.lot, s.expiry,
       case when s.shipment_id = ${id} and s.site_gln = ${NOWHERE} then 'writtenOff'
         when s.shipment_id = ${id} then 'outstanding'
-        when s.state = 'shipped' and s.site_gln = ${fileId ? destGln : null} then 'replaced'
+        when s.state = 'shipped' and s.site_gln = ${destGln}
+          and goods.elsewhere_at <= goods.here_at then 'replaced'
+        when s.site_gln <> ${destGln} and goods.elsewhere_at < goods.here_at then 'elsewhere'
         else 'received' end as status,
       count(*) as count
-    from inside cross join ${lookUp('stock', 's', sql`s.id = inside.id`)}
+    from goods cross join ${lookUp('stock', 's', sql`s.id = goods.id`)}
     group by 1, 2, 3, 4
   `.execute(scope.db);
   return rows;
@@ -56,7 +85,7 @@ async function countByStatus(scope, { id, destGln, fileId }, roots) {
 /**
  * What a delivery announced and what has become of it: a line for each product,
  * lot and expiry, and one with no GTIN for SSCCs. `replaced` codes are on their
- * way under a later file.
+ * way under a later delivery, and those `elsewhere` turned up at another place first.
  */
 export async function tallyDelivery(app, tenantId, delivery) {
   const read = work => app.ledger.read(tenantId, work);
@@ -74,6 +103,7 @@ export async function tallyDelivery(app, tenantId, delivery) {
           outstanding: 0,
           writtenOff: 0,
           replaced: 0,
+          elsewhere: 0,
         };
         line.announced += count;
         line[status] += count;

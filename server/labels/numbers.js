@@ -1,5 +1,7 @@
+import { randomInt } from 'node:crypto';
 import { checkDigit } from '../../core/gs1/index.js';
 import { ssccKey } from '../../core/gs1/keys.js';
+import { lastRestore } from '../db/restores.js';
 import { invalid } from '../errors.js';
 
 const DIGITS_BEFORE_CHECK = 17;
@@ -57,13 +59,34 @@ async function lowestFree({ size, taken }, count) {
 }
 
 /**
+ * A restored database lacks the labels printed since its backup, so a series then
+ * skips 1 to 10% of its numbers. At random, since one backup may be restored twice.
+ */
+async function skippedAfterRestore(db, tenantId, stem, size) {
+  const restoredAt = await lastRestore(db);
+  const isFirstSince =
+    restoredAt &&
+    !(await db
+      .selectFrom('labelBatches')
+      .select('id')
+      .where('tenantId', '=', tenantId)
+      .where('createdAt', '>', restoredAt)
+      .where('firstSscc', 'like', `${stem}%`)
+      .executeTakeFirst());
+  return isFirstSince ? randomInt(size / 100, size / 10) : 0;
+}
+
+/**
  * SSCCs that are not taken. They follow the highest that is, since lower ones
  * may be on labels from an earlier system that nobody has scanned yet. Gaps are
  * used only when there is no room above. The caller holds the tenant's lock.
  */
 export async function freeSsccs(db, tenantId, { extension, prefix, count }) {
-  const series = seriesOf(db, tenantId, `${extension}${prefix}`);
-  const highest = Math.max(0, ...(await series.taken(0, series.size - 1, 1)));
+  const stem = `${extension}${prefix}`;
+  const series = seriesOf(db, tenantId, stem);
+  const highest =
+    Math.max(0, ...(await series.taken(0, series.size - 1, 1))) +
+    (await skippedAfterRestore(db, tenantId, stem, series.size));
   const references =
     highest + count < series.size
       ? Array.from({ length: count }, (_, index) => highest + 1 + index)

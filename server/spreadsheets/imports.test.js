@@ -13,7 +13,7 @@ import { manyProducts, workbookOf } from '../admin/testing/spreadsheets.js';
 import { startTestServer } from '../testing/index.js';
 
 const sample = name =>
-  readFileSync(new URL(`../../../docs/samples/${name}.csv`, import.meta.url));
+  readFileSync(new URL(`../../docs/samples/${name}.csv`, import.meta.url));
 const csv = (...rows) => Buffer.from(rows.join('\n'));
 
 const BANDAGE = '09521141002018';
@@ -129,6 +129,31 @@ describe('products', () => {
     assert.equal((await refusing(file, XLSX_TYPE)).problems[0].row, 4);
     for (const other of [SAVED_AS.clean, file.subarray(0, 500)]) {
       assert.match((await refusing(other, XLSX_TYPE)).error, /not an .xlsx/);
+    }
+  });
+
+  test('refuses a failed formula, which is not an empty cell', async () => {
+    const parts = unzipSync(
+      await workbookOf({
+        A: [
+          ['GTIN', 'Name', 'Alternate GTINs'],
+          ['96385074', 'Tape', 1],
+        ],
+      }),
+    );
+    const sheet = 'xl/worksheets/sheet1.xml';
+    parts[sheet] = strToU8(
+      strFromU8(parts[sheet]).replace(
+        /<c r="C2".*?<\/c>/,
+        '<c r="C2" t="e"><f>NA()</f><v>#N/A</v></c>',
+      ),
+    );
+    for (const file of [
+      [Buffer.from(zipSync(parts)), XLSX_TYPE],
+      [Buffer.from('GTIN;Nombre\n96385074;#¡REF!')],
+    ]) {
+      const [{ row, cause }] = (await refusing(...file)).problems;
+      assert.match(`${row} ${cause}`, /^2 A formula has failed with "#/);
     }
   });
 

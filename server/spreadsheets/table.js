@@ -7,6 +7,8 @@ import { fileRefusal, mapRows } from './rows.js';
 import { workbookGrids } from './workbook.js';
 
 const SHOWN_LENGTH = 60;
+// #N/A and #REF!, or in Spanish #N/D and #¡REF!.
+const FORMULA_ERROR = /^#(N\/[AD]|[¡¿]?[A-Z/0]{3,}[!?])$/;
 
 /** A function from a row's cells to its texts, at a cost that follows the row's length. */
 function recordReader({ grid, fields }) {
@@ -22,6 +24,11 @@ function recordReader({ grid, fields }) {
     const record = { ...blank };
     cells.forEach((cell, at) => {
       const field = fields[at];
+      if (field && FORMULA_ERROR.test(cell)) {
+        throw invalid(
+          `A formula has failed with ${quoted(cell)}. Mend it, or empty the cell.`,
+        );
+      }
       if (field && isFilled(cell)) {
         record[field] += (record[field] && ';') + cell.trim();
       }

@@ -35,7 +35,14 @@ export const LINE = objectOf({
   gtin: MAYBE_TEXT,
   lot: MAYBE_TEXT,
   expiry: MAYBE_TEXT,
-  ...integers('announced', 'received', 'outstanding', 'writtenOff', 'replaced'),
+  ...integers(
+    'announced',
+    'received',
+    'outstanding',
+    'writtenOff',
+    'replaced',
+    'elsewhere',
+  ),
 });
 
 export const CODE = objectOf({
