@@ -1,9 +1,9 @@
 import { createRoot } from 'react-dom/client';
-import { HashRouter } from 'react-router';
+import { RouterProvider } from 'react-router/dom';
 import '../web/fonts.css';
-import SessionEnded from './components/SessionEnded.js';
-import Console from './Console.js';
-import SignIn from './pages/SignIn.js';
+import SessionEnded from './pages/signIn/SessionEnded.js';
+import SignIn from './pages/signIn/SignIn.js';
+import { router } from './router.js';
 import { sessionToken } from './session.js';
 import './styles/base.css';
 import './styles/layout.css';
@@ -14,8 +14,8 @@ import { applyTheme } from './theme.js';
 applyTheme();
 
 createRoot(document.getElementById('root')).render(
-  <HashRouter>
-    {sessionToken() ? <Console /> : <SignIn />}
+  <>
+    {sessionToken() ? <RouterProvider router={router} /> : <SignIn />}
     <SessionEnded />
-  </HashRouter>,
+  </>,
 );

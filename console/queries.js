@@ -54,12 +54,14 @@ export function useFilters() {
   return [filters, setFilters];
 }
 
+/** The list at `path`, which is empty until it has loaded. */
+export const useList = path => useQuery(path).data ?? [];
+
 /** The company's locations, and then its partners. */
-export function usePlaces() {
-  const { data: locations = [] } = useQuery('/locations');
-  const { data: partners = [] } = useQuery('/partners');
-  return [...locations, ...partners];
-}
+export const usePlaces = () => [
+  ...useList('/locations'),
+  ...useList('/partners'),
+];
 
 /** Returns a function from a GLN to its place's name, or the GLN itself. */
 export function usePlaceNames() {
@@ -72,7 +74,7 @@ const GTINS_PER_ADDRESS = 400;
 
 function productsPath(gtins) {
   const wanted = [...new Set(gtins)].filter(Boolean).sort();
-  if (!gtins || wanted.length > GTINS_PER_ADDRESS) {
+  if (wanted.length > GTINS_PER_ADDRESS) {
     return '/products';
   }
   return (
@@ -80,7 +82,7 @@ function productsPath(gtins) {
   );
 }
 
-/** Product names by main or alternate GTIN: those of `gtins`, or else all. */
+/** Product names by main or alternate GTIN, for at least these `gtins`. */
 export function useProductNames(gtins) {
   const { data } = useQuery(productsPath(gtins));
   return useMemo(

@@ -3,14 +3,14 @@ import { dayOf } from '../../core/docNumber.js';
 import { failure } from '../../core/failure.js';
 import { download, send, withQuery } from '../api.js';
 import Access from '../components/Access.js';
-import Action from '../components/Action.js';
-import Choice from '../components/Choice.js';
-import Field from '../components/Field.js';
-import Form from '../components/Form.js';
+import Action from '../components/forms/Action.js';
+import Choice from '../components/forms/Choice.js';
+import Field from '../components/forms/Field.js';
+import Form from '../components/forms/Form.js';
 import Listing from '../components/Listing.js';
 import Section from '../components/Section.js';
 import Time from '../components/Time.js';
-import { useQuery } from '../queries.js';
+import { useList } from '../queries.js';
 
 const COLUMNS = {
   Name: token => <strong>{token.name}</strong>,
@@ -74,7 +74,7 @@ const issue = ({ name, partnerId }) =>
 const hasScope = token => token.wholeCompany || token.partnerId !== null;
 
 function Tokens() {
-  const { data: tokens = [] } = useQuery('/epcis/tokens');
+  const tokens = useList('/epcis/tokens');
   return (
     <Section
       title="Tokens"

@@ -1,6 +1,7 @@
 import { send } from '../api.js';
-import Action from '../components/Action.js';
-import Field from '../components/Field.js';
+import Action from '../components/forms/Action.js';
+import Field from '../components/forms/Field.js';
+import IdentityFields from '../components/forms/IdentityFields.js';
 import Listing from '../components/Listing.js';
 import Section from '../components/Section.js';
 import { capitalised, optionsOf } from '../words.js';
@@ -15,13 +16,9 @@ const COLUMNS = {
 
 const fields = place => (
   <>
-    <Field label="Name" name="name" defaultValue={place?.name} />
-    <Field
-      label="GLN"
-      name="gln"
-      inputMode="numeric"
-      defaultValue={place?.gln}
-      readOnly={Boolean(place)}
+    <IdentityFields
+      record={place}
+      kind="GLN"
       hint="13 digits. Records name the location by it, so it cannot change."
     />
     <Field

@@ -1,11 +1,13 @@
-import { useState } from 'react';
 import { holdsWordsOf } from '../../core/folded.js';
-import { send } from '../api.js';
-import Action from '../components/Action.js';
-import Field from '../components/Field.js';
+import { read, send } from '../api.js';
+import Action from '../components/forms/Action.js';
+import Field from '../components/forms/Field.js';
+import FilterForm from '../components/forms/FilterForm.js';
+import IdentityFields from '../components/forms/IdentityFields.js';
+import SpreadsheetImport from '../components/forms/SpreadsheetImport.js';
 import Listing from '../components/Listing.js';
 import Section from '../components/Section.js';
-import SpreadsheetImport from '../components/SpreadsheetImport.js';
+import { useFilters } from '../queries.js';
 
 const ADDRESS_LABELS = {
   streetAddressOne: 'Street',
@@ -24,23 +26,29 @@ const COLUMNS = {
   Address: addressLine,
 };
 
-const partnerOf = values => ({
+/** The request's body. A field that `values` lacks is taken from `stored`. */
+const partnerOf = (values, stored) => ({
   gln: values.gln,
-  name: values.name,
+  name: values.name ?? stored.name,
   address: Object.fromEntries(
-    Object.keys(ADDRESS_LABELS).map(part => [part, values[`address.${part}`]]),
+    Object.keys(ADDRESS_LABELS).map(part => [
+      part,
+      values[`address.${part}`] ?? stored.address[part],
+    ]),
   ),
 });
 
+async function saveEdits(shown, edits) {
+  const partners = await read('/partners');
+  const stored = partners.find(partner => partner.id === shown.id) ?? shown;
+  await send('PUT', `/partners/${shown.id}`, partnerOf(edits, stored));
+}
+
 const fields = partner => (
   <>
-    <Field label="Name" name="name" defaultValue={partner?.name} />
-    <Field
-      label="GLN"
-      name="gln"
-      inputMode="numeric"
-      defaultValue={partner?.gln}
-      readOnly={Boolean(partner)}
+    <IdentityFields
+      record={partner}
+      kind="GLN"
       hint="13 digits. The address below is optional, and goes into shipments’ files."
     />
     {Object.entries(ADDRESS_LABELS).map(([part, label]) => (
@@ -61,9 +69,8 @@ const actions = partner => (
       label="Edit"
       title="Edit partner"
       submitLabel="Save"
-      onSubmit={values =>
-        send('PUT', `/partners/${partner.id}`, partnerOf(values))
-      }
+      onlyEdited
+      onSubmit={edits => saveEdits(partner, edits)}
     >
       {fields(partner)}
     </Action>
@@ -81,7 +88,7 @@ const actions = partner => (
 );
 
 export default function Partners() {
-  const [search, setSearch] = useState('');
+  const [{ search = '' }] = useFilters();
   const matches = holdsWordsOf(search);
   return (
     <Section
@@ -106,15 +113,9 @@ export default function Partners() {
         </>
       }
     >
-      <div className="filters">
-        <Field
-          label="Search by name, GLN or address"
-          type="search"
-          optional
-          value={search}
-          onChange={event => setSearch(event.target.value)}
-        />
-      </div>
+      <FilterForm
+        fields={{ search: { label: 'Name, GLN or address', type: 'search' } }}
+      />
       <Listing
         path="/partners"
         filter={one => matches(`${one.name} ${one.gln} ${addressLine(one)}`)}

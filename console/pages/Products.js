@@ -1,10 +1,11 @@
 import { send } from '../api.js';
-import Action from '../components/Action.js';
-import Field from '../components/Field.js';
-import FilterForm from '../components/FilterForm.js';
+import Action from '../components/forms/Action.js';
+import Field from '../components/forms/Field.js';
+import FilterForm from '../components/forms/FilterForm.js';
+import IdentityFields from '../components/forms/IdentityFields.js';
+import SpreadsheetImport from '../components/forms/SpreadsheetImport.js';
 import Loaded from '../components/Loaded.js';
 import Section from '../components/Section.js';
-import SpreadsheetImport from '../components/SpreadsheetImport.js';
 import Table from '../components/Table.js';
 import { useFilters, usePages } from '../queries.js';
 
@@ -16,13 +17,9 @@ const COLUMNS = {
 
 const fields = product => (
   <>
-    <Field label="Name" name="name" defaultValue={product?.name} />
-    <Field
-      label="GTIN"
-      name="gtin"
-      inputMode="numeric"
-      defaultValue={product?.gtin}
-      readOnly={Boolean(product)}
+    <IdentityFields
+      record={product}
+      kind="GTIN"
       hint="8, 12, 13 or 14 digits."
     />
     <Field

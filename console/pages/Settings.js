@@ -1,11 +1,11 @@
 import { MAX_CODES_PER_EVENT } from '../../core/limits.js';
 import { OPERATION_NAMES } from '../../core/operations.js';
 import { read, send } from '../api.js';
-import Field from '../components/Field.js';
-import Form from '../components/Form.js';
+import Field from '../components/forms/Field.js';
+import Form from '../components/forms/Form.js';
+import Tick from '../components/forms/Tick.js';
 import Loaded from '../components/Loaded.js';
 import Section from '../components/Section.js';
-import Tick from '../components/Tick.js';
 import { useQuery } from '../queries.js';
 import { capitalised } from '../words.js';
 

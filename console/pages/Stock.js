@@ -1,8 +1,8 @@
 import { Link } from 'react-router';
 import { counted } from '../../core/counted.js';
-import CodeLink from '../components/CodeLink.js';
-import CodeTable from '../components/CodeTable.js';
-import FilterForm from '../components/FilterForm.js';
+import FilterForm from '../components/forms/FilterForm.js';
+import CodeLink from '../components/goods/CodeLink.js';
+import CodeTable from '../components/goods/CodeTable.js';
 import Loaded from '../components/Loaded.js';
 import Section from '../components/Section.js';
 import Time from '../components/Time.js';

@@ -1,11 +1,11 @@
 import { withQuery } from '../api.js';
-import Download from '../components/Download.js';
-import { dayIn } from '../components/ExpiryDay.js';
-import FilterForm from '../components/FilterForm.js';
+import Download from '../components/forms/Download.js';
+import FilterForm from '../components/forms/FilterForm.js';
+import { dayIn } from '../components/goods/ExpiryDay.js';
+import TotalsTable from '../components/goods/TotalsTable.js';
 import Loaded from '../components/Loaded.js';
 import Section from '../components/Section.js';
-import TotalsTable from '../components/TotalsTable.js';
-import { useFilters, usePages, usePlaceNames, useQuery } from '../queries.js';
+import { useFilters, useList, usePages, usePlaceNames } from '../queries.js';
 import { placeOptions } from '../words.js';
 
 const GROUPINGS = [
@@ -23,7 +23,7 @@ export default function Totals() {
   const [{ siteGln, search, days, by: grouping }] = useFilters();
   const by = grouping || 'lot';
   const filters = { siteGln, search, by, expiresBy: days && dayIn(days) };
-  const { data: locations = [] } = useQuery('/locations');
+  const locations = useList('/locations');
   const placeName = usePlaceNames();
 
   return (

@@ -1,7 +1,7 @@
 import { send } from '../api.js';
 import Access from '../components/Access.js';
-import Action from '../components/Action.js';
-import Field from '../components/Field.js';
+import Action from '../components/forms/Action.js';
+import Field from '../components/forms/Field.js';
 import Listing from '../components/Listing.js';
 import Section from '../components/Section.js';
 

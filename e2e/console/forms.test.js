@@ -26,6 +26,29 @@ test('two administrators save different settings, and both hold', async () => {
   assert.ok(await page.getByLabel('Strict picking').isChecked());
 });
 
+test("editing a partner keeps a colleague's change", async () => {
+  const partner = { gln: '0614141000005', name: 'Corner shop' };
+  const { id } = await colleague.ok('POST', '/partners', partner);
+  await admin.open('Partners');
+  await admin.button('Edit', admin.row(partner.name)).click();
+  await colleague.ok('PUT', `/partners/${id}`, {
+    name: 'Kiosk',
+    address: { city: 'Vigo' },
+  });
+  await admin.submit({ 'Postal code': '36201' });
+  await admin.row('Kiosk').getByText('Vigo, 36201').waitFor();
+});
+
+test('a page that cannot be drawn says so, and the others still open', async () => {
+  await page.route('**/admin/api/holds', route =>
+    route.fulfill({ json: [null] }),
+  );
+  await page.getByRole('link', { name: 'Lots' }).click();
+  await admin.sees('This page could not be shown');
+  await page.unroute('**/admin/api/holds');
+  await admin.open('Products');
+});
+
 test("a dialog does not undo a colleague's change to another field", async () => {
   const { id } = await colleague.ok('POST', '/locations', {
     gln: '9521141000045',
