@@ -28,7 +28,7 @@ const UNKNOWN_MIGRATION = /previously executed migration (\S+) is missing/;
  * Each file in the folder turns the column types into a list of SQL statements
  * and functions of the database. One that has been released is never edited.
  */
-async function migrationsFor(dialect) {
+export async function migrationsFor(dialect) {
   const migrations = {};
   for (const file of await readdir(FOLDER)) {
     const { default: changesFor } = await import(new URL(file, FOLDER));
