@@ -184,10 +184,13 @@ const records = [
   )`,
   'create index epcis_records_by_event on epcis_records (event_id, partner_gln, tenant_id)',
   'create index epcis_records_by_id on epcis_records (id, partner_gln, tenant_id)',
+  // The conditions keep PostgreSQL from using these two for any other search.
   `create index epcis_records_by_time
-    on epcis_records (tenant_id, partner_gln, event_time, sequence)`,
+    on epcis_records (tenant_id, partner_gln, event_time, sequence)
+    where event_time is not null`,
   `create index epcis_records_by_record_time
-    on epcis_records (tenant_id, partner_gln, record_time, sequence)`,
+    on epcis_records (tenant_id, partner_gln, record_time, sequence)
+    where record_time is not null`,
 ];
 
 // ledger/upgrade.js fills the new tables from the events, and drops the earlier ones.
