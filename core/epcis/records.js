@@ -22,18 +22,48 @@ function movesOf({ event, steps, outcomes }) {
   return moves.sort((a, b) => a.time - b.time);
 }
 
+/** `{ key, time, isStillHere }` for what `other` did to goods that left between their scan and Confirm. */
+function movesBeforeLeaving({ event, steps, outcomes }, other, otherMoves) {
+  const scanTimes = new Map(
+    steps
+      .filter(step => outcomes[step.position].leftAt === step.scannedAt)
+      .map(step => [step.key, step.scannedAt]),
+  );
+  const isHere = other.event.siteGln === event.siteGln;
+  return otherMoves.flatMap(({ time, moved, used }) =>
+    moved
+      .concat(used)
+      .filter(key => time > scanTimes.get(key) && time <= event.eventTime)
+      .map(key => ({ key, time, isStillHere: isHere && !moved.includes(key) })),
+  );
+}
+
+/** Such goods left at their scan, unless a colleague went on packing or unpacking them. */
+export function timeOfLeaving(key, leftAt, interruptions) {
+  const moves = interruptions
+    .filter(one => one.key === key)
+    .sort((a, b) => a.time - b.time || a.isStillHere - b.isStillHere);
+  let time = leftAt;
+  for (const move of moves) {
+    if (!move.isStillHere) {
+      return Math.min(time, move.time - 1);
+    }
+    time = move.time + 1;
+  }
+  return time;
+}
+
 /**
  * The times at which `other` acted on goods that `decided` had moved, while
  * that still had steps to come. One record across such a time would put the
  * two in the wrong order.
  */
-export function interruptionsOf(decided, other) {
-  const own = movesOf(decided);
+function splitTimes(own, otherMoves) {
   const moved = new Set();
   const used = new Set();
   const times = [];
   let next = 0;
-  for (const move of movesOf(other)) {
+  for (const move of otherMoves) {
     for (; own[next]?.time <= move.time; next += 1) {
       own[next].moved.forEach(key => moved.add(key));
       own[next].used.forEach(key => used.add(key));
@@ -50,9 +80,18 @@ export function interruptionsOf(decided, other) {
   return times;
 }
 
-/** Numbers the stretches between interruptions. The very time of one is a stretch too. */
-const stretchOf = (time, interruptions) =>
-  interruptions.reduce((sum, at) => sum + Math.sign(time - at), 0);
+/** What an event's records must know of another event: times to split at, and moves. */
+export function interruptionsOf(decided, other) {
+  const otherMoves = movesOf(other);
+  return [
+    ...splitTimes(movesOf(decided), otherMoves),
+    ...movesBeforeLeaving(decided, other, otherMoves),
+  ];
+}
+
+/** Numbers the stretches between splits. The very time of one is a stretch too. */
+const stretchOf = (time, splits) =>
+  splits.reduce((sum, at) => sum + Math.sign(time - at), 0);
 
 /**
  * What a decided event has to publish, oldest first. A record is
@@ -66,6 +105,7 @@ const stretchOf = (time, interruptions) =>
  */
 export function recordsOf({ event, steps, outcomes }, interruptions) {
   const { unpacks } = OPERATIONS[event.op];
+  const splits = interruptions.filter(one => !one.key);
   const records = new Map();
   function add(kind, stretch, parentKey, time, keys) {
     const name = `${kind} ${stretch} ${parentKey}`;
@@ -84,8 +124,11 @@ export function recordsOf({ event, steps, outcomes }, interruptions) {
   for (const step of steps) {
     const { listed, left, leftAt, broughtParent, contentsStayAt } =
       outcomes[step.position];
-    const time = leftAt ?? step.time;
-    const stretch = stretchOf(time, interruptions);
+    const time =
+      leftAt === undefined
+        ? step.time
+        : timeOfLeaving(step.key, leftAt, interruptions);
+    const stretch = stretchOf(time, splits);
     let own;
     for (const { parentKey, keys } of left ?? []) {
       if (!unpacks) {
@@ -99,7 +142,7 @@ export function recordsOf({ event, steps, outcomes }, interruptions) {
       }
     }
     if (listed && leftAt !== undefined) {
-      const when = leftAt === step.scannedAt ? stretch : `at ${leftAt}`;
+      const when = time === step.scannedAt ? stretch : `at ${time}`;
       own = add('own', `left ${when}`, null, time, [listed]);
     } else if (listed) {
       // To EPCIS an empty list of children means all of them.

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { deliveryRecordsOf } from '../../core/deliveries/records.js';
 import { interruptionsOf, recordsOf } from '../../core/epcis/index.js';
 import { OPERATIONS } from '../../core/index.js';
@@ -9,14 +10,14 @@ import { changedCodesOf, spreadChanges, writeStock } from './presentStock.js';
 import { publishRecords } from './records.js';
 import { overlappingEvents, writeSteps } from './stepsTable.js';
 
-/** True if the times at which `other` came between an event's steps have changed. */
+/** True if the way in which `other` came between an event's steps has changed. */
 function noteInterruptions(decided, other) {
   const { interruptions } = decided;
   const { id } = other.event;
-  const before = String(interruptions[id] ?? []);
-  const times = interruptionsOf(decided, other);
-  interruptions[id] = times.length > 0 ? times : undefined;
-  return String(times) !== before;
+  const before = interruptions[id] ?? [];
+  const found = interruptionsOf(decided, other);
+  interruptions[id] = found.length > 0 ? found : undefined;
+  return !isDeepStrictEqual(found, before);
 }
 
 /** The events whose records may have to be split or joined. */
@@ -49,10 +50,10 @@ async function reviseRecords(scope, replay) {
         interruptions: JSON.stringify(interruptions),
       });
     }
-    const times = Object.values(interruptions).flatMap(some => some ?? []);
+    const all = Object.values(interruptions).flatMap(some => some ?? []);
     const records = OPERATIONS[event.op].announces
       ? deliveryRecordsOf(decided)
-      : recordsOf(decided, times);
+      : recordsOf(decided, all);
     await publishRecords(scope, event, records);
   }
 }
