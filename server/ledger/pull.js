@@ -1,4 +1,9 @@
-import { epcUri, partsOf, SHIPPED_RETENTION_MS } from '../../core/index.js';
+import {
+  epcUri,
+  MAX_CLOCK_LEAD_MS,
+  partsOf,
+  SHIPPED_RETENTION_MS,
+} from '../../core/index.js';
 import { ApiError } from '../errors.js';
 import { firstUnfinishedMove } from './moveContents.js';
 import { KEYS_PER_PART as PAGE_SIZE } from './siteViews.js';
@@ -6,6 +11,7 @@ import { ENTRY_FIELDS, readStock } from './stockTable.js';
 
 // Bounds a page's work where most of the logged keys have changed again since.
 const MAX_KEYS_EXAMINED = 20000;
+const PARTS_AT_ONCE = 50;
 
 // A cursor names the last part sent, with the time at which it was written, so
 // that one from before a restore is told from its namesake after it. "w" marks
@@ -56,6 +62,22 @@ async function revisedEvents({ db, tenantId }, deviceId, after, upTo) {
   }));
 }
 
+/** The versions that last changed the codes which a first pull sends however old they are. */
+async function lastingVersions({ db, tenantId, sites }, siteGln) {
+  const versions = new Set();
+  for (const gln of sites.keys()) {
+    const rows = await db
+      .selectFrom('stock')
+      .select('version')
+      .distinct()
+      .where(eb => eb.and({ siteGln: gln, tenantId }))
+      .$if(gln !== siteGln, query => query.where('state', '=', 'destroyed'))
+      .execute();
+    rows.forEach(row => versions.add(row.version));
+  }
+  return versions;
+}
+
 /** One page of a site's changes, read from one snapshot of the database. */
 export async function pageOfChanges(scope, device, cursor) {
   const { db, tenantId, config, now } = scope;
@@ -87,30 +109,46 @@ export async function pageOfChanges(scope, device, cursor) {
   let place = start;
   let examined = 0;
   let more;
+  let lasting;
+  const longAgo = now - SHIPPED_RETENTION_MS - MAX_CLOCK_LEAD_MS;
+  const isNeeded = ({ version, writtenAt }) =>
+    !lasting || writtenAt >= longAgo || lasting.has(version);
   do {
+    // This reads all the site's stock, so it waits until the old log proves to be mostly gone.
+    if (
+      whole &&
+      place.writtenAt < longAgo &&
+      examined > MAX_KEYS_EXAMINED / 2
+    ) {
+      lasting ??= await lastingVersions(scope, siteGln);
+    }
     const ahead = await compared('>', place)
       .select(['version', 'part', 'writtenAt', 'size'])
       .orderBy('version')
       .orderBy('part')
-      .limit(PAGE_SIZE + 1)
+      .limit(PARTS_AT_ONCE + 1)
       .execute();
     let room = PAGE_SIZE - entries.length;
-    const fitting = ahead.filter(({ size }) => (room -= size) >= 0);
+    const fitting = ahead
+      .slice(0, PARTS_AT_ONCE)
+      .filter(part => (room -= isNeeded(part) ? part.size : 0) >= 0);
     more = fitting.length < ahead.length;
     if (fitting.length === 0) {
       break;
     }
     const parts = await compared('>', place)
-      .select(['version', 'keys'])
+      .select(['version', 'writtenAt', 'keys'])
       .orderBy('version')
       .orderBy('part')
       .limit(fitting.length)
       .execute();
     place = fitting.at(-1);
     const logged = new Map(
-      parts.flatMap(({ keys, version }) =>
-        JSON.parse(keys).map(key => [key, version]),
-      ),
+      parts
+        .filter(isNeeded)
+        .flatMap(({ keys, version }) =>
+          JSON.parse(keys).map(key => [key, version]),
+        ),
     );
     examined += logged.size;
     const keys = Array.from(logged.keys());
