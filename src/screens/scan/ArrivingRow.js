@@ -3,6 +3,7 @@ import Icon from '../../components/display/Icon';
 import { useDraft } from '../../store';
 import { sizes, space } from '../../theme';
 import { Trash2 } from '../../theme/icons';
+import useContentStyle from '../../theme/useContentStyle';
 import Unit from '../codes/Unit';
 import useRowLink from './useRowLink';
 
@@ -13,11 +14,12 @@ import useRowLink from './useRowLink';
 export default function ArrivingRow({ newestListed }) {
   const row = useDraft(draft => draft.rows[0]);
   const link = useRowLink(row);
+  const column = useContentStyle();
   const isListed = row?.key === newestListed;
   return row ? (
     <View
       role={isListed ? undefined : 'listitem'}
-      style={isListed ? styles.hidden : styles.shown}
+      style={[column, isListed && styles.hidden, ABOVE_LIST]}
     >
       <Unit code={row} link={link}>
         {BIN}
@@ -26,9 +28,15 @@ export default function ArrivingRow({ newestListed }) {
   ) : null;
 }
 
+// The list's own padding follows, which is wider than the gap between two rows.
+const ABOVE_LIST = {
+  flexGrow: 0,
+  paddingBottom: 0,
+  marginBottom: space.sm - space.md,
+};
+
 const styles = StyleSheet.create({
   hidden: { display: 'none' },
-  shown: { paddingBottom: space.sm },
   bin: { width: sizes.target, alignItems: 'center' },
 });
 

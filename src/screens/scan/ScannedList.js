@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/feedback/EmptyState';
 import List from '../../components/layout/List';
 import { useDraft } from '../../store';
-import { space } from '../../theme';
 import ArrivingRow from './ArrivingRow';
 import Rejection from './Rejection';
 import ScannedRow from './ScannedRow';
@@ -14,8 +13,8 @@ const renderRow = ({ item }) => <ScannedRow row={item} />;
 
 export default function ScannedList() {
   const { t } = useTranslation();
-  const rows = useListedRows();
   const wasRejected = useDraft(draft => Boolean(draft.event?.error));
+  const rows = useListedRows();
   const list = useRef(null);
   const scrolled = useRef(false);
 
@@ -28,30 +27,28 @@ export default function ScannedList() {
   }, [newest]);
 
   return (
-    <List
-      ref={list}
-      aria-label={t('scan.scannedCodes')}
-      data={rows}
-      renderItem={renderRow}
-      onScroll={event => {
-        scrolled.current = event.nativeEvent.contentOffset.y > 0;
-      }}
-      ListHeaderComponent={
-        <>
-          {wasRejected && (
-            <View style={styles.rejection}>
-              <Rejection />
-            </View>
-          )}
-          <ArrivingRow newestListed={newest} />
-        </>
-      }
-      ListHeaderComponentStyle={null}
-      ListEmptyComponent={
-        <EmptyState title={t('scan.empty')} text={t('scan.emptyHelp')} />
-      }
-    />
+    <View role="list" aria-label={t('scan.scannedCodes')} style={styles.room}>
+      <ArrivingRow newestListed={newest} />
+      <List
+        ref={list}
+        role="none"
+        style={styles.list}
+        data={rows}
+        renderItem={renderRow}
+        onScroll={event => {
+          scrolled.current = event.nativeEvent.contentOffset.y > 0;
+        }}
+        ListHeaderComponent={wasRejected ? <Rejection /> : null}
+        ListEmptyComponent={
+          <EmptyState title={t('scan.empty')} text={t('scan.emptyHelp')} />
+        }
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ rejection: { paddingBottom: space.sm } });
+// An arriving row pushes the list down whole, so none of its rows is laid out again.
+const styles = StyleSheet.create({
+  room: { flex: 1, overflow: 'hidden' },
+  list: { height: '100%', flexShrink: 0 },
+});

@@ -17,8 +17,9 @@ export default function useListedRows() {
       setListed(useDraft.getState().rows);
     }
     catchUp();
-    const unsubscribe = useDraft.subscribe(({ rows }, last) => {
-      if (!timer && hasOneMoreOnTop(rows, last.rows)) {
+    const unsubscribe = useDraft.subscribe(({ rows, event }, last) => {
+      // A rejected event's notice comes before its rows, so none may arrive above the list.
+      if (!timer && !event?.error && hasOneMoreOnTop(rows, last.rows)) {
         timer = setTimeout(catchUp, CATCH_UP_MS);
       } else if (rows !== last.rows) {
         catchUp();
