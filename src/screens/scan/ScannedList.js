@@ -27,11 +27,11 @@ export default function ScannedList() {
   }, [newest]);
 
   return (
-    <View role="list" aria-label={t('scan.scannedCodes')} style={styles.room}>
+    <View style={styles.room}>
       <ArrivingRow newestListed={newest} />
       <List
         ref={list}
-        role="none"
+        aria-label={t('scan.scannedCodes')}
         style={styles.list}
         data={rows}
         renderItem={renderRow}
