@@ -180,7 +180,7 @@ export class IncomingScans {
     if (reason === 'separator') {
       return joiner.add({ ...scan, reading: choice, seenAt: now });
     }
-    const answered = containerKey ? tickedScan(containerKey, scan.time) : scan;
+    const answered = containerKey ? tickedScan(containerKey) : scan;
     return [{ ...answered, confirmed: reason !== 'join' }];
   }
 }

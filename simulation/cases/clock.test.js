@@ -259,6 +259,16 @@ test('a kill during a correction leaves no stock dated tomorrow', async t => {
   assert.deepEqual(await statesOf(phone, A), ['shipped']);
 });
 
+test('goods that came during a count are not missing once both are corrected', async t => {
+  const { phone, sleep } = await offlinePhone(t);
+  sleep(HOUR_MS, () => (phone.skew = -DAY_MS));
+  const { id } = await perform(phone, 'inventory', [A]);
+  await perform(phone, 'receipt', [B]);
+  await syncAll(phone);
+  await phone.draft.begin('inventory', { countId: id });
+  assert.deepEqual((await phone.draft.review()).report.missing, []);
+});
+
 for (const restarts of [false, true]) {
   test(`after a reset to 1970 ${restarts ? 'across a restart' : 'in use'}, a label expires in 2030 and its event syncs`, async t => {
     const { phone, wait, now, start } = await offlinePhone(t);

@@ -1,6 +1,6 @@
 import { createInOrder, OPERATIONS, StockView } from '../../core/index.js';
 import { updateEvent } from './eventRows.js';
-import { shiftTimes } from './eventTimes.js';
+import { shiftStockTimes, shiftTimes } from './eventTimes.js';
 import { eventWrites } from './eventWrites.js';
 import { applyLocalEvents } from './localEvents.js';
 import { readMeta, writeMeta } from './meta.js';
@@ -76,7 +76,7 @@ export async function openLedger(parts) {
   /** Makes stock follow the local events as they are stored now. */
   async function applyAgain(statements, options) {
     const { changes } = await applyLocal(await events.notIncluded(), options);
-    await commit(changes, statements, { stockIsStale: false });
+    await commit(changes, statements);
   }
 
   if (meta.siteGln !== siteGln) {
@@ -91,8 +91,8 @@ export async function openLedger(parts) {
         pull: null,
       },
     );
-  } else if (meta.stockIsStale || (await events.count('failed')) > 0) {
-    // The app may have been killed during a correction of times, or an edit.
+  } else if ((await events.count('failed')) > 0) {
+    // The app may have been killed during an edit.
     await applyAgain();
   }
 
@@ -140,28 +140,26 @@ export async function openLedger(parts) {
     storeAnswer: (event, { fields, eventTime, destroyed }) =>
       inOrder(async () => {
         const by = eventTime - event.eventTime;
-        const answer = updateEvent(event.id, fields);
-        if (by === 0 && destroyed.length === 0) {
-          await write([answer]);
-          return;
+        await write([
+          updateEvent(event.id, fields),
+          ...(by === 0
+            ? []
+            : shiftTimes(event, [{ since: Number.MIN_SAFE_INTEGER, by }])),
+        ]);
+        if (by !== 0 || destroyed.length > 0) {
+          await applyAgain([], { destroyed });
         }
-        const shift = { since: Number.MIN_SAFE_INTEGER, by };
-        await write([answer, ...shiftTimes(event, [shift])], {
-          stockIsStale: true,
-        });
-        await applyAgain([], { destroyed });
       }),
 
-    /**
-     * Moves the times of drafts and unsent events, and stores the clock's
-     * `values`. Stock shows the new times after `followEdits`.
-     */
+    /** Moves the times of drafts and unsent events, and stores the clock's `values`. */
     correctTimes: (shifts, values) =>
       inOrder(async () => {
         const unsent = shifts.length > 0 ? await events.unsent() : [];
         await write(
-          unsent.flatMap(event => shiftTimes(event, shifts)),
-          { ...values, ...(unsent.length > 0 && { stockIsStale: true }) },
+          unsent
+            .flatMap(event => shiftTimes(event, shifts))
+            .concat(shiftStockTimes(shifts)),
+          values,
         );
       }),
   };
