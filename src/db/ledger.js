@@ -117,7 +117,11 @@ export async function openLedger(parts) {
     setMeta: values => write([], values),
 
     loadView: (keys, view) =>
-      inOrder(() => (view ?? newView()).load(keys, source)),
+      inOrder(async () => {
+        const isOneNewCode = keys.length === 1 && !view?.entries.has(keys[0]);
+        const from = isOneNewCode ? await source.readAhead(keys[0]) : source;
+        return (view ?? newView()).load(keys, from);
+      }),
 
     /** Stock as it would be without one event, against which to edit that event. */
     loadViewWithout: (id, keys) =>

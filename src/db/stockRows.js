@@ -58,9 +58,27 @@ export const IS_CHANGED_HERE = 'pulled IS NOT NULL AND updatedAt >= 0';
 export function entrySource({ db, siteGln }, table = 'stock', test = '1') {
   const select = `SELECT * FROM ${table} WHERE ${test} AND`;
   const entries = rows => rows.map(row => toEntry(row, siteGln));
+  const by = column => keys =>
+    selectIn(db, `${select} ${column}`, keys).then(entries);
   return {
-    byKeys: keys => selectIn(db, `${select} key`, keys).then(entries),
-    byParents: keys => selectIn(db, `${select} parentKey`, keys).then(entries),
+    byKeys: by('key'),
+    byParents: by('parentKey'),
+
+    /** A source that has one code and its children already. A scan then waits for one query, not two. */
+    async readAhead(key) {
+      const found = await db
+        .query(`${select} key = ? UNION ALL ${select} parentKey = ?`, [
+          key,
+          key,
+        ])
+        .then(entries);
+      const foundOrBy = column => keys =>
+        keys.length === 1 && keys[0] === key
+          ? found.filter(entry => entry[column] === key)
+          : by(column)(keys);
+      return { byKeys: foundOrBy('key'), byParents: foundOrBy('parentKey') };
+    },
+
     where: (sql, params = []) =>
       db.query(`${select} ${sql}`, params).then(entries),
   };
