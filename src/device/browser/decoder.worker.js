@@ -26,11 +26,14 @@ const context = new OffscreenCanvas(1, 1).getContext('2d', {
   willReadFrequently: true,
 });
 
-/** Every symbol in an ImageBitmap, as a phone's camera reports them. */
-expose(async picture => {
-  const { width, height } = picture;
+/** Every symbol in the middle of a VideoFrame, as a phone's camera reports them. */
+expose(async (picture, width, height) => {
   Object.assign(context.canvas, { width, height });
-  context.drawImage(picture, 0, 0);
+  context.drawImage(
+    picture,
+    Math.round((width - picture.displayWidth) / 2),
+    Math.round((height - picture.displayHeight) / 2),
+  );
   picture.close();
   const pixels = context.getImageData(0, 0, width, height);
   const symbols = await readBarcodes(pixels, OPTIONS);

@@ -2,10 +2,16 @@ import { transfer, wrap } from 'comlink';
 
 let decode;
 
-// A video that has just started can claim a frame that it cannot yet hand over.
-function skipUnreadyFrame(error) {
-  if (error.name !== 'InvalidStateError') {
-    throw error;
+/** A handle to the present picture. Its pixels are copied in the worker, where no scan waits for that. */
+function pictureOf(video) {
+  try {
+    return new window.VideoFrame(video);
+  } catch (error) {
+    // A video that has just started can claim a frame that it cannot yet hand over.
+    if (error.name !== 'InvalidStateError') {
+      throw error;
+    }
+    return undefined;
   }
 }
 
@@ -21,13 +27,7 @@ export async function readFrame(video, frame) {
   if (width < 1 || height < 1) {
     return [];
   }
-  const picture = await createImageBitmap(
-    video,
-    (videoWidth - width) / 2,
-    (videoHeight - height) / 2,
-    width,
-    height,
-  ).catch(skipUnreadyFrame);
+  const picture = pictureOf(video);
   if (!picture) {
     return [];
   }
@@ -36,5 +36,9 @@ export async function readFrame(video, frame) {
       type: 'module',
     }),
   );
-  return decode(transfer(picture, [picture]));
+  return decode(
+    transfer(picture, [picture]),
+    Math.floor(width),
+    Math.floor(height),
+  );
 }
