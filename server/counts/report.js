@@ -1,8 +1,11 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { chunksOf, Count, MAX_CLOCK_LEAD_MS } from '../../core/index.js';
 import { readDecided } from '../ledger/decidedEvent.js';
 import { endOf, History } from '../ledger/history.js';
 import { HistoryView } from '../ledger/historyView.js';
+import { selectArrays } from '../ledger/json.js';
+import { stockByKeys } from '../ledger/stockTable.js';
 import { storiesOf } from '../ledger/story.js';
 
 // A report reads history each time, so it follows late events and voids. It
@@ -67,8 +70,20 @@ async function changedKeys(read, count, start) {
   return keys;
 }
 
+/** Most codes that have changed since an old count are younger than it, and need not be read. */
+async function knownBefore(scope, keys, time) {
+  const found = await selectArrays(
+    scope,
+    sql`s.key`,
+    sql`${stockByKeys(scope, keys)}
+      where (select min(time) from history where code_id = s.id) < ${time}`,
+  );
+  return found.flat();
+}
+
 /** Those of some codes that were in stock at the site from `start` to `end`. */
-async function inStockThroughout(scope, keys, siteGln, start, end) {
+async function inStockThroughout(scope, changed, siteGln, start, end) {
+  const keys = await knownBefore(scope, changed, start);
   const history = new History(scope, start);
   const [from, to] = [endOf(start - 1), endOf(end)];
   const isHere = ({ row: { entry } }) =>
