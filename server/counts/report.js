@@ -12,20 +12,32 @@ import { storiesOf } from '../ledger/story.js';
 // does so in short transactions, to let the phones' requests in between.
 
 const CODES_AT_ONCE = 5000;
+const SCANS_AT_ONCE = 500;
 const PARTS_AT_ONCE = 50;
 
-/** Adds an event's scans to the count. Resolves to the time of its first. */
-async function addScans(scope, id, count) {
-  const { steps, firstTime } = await readDecided(scope, id);
+/** Adds steps to the count until they have brought enough codes. Resolves to how many it took. */
+async function addSomeScans(scope, steps, firstTime, count) {
   const history = new History(scope, firstTime);
   await history.readUntilFound(missing =>
     steps.forEach(step => history.findMissing(step.key, step, missing)),
   );
   const view = new HistoryView(history);
-  for (const step of steps) {
+  let taken = 0;
+  for (let codes = 0; taken < steps.length && codes < CODES_AT_ONCE; taken++) {
+    const step = steps[taken];
     view.moveTo(step);
-    await view.answer(() => view.descendantsOf(step.key));
+    codes += (await view.answer(() => view.descendantsOf(step.key))).length;
     count.add(step.key, view);
+  }
+  return taken;
+}
+
+/** Adds an event's scans to the count. Resolves to the time of its first. */
+async function addScans(read, id, count) {
+  const { steps, firstTime } = await read(scope => readDecided(scope, id));
+  for (let at = 0; at < steps.length;) {
+    const next = steps.slice(at, at + SCANS_AT_ONCE);
+    at += await read(scope => addSomeScans(scope, next, firstTime, count));
   }
   return firstTime;
 }
@@ -104,7 +116,7 @@ export async function reportOfCount(app, tenantId, events, gtins) {
   const count = new Count(siteGln, gtins);
   let start = end;
   for (const { id } of events) {
-    start = Math.min(start, await read(scope => addScans(scope, id, count)));
+    start = Math.min(start, await addScans(read, id, count));
   }
 
   const inStock = await read(scope => unmoved(scope, count, start));
