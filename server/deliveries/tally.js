@@ -4,6 +4,7 @@ import { NOWHERE } from '../../core/deliveries/stepFunctions.js';
 import { getEvent } from '../ledger/eventTable.js';
 import { jsonRows } from '../ledger/json.js';
 import { readStock } from '../ledger/stockTable.js';
+import { DEPARTURE_DETAILS, departuresOf } from '../shipments/departures.js';
 import { eventIdsWith } from './parts.js';
 
 // A query takes about this many codes, reckoning so many children to a container.
@@ -13,11 +14,8 @@ const NEVER = String(Number.MAX_SAFE_INTEGER);
 
 /** `[id, time]` of the outermost codes that an event sent, in batches. */
 async function batchesOf(scope, eventId) {
-  const { eventTime, outcomes } = await getEvent(scope, eventId, ['outcomes']);
   const times = new Map(
-    outcomes
-      .filter(({ listed }) => listed)
-      .map(({ listed, leftAt }) => [listed, leftAt ?? eventTime]),
+    departuresOf(await getEvent(scope, eventId, DEPARTURE_DETAILS)),
   );
   const keys = Array.from(times.keys());
   const batches = [];

@@ -2,12 +2,13 @@ import { lineIndex, Tally } from '../../core/scanning/tally.js';
 import { findOwners } from '../company/products.js';
 import { endOf, History, justAfter } from '../ledger/history.js';
 import { HistoryView } from '../ledger/historyView.js';
+import { earlyDepartureOf } from '../shipments/departures.js';
 
 /** Each scanned code with the moment at which it moved, and so had its contents. */
-function movesOf({ steps, outcomes }) {
+function movesOf(decided) {
   const moves = new Map();
-  for (const step of steps.filter(({ kind }) => kind !== 'parent')) {
-    const leftAt = outcomes[step.position]?.leftAt;
+  for (const step of decided.steps.filter(({ kind }) => kind !== 'parent')) {
+    const leftAt = earlyDepartureOf(step, decided);
     moves.set(step.key, leftAt ? endOf(leftAt) : justAfter(step));
   }
   return moves;

@@ -1,23 +1,20 @@
 import { sql } from 'kysely';
-import { stepsOf } from '../../core/index.js';
 import { jsonRows, selectArrays } from '../ledger/json.js';
 import { readStock } from '../ledger/stockTable.js';
 import { CODES_PER_SLICE, inSlices, runSlice } from '../work/slices.js';
+import { departuresOf } from './departures.js';
 
 const NOTHING = Object.freeze([]);
 
 const byKey = (a, b) => (a.key < b.key ? -1 : 1);
 
 /** `[time, keys]` of the codes that a shipment took, in the order that they left. */
-function departuresOf(event) {
+function departuresByTime(event) {
   const departures = new Map();
-  for (const { position } of event.voided ? [] : stepsOf(event)) {
-    const { listed, leftAt = event.eventTime } = event.outcomes[position];
-    if (listed) {
-      const keys = departures.get(leftAt) ?? [];
-      keys.push(listed);
-      departures.set(leftAt, keys);
-    }
+  for (const [key, time] of departuresOf(event)) {
+    const keys = departures.get(time) ?? [];
+    keys.push(key);
+    departures.set(time, keys);
   }
   return [...departures].sort(([a], [b]) => a - b);
 }
@@ -131,7 +128,7 @@ async function readTrees(scope, event, found, [time, keys]) {
  */
 export async function readContents(scope, event) {
   const found = new Map();
-  const departures = await runSlice(() => departuresOf(event));
+  const departures = await runSlice(() => departuresByTime(event));
   for (const departure of departures) {
     await readTrees(scope, event, found, departure);
   }

@@ -9,6 +9,7 @@ import { getEvent } from '../ledger/eventTable.js';
 import { readingScope } from '../ledger/scope.js';
 import { runSlice, slicesOf } from '../work/slices.js';
 import { readContents } from './contents.js';
+import { DEPARTURE_DETAILS } from './departures.js';
 import { addOrigins } from './origins.js';
 
 /** Made from keys, so that a new company prefix changes no record. */
@@ -33,7 +34,7 @@ export async function describeShipment(app, tenantId, id) {
   for (;;) {
     const row = await runSlice(readRow);
     const scope = await runSlice(() => readingScope(app, tenantId));
-    const event = await runSlice(() => getEvent(scope, id, ['outcomes']));
+    const event = await runSlice(() => getEvent(scope, id, DEPARTURE_DETAILS));
     const { outermost, codes, leftAt } = await readContents(scope, event);
     await addOrigins(scope, codes);
     if ((await runSlice(readRow)).version !== row.version) {

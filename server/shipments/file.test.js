@@ -12,8 +12,6 @@ import { glnUri, keyFromUri, sgtinKey } from '../../core/index.js';
 import { COMPANY_PREFIX, LOCATIONS, PRODUCTS } from '../demo/sample.js';
 import { item, sscc, uriOf } from '../ledger/testing/events.js';
 import { assertRefused, call, startTestServer } from '../testing/index.js';
-import { addTrader, keysNamedIn } from './testing/trader.js';
-import { assertFitsXmlSchema, textsIn } from './testing/xmlSchema.js';
 import {
   A,
   B,
@@ -25,6 +23,8 @@ import {
   PALLET,
   shipPallet,
 } from './testing/pallet.js';
+import { addTrader, keysNamedIn } from './testing/trader.js';
+import { assertFitsXmlSchema, textsIn } from './testing/xmlSchema.js';
 
 const [FACTORY, WAREHOUSE] = [LOCATIONS.factory, LOCATIONS.warehouse].map(
   ({ gln }) => glnUri(gln, [COMPANY_PREFIX]),
@@ -237,6 +237,24 @@ test('goods that had arrived before Confirm are described as they were scanned',
   const file = await seller.file(id);
   assert.deepEqual(keysNamedIn(file), new Set([BOX, A, B, C]));
   assert.equal(Date.parse(eventsIn(file).at(-1).eventTime), minute(2));
+});
+
+test('such goods include what a colleague packed after their scan', async () => {
+  const pack = (keys, at) =>
+    seller.record(seller.factory, 'aggregation', keys, {
+      at: minute(at),
+      parent: BOX,
+    });
+  await pack([A], 1);
+  await pack([B], 3);
+  await scan('receipt', [BOX], 4, { to: LOCATIONS.factory.gln });
+  const id = await seller.record(seller.factory, 'shipment', [BOX], {
+    at: minute(5),
+    to: LOCATIONS.warehouse.gln,
+    label: () => ({ scannedAt: new Date(minute(2)).toISOString() }),
+  });
+  assert.deepEqual(keysNamedIn(await seller.file(id)), new Set([BOX, A, B]));
+  assert.equal((await seller.admin('GET', `/deliveries/${id}`)).announced, 3);
 });
 
 test('steps at the very time of a shipment count in the order of their events', async () => {

@@ -3,7 +3,7 @@ import { quoted } from '../input/quoted.js';
 import { fileRefusal } from './rows.js';
 
 export const HEADER_SEARCH_ROWS = 20;
-export const MAX_COLUMNS = 500;
+const MAX_COLUMNS = 500;
 
 // Every table has a GTIN or a GLN in each row, and no title looks like one.
 const LONG_NUMBER = /^[\s'="]*\d[\d\s.,'’E+-]{6,30}"?$/;

@@ -39,7 +39,7 @@ const events = [
   ...added('event_details', [
     // What each step gave, by position.
     `outcomes text not null default '[]'`,
-    // By the id of another event, the times at which it came between the steps.
+    // By the id of another event, how it came between the steps.
     `interruptions text not null default '{}'`,
   ]),
 ];
