@@ -26,6 +26,10 @@ test(
     let unacknowledged = 0;
 
     while (kills < KILLS) {
+      // The server is up so briefly that imports and voids would only pile up.
+      proxy.target = server.url;
+      phones.forEach(phone => phone.sync.sync());
+      await crew.officeWorkDone();
       proxy.target = undefined;
       for (const phone of [...phones, ...phones]) {
         await crew.work(phone, 200);

@@ -109,11 +109,13 @@ export function createCrew(t, deployment) {
       return file;
     },
 
+    officeWorkDone: () => Promise.all([...voids.values(), ...imports]),
+
     /** Touches no phone: each must send its queue and catch up by itself. */
     async assertSettles() {
       const expected = Array.from(inStock).sort();
       await Promise.all(phones.map(drained));
-      await Promise.all([...voids.values(), ...imports]);
+      await crew.officeWorkDone();
       await eventually(async () => {
         const listed = (await Promise.all(phones.map(listEvents))).flat();
         assert.deepEqual(
