@@ -12,6 +12,10 @@ const [NEW, NAMED, ALL] = ['new', 'named', 'all'];
 
 const valueOf = ({ id, gtin }) => `${id} ${gtin ?? ALL}`;
 
+// The server knows a named count only by its id: the day, then the name in lower case.
+const nameOf = ({ name }) =>
+  name.replace(/^\d{4}-\d\d-\d\d (.)/, (_, first) => first.toUpperCase());
+
 /** The counts that can be joined, by value. Offline they are this phone's own. */
 function useCounts() {
   const { ownCounts, siteCounts } = useEvents.getState();
@@ -40,7 +44,7 @@ export default function CountChoice({ event, onChange }) {
     setIsNaming(value === NAMED);
     onChange({
       countId: count?.id ?? null,
-      countName: count?.name ?? null,
+      countName: count ? nameOf(count) : null,
       ...(count && { countGtin: count.gtin }),
     });
   }
@@ -58,7 +62,7 @@ export default function CountChoice({ event, onChange }) {
           { value: NEW, label: t('count.new'), pinned: true },
           ...Array.from(counts, ([value, count]) => ({
             value,
-            label: count.name,
+            label: nameOf(count),
             detail: joinParts(
               scopeOf(count.gtin),
               t('code.count', { count: count.codeCount }),

@@ -1,1 +1,0 @@
-export { pickSection } from '../picking/pickSection';
