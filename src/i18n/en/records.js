@@ -41,7 +41,7 @@ export default {
     continued: 'The count went on: its last event lists what is missing.',
     ownScans: 'Colleagues’ scans are only in the console’s report.',
     agrees: 'The count matches stock',
-    differs: 'The count differs from stock',
+    differs: 'This phone’s count differs from stock',
     totals:
       'Expected: {{expected, number}} · Missing: {{missingCount, number}} · Extra: {{extraCount, number}}',
     missingTitle: 'Missing codes',

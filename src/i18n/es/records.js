@@ -43,7 +43,7 @@ export default {
     ownScans:
       'Lo que escanean tus compañeros solo está en el informe de la consola.',
     agrees: 'El recuento coincide con el stock',
-    differs: 'El recuento no coincide con el stock',
+    differs: 'Lo contado con este teléfono no coincide con el stock',
     totals:
       'Esperados: {{expected, number}} · Faltan: {{missingCount, number}} · Sobran: {{extraCount, number}}',
     missingTitle: 'Códigos que faltan',
