@@ -1,19 +1,17 @@
 import { byStepOrder } from '../../core/index.js';
-import { selectAmong } from '../db/batches.js';
-import { summaryOf } from './eventTable.js';
+import { getSummaries } from './eventTable.js';
 import { History, PRESENT, samePlace } from './history.js';
 import { ENTRY_FIELDS, readStock } from './stockTable.js';
 import { storiesOf } from './story.js';
 
 /** A code's entry, and the events that scanned or moved it, oldest first. */
 export async function historyOfCode(scope, key) {
-  const { db, tenantId } = scope;
   const [stored] = await readStock(scope, [key], ['id', ...ENTRY_FIELDS]);
   if (!stored) {
     return { events: [] };
   }
   const { id, ...entry } = stored;
-  const scans = await db
+  const scans = await scope.db
     .selectFrom('steps')
     .select(['eventId', 'lastTime'])
     .where('codeId', '=', id)
@@ -33,11 +31,7 @@ export async function historyOfCode(scope, key) {
     }
   }
 
-  const owned = db
-    .selectFrom('events')
-    .selectAll()
-    .where('tenantId', '=', tenantId);
-  const events = (await selectAmong(owned, 'id', times.keys())).map(summaryOf);
+  const events = Array.from((await getSummaries(scope, times.keys())).values());
   const momentOf = event => ({
     time: event.stepTime,
     eventId: event.id,

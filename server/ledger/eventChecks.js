@@ -1,5 +1,5 @@
 import { flagLeftSite } from '../accounts/deviceSites.js';
-import { checkDelivery } from '../deliveries/counts.js';
+import { checkDelivery } from '../deliveries/checkDelivery.js';
 import { flagHeld } from '../lots/flagHeld.js';
 import { countPick } from '../pickLists/countPick.js';
 import { readDecided } from './decidedEvent.js';

@@ -1,3 +1,6 @@
+import { sql } from 'kysely';
+import { jsonRows } from './json.js';
+
 const SWITCHES = [
   'allChildren',
   'keepContents',
@@ -75,6 +78,16 @@ export async function getSummary({ db, tenantId }, id) {
     .where(eb => eb.and({ tenantId, id }))
     .executeTakeFirst();
   return row && summaryOf(row);
+}
+
+/** Any number of events by id. Each is looked up, so that no plan reads all the tenant's. */
+export async function getSummaries({ db, dialect, tenantId }, ids) {
+  const { lookUp, texts } = jsonRows(dialect);
+  const { rows } = await sql`
+    select e.* from ${texts(JSON.stringify([...new Set(ids)]))} as wanted cross join
+    ${lookUp('events', 'e', sql`e.tenant_id = ${tenantId} and e.id = wanted.value`)}
+  `.execute(db);
+  return new Map(rows.map(row => [row.id, summaryOf(row)]));
 }
 
 /** An event with its parent and codes, and any `more` of its details. */

@@ -4,7 +4,14 @@ import {
   MAX_REASON_LENGTH,
   OPERATION_NAMES,
 } from '../../core/index.js';
-import { listOf, objectOf, TEXT, textUpTo, TIME } from '../http/schemas.js';
+import {
+  BOOLEAN,
+  listOf,
+  objectOf,
+  TEXT,
+  textUpTo,
+  TIME,
+} from '../http/schemas.js';
 import { CURSOR } from './pull.js';
 
 const orNull = schema => ({ ...schema, type: [schema.type, 'null'] });
@@ -12,7 +19,7 @@ const matching = pattern => ({ ...TEXT, pattern: pattern.source });
 const bounded = items => ({ ...listOf(items), maxItems: MAX_CODES_PER_EVENT });
 
 const COUNT = { type: 'integer', minimum: 0 };
-const BOOLEAN = { type: 'boolean' };
+
 const URI = {
   ...TEXT,
   description: 'An SGTIN or SSCC: EPC URN or Digital Link',
