@@ -29,5 +29,3 @@ export const setAnnounced = (
       updated: ['announced', 'changedVersion'],
     },
   );
-
-export { checkDelivery } from './checkDelivery.js';

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { OPERATIONS, routeOf } from '../../core/index.js';
-import { selectAmong } from '../db/batches.js';
-import { summaryOf } from '../ledger/eventTable.js';
+import { getSummaries } from '../ledger/eventTable.js';
 import { jsonRows } from '../ledger/json.js';
 import { readStock } from '../ledger/stockTable.js';
 import { PRODUCT_OF_CODE, UNITS_OF_CODE } from '../reports/stockColumns.js';
@@ -34,15 +33,6 @@ async function nestingOf(scope, keys) {
   return new Map([...parents.keys()].map(key => [key, chainFrom(key)]));
 }
 
-async function eventsById({ db, tenantId }, ids) {
-  const owned = db
-    .selectFrom('events')
-    .selectAll()
-    .where('tenantId', '=', tenantId);
-  const rows = await selectAmong(owned, 'id', ids);
-  return new Map(rows.map(row => [row.id, summaryOf(row)]));
-}
-
 /**
  * Each code of `lot`, which is `{ gtins, lot }`: where it is, in which
  * `containers`, by which `shipment`, and the `originGln` of its first event.
@@ -57,7 +47,7 @@ export async function unitsOfLot(scope, lot) {
     scope,
     rows.map(row => row.parentKey).filter(Boolean),
   );
-  const events = await eventsById(
+  const events = await getSummaries(
     scope,
     rows.flatMap(row => [row.firstEventId, row.shipmentId]),
   );
@@ -92,7 +82,7 @@ async function movementsOf(scope, lot) {
       from carriers c cross join ${lookUp('history', 'h', sql`h.code_id = c.id and h.placed_by is not null and h.time >= c.since and h.time < c.until`)}
     ) as moves group by event_id, placed_by
   `.execute(scope.db);
-  const events = await eventsById(
+  const events = await getSummaries(
     scope,
     rows.map(row => row.eventId),
   );
