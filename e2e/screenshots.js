@@ -2,7 +2,14 @@
 // Takes the pictures in the README and the operator's guide.
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { PRODUCTS } from '../server/demo/sample.js';
+import { supplierGtin } from '../server/deliveries/testing/files.js';
+import { PARTNERS, PRODUCTS } from '../server/demo/sample.js';
+import {
+  BATCH,
+  DESPATCH,
+  importTwoPallets,
+  PALLETS,
+} from './support/delivery.js';
 import {
   container,
   FACTORY,
@@ -11,9 +18,10 @@ import {
   openCompany,
   say,
 } from './support/index.js';
+import { logisticLabel } from './support/pictures.js';
 
 const VIEWPORT = { width: 360, height: 720 };
-// Time for a label to be read, and for its verdict to show.
+// Time for a screen to load, and for a scan's flash to fade.
 const SETTLE_MS = 900;
 
 const pathOf = name =>
@@ -42,12 +50,22 @@ test('screenshots', async t => {
     await phone.page.waitForTimeout(SETTLE_MS);
     await phone.page.screenshot({ path: pathOf(name) });
   }
-  async function shootScanOf(label, name) {
+  async function shootScanOf(label, name, refusal) {
+    const before = await operator.count();
     await operator.holdUp(label);
+    await (refusal
+      ? operator.seesToast(refusal)
+      : operator.seesCount(before + 1));
     await shoot(name);
     await phone.camera.clear();
   }
 
+  await company.adminPost('/products', {
+    gtin: supplierGtin(),
+    name: 'Hand sanitiser 250 ml',
+  });
+  await importTwoPallets(company);
+  await shoot('enrol');
   await operator.enrol(company.account('warehouse1'));
   await operator.syncNow();
   await dismissToast();
@@ -56,8 +74,24 @@ test('screenshots', async t => {
   await operator.start('receipt', { from: FACTORY });
   await operator.scan(gloves, loose[0], loose[1]);
   await shootScanOf(loose[2], 'scan');
-  await shootScanOf(misprinted(container(5)), 'refused');
+  await shootScanOf(
+    misprinted(container(5)),
+    'refused',
+    say('reason.check_digit'),
+  );
   await operator.finish();
+  await operator.confirm();
+
+  await operator.tap(say('delivery.find'));
+  await shoot('deliveries');
+  await operator.role('button', DESPATCH.despatch, false).click();
+  await shootScanOf(PALLETS[0], 'receive');
+  await operator.finish();
+  await operator.scrollTo(say('delivery.partMissing'));
+  await operator.tap(say('delivery.partMissing'));
+  await operator.tick(PALLETS[0].cases[1]);
+  await shoot('missing');
+  await operator.tap(say('common.cancel'));
   await operator.confirm();
 
   await operator.start('aggregation');
@@ -78,6 +112,68 @@ test('screenshots', async t => {
   await operator.scan(item('N0T1N5', PRODUCTS[2].gtin));
   await operator.finish();
   await shoot('review');
+
+  const customer = PARTNERS.customer.name;
+  const [box] = PALLETS[0].cases;
+  await operator.record('shipment', [box], { to: customer });
+  await operator.start('return', { from: customer, reason: 'damaged' });
+  await operator.scan(box);
+  await operator.finish();
+  await shoot('return');
+  await operator.confirm();
+
+  await operator.start('destruction');
+  await operator.scan(box);
+  await operator.finish();
+  await shoot('destroy');
+  await operator.confirm();
+  await operator.seesSynced();
+  const { events } = await (await company.adminGet('/events')).json();
+  await company.adminPost(`/events/${events[0].id}/void`, {
+    reason: 'The wrong case was scanned',
+  });
+  await operator.open('events');
+  await operator.text(say('event.voided')).click();
+  await shoot('voided');
+
+  await operator.open('stock');
+  await shoot('stock');
+
+  await operator.tap(say('op.inventory'));
+  await operator.choose(say('count.label'), say('count.named'));
+  await operator.field(say('count.name')).fill('Aisle 7');
+  await operator.choose(say('count.covers'), PRODUCTS[0].name);
+  await shoot('count');
+  await operator.tap(say('preparation.start'));
+  await operator.scan(pallet, container(5));
+  await operator.finish();
+  await shoot('counted');
+
+  await operator.start('receipt', { from: FACTORY });
+  await operator.tap(say('scanner.enlarge'));
+  await phone.camera.showAll([logisticLabel(container(6))]);
+  await operator.seesCount(1);
+  await shoot('label');
+  await phone.camera.clear();
+  await operator.tap(say('scanner.shrink'));
+  await operator.pullTrigger({ elementString: `${item('AB12345').key}10LB42` });
+  await shoot('question');
+  await operator.tap(say('common.cancel'));
+
+  await company.adminPost('/holds', {
+    gtin: supplierGtin(),
+    lot: BATCH.lot,
+    reason: 'Leaking caps',
+  });
+  await operator.start('shipment', { to: customer });
+  await shootScanOf(PALLETS[0], 'hold', BATCH.lot);
+  await dismissToast();
+
+  await operator.open('settings');
+  await shoot('settings');
+  await operator.tap(say('scannerTest.title'));
+  await operator.pullTrigger({ elementString: ']d291Yz-Qa/920123456789' });
+  await shoot('scanner-test');
 
   await phone.goOffline();
   await send('destruction', [destroyed.key]);
