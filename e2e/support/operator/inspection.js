@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { sizes } from '../../../src/theme/tokens.js';
+import { eventually } from '../eventually.js';
 
 /** Runs in the page: the text that is cut off, and the controls that are unnamed or too small. */
 function findFlaws(target) {
@@ -35,9 +36,14 @@ function findFlaws(target) {
 /** Measures of how usable the screens are. */
 export function inspection(phone) {
   return {
-    async seesNoFlaws() {
-      assert.deepEqual(await phone.page.evaluate(findFlaws, sizes.target), []);
-    },
+    // A tab that is still sliding in lies beyond the edge for a moment.
+    seesNoFlaws: () =>
+      eventually(async () =>
+        assert.deepEqual(
+          await phone.page.evaluate(findFlaws, sizes.target),
+          [],
+        ),
+      ),
 
     /** How many taps `job` takes. */
     async tapsOf(job) {
