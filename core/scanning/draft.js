@@ -344,15 +344,18 @@ export class Draft {
     }
   }
 
-  /** Undoes the changes that are not stored. Scans that were not added stay listed. */
+  /**
+   * Undoes the changes that are not stored. Scans that were not added stay listed,
+   * but not as a change to save: on a full disk, that would fail all later work.
+   */
   discard({ fields, codes } = this.stored) {
     const { notAdded } = this.notes;
     this.setFields({ ...this.stored.fields, ...fields });
-    const before = new Map([...this.codes, ...codes]);
-    this.setStored(this.event, Array.from(before.values()).filter(Boolean));
     if (notAdded) {
       this.addNotes({ notAdded });
     }
+    const before = new Map([...this.codes, ...codes]);
+    this.setStored(this.event, Array.from(before.values()).filter(Boolean));
   }
 
   /** Follows a correction of the clock that storage has had. `correct` maps a time. */

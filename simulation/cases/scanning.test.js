@@ -140,6 +140,7 @@ test('on a full disk every lost scan is listed, and a refusal keeps its own reas
     phone.draft.notAdded.map(({ reason }) => reason),
     ['not_gs1', 'not_stored', 'not_stored'],
   );
+  assert.deepEqual((await phone.draft.review()).problems, []);
 });
 
 test('an answer given twice does not answer the next question too', async t => {

@@ -39,10 +39,12 @@ export async function judgeAndSave(open, scans, join = scan => [scan]) {
     if (verdicts && !verdicts.flat().some(isAccepted)) {
       return verdicts;
     }
-    return scans.map(scan => [
+    const refusals = scans.map(scan => [
       open.draft.incoming.list(
         refuse('not_stored', { key: scan.reading.key, text: textOf(scan) }),
       ),
     ]);
+    open.draft.discard();
+    return refusals;
   }
 }
