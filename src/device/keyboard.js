@@ -29,3 +29,9 @@ export function useKeyboardOpen() {
  * hardware scanner's.
  */
 export const useTapHandling = () => (useKeyboardOpen() ? 'handled' : 'always');
+
+/**
+ * Props for a list under a search field. In a browser, `keyboardDismissMode` would
+ * also take the field's focus when the list scrolls because a search shortened it.
+ */
+export const DISMISS_ON_DRAG = { onScrollBeginDrag: () => Keyboard.dismiss() };

@@ -4,6 +4,7 @@ import { Keyboard, Platform } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { holdsWordsOf } from '../../../core/folded.js';
+import { DISMISS_ON_DRAG } from '../../device/keyboard';
 import {
   fonts,
   fontSizes,
@@ -103,7 +104,7 @@ export default function Dropdown({
           role: 'radiogroup',
           'aria-label': label,
           keyboardShouldPersistTaps: 'handled',
-          keyboardDismissMode: 'on-drag',
+          ...DISMISS_ON_DRAG,
           style: styles.list,
         }}
         modalProps={{

@@ -6,6 +6,7 @@ import EmptyState from '../../components/feedback/EmptyState';
 import NoMatches from '../../components/feedback/NoMatches';
 import List from '../../components/layout/List';
 import ListItem from '../../components/layout/ListItem';
+import { DISMISS_ON_DRAG } from '../../device/keyboard';
 import { Boxes } from '../../theme/icons';
 import ProductTotal from '../codes/ProductTotal';
 import Unit from '../codes/Unit';
@@ -57,7 +58,7 @@ export default function StockList({ state, text }) {
     <List
       data={query.data}
       renderItem={renderItem}
-      keyboardDismissMode="on-drag"
+      {...DISMISS_ON_DRAG}
       ListEmptyComponent={
         text.trim() ? (
           <NoMatches text={t('stock.noMatchesHelp')} />
