@@ -73,6 +73,9 @@ export class StockView {
 
   /** A code inside this one whose expiry is before `day`. */
   expiredInside(key, day) {
+    if (!this.hasChildren(key)) {
+      return undefined;
+    }
     return this.descendantsOf(key).find(
       inner => (this.get(inner).expiry ?? day) < day,
     );
