@@ -21,12 +21,15 @@ const limitSession = client =>
     [client.connectionParameters.query_timeout],
   );
 
+// PostgreSQL overrates a recursive query, and would spend longer compiling it than running it.
+const switchOffJit = client => client.query('set jit = off');
+
 const TIME_LIMITS = {
   query_timeout: QUERY_TIMEOUT_MS,
   // Only in this mode does pg close a connection whose query timed out.
   // Otherwise it goes back to the pool and hangs the next request.
   pipeline: true,
-  onConnect: limitSession,
+  onConnect: client => limitSession(client).then(() => switchOffJit(client)),
 };
 
 function openPool(options) {
@@ -52,7 +55,9 @@ export function connectPostgres(connectionString) {
   return {
     kyselyDialect: new PostgresDialect({ pool }),
     // A migration takes as long as the data needs.
-    migrationDialect: new PostgresDialect({ pool: openPool(settings) }),
+    migrationDialect: new PostgresDialect({
+      pool: openPool({ ...settings, onConnect: switchOffJit }),
+    }),
     channel: postgresChannel(pool, settings),
   };
 }
