@@ -17,9 +17,14 @@ for (let number = 0; number < 10000; number++) {
  * arithmetic, which costs Hermes far less than a call for each character.
  */
 function weightedSum(digits) {
+  const { length } = digits;
   let sum = 0;
-  for (let end = digits.length; end > 0; end -= DIGITS_AT_ONCE) {
-    const all = parseInt(digits.substring(end - DIGITS_AT_ONCE, end), 10);
+  for (let end = length; end > 0; end -= DIGITS_AT_ONCE) {
+    const some =
+      length > DIGITS_AT_ONCE
+        ? digits.substring(end - DIGITS_AT_ONCE, end)
+        : digits;
+    const all = parseInt(some, 10);
     const high = (all / 1e8) | 0;
     const low = all - high * 1e8;
     const first = (high / 1e4) | 0;
