@@ -12,6 +12,7 @@ import { Replay } from './replay.js';
 import { saveReplay } from './saveReplay.js';
 import { raiseVersion } from './scope.js';
 import { showToSite } from './siteViews.js';
+import { readStock } from './stockTable.js';
 
 async function requireEnrolment({ db, tenantId }, { deviceId, siteGln }) {
   await db
@@ -75,13 +76,21 @@ async function authorOf({ db, tenantId }, { userId, uploadedBy }) {
 }
 
 /** Nothing moves, but the site now sees the destroyed codes, and any void of that. */
-async function reject(scope, { subject, history }) {
+async function reject(scope, { subject }) {
   const rejection = rejectionOf(subject, scope.config.companyPrefixes);
-  const { destroyed } = rejection.extra;
-  if (destroyed.length > 0) {
-    const codes = destroyed.map(key => [history.codes.get(key).id, scope.now]);
-    await showToSite(scope, subject.event.siteGln, codes);
-  }
+  // The replay cannot tell: its own steps may have put a code into a destroyed container.
+  const stored = await readStock(scope, rejection.extra.keys, [
+    'key',
+    'id',
+    'state',
+  ]);
+  const destroyed = stored.filter(({ state }) => state === 'destroyed');
+  rejection.extra.destroyed = destroyed.map(({ key }) => key);
+  await showToSite(
+    scope,
+    subject.event.siteGln,
+    destroyed.map(({ id }) => [id, scope.now]),
+  );
   return { rejection };
 }
 

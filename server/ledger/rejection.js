@@ -36,7 +36,6 @@ export function rejectionOf({ event, steps, outcomes }, prefixes) {
       (others > 0 ? ` ${others} more cannot be accepted either.` : ''),
     {
       keys,
-      destroyed: keys.filter(other => causes.get(other) === 'destroyed'),
       eventTime: new Date(event.eventTime).toISOString(),
     },
   );

@@ -60,6 +60,30 @@ test('a rejection names the code, moves nothing and leaves the id free', async (
   assert.equal(edited.body.status, 'synced');
 });
 
+test('a rejection calls no code destroyed that only the rejected event would destroy', async () => {
+  const start = clock;
+  const scannedAt = (key, index) => ({
+    scannedAt: new Date(start + 60000 * index).toISOString(),
+  });
+  await send('aggregation', [B], { parent: sscc(2), at: start - 10000 });
+  await send('destruction', [sscc(1)], { at: start + 30000 });
+  const refusal = await send('aggregation', [sscc(2), B], {
+    parent: sscc(1),
+    at: start + 90000,
+    label: scannedAt,
+  });
+  assertRefused(refusal, 422, 'code_destroyed');
+  assert.deepEqual([refusal.body.keys, refusal.body.destroyed], [[B], []]);
+
+  const unknown = await send('aggregation', [B, A], {
+    parent: sscc(1),
+    at: start + 90000,
+    label: scannedAt,
+  });
+  assertRefused(unknown, 422, 'code_destroyed');
+  assert.deepEqual([unknown.body.keys, unknown.body.destroyed], [[A], []]);
+});
+
 test("a destroyed code is judged at the event's own time", async () => {
   const late = bodyOf('receipt', [A]);
   await send('destruction', [A]);
