@@ -54,9 +54,8 @@ export function timeOfLeaving(key, leftAt, interruptions) {
 }
 
 /**
- * The times at which `other` acted on goods that `decided` had moved, while
- * that still had steps to come. One record across such a time would put the
- * two in the wrong order.
+ * The times at which another event acted on goods that this one had moved. One
+ * record across such a time would put the two in the wrong order.
  */
 function splitTimes(own, otherMoves) {
   const moved = new Set();
@@ -71,7 +70,7 @@ function splitTimes(own, otherMoves) {
     const meets =
       move.moved.some(key => moved.has(key) || used.has(key)) ||
       move.used.some(key => moved.has(key));
-    if (meets && next < own.length) {
+    if (meets) {
       times.push(move.time);
       moved.clear();
       used.clear();
