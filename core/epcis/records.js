@@ -29,12 +29,17 @@ function movesBeforeLeaving({ event, steps, outcomes }, other, otherMoves) {
       .filter(step => outcomes[step.position].leftAt === step.scannedAt)
       .map(step => [step.key, step.scannedAt]),
   );
+  const { unpacks } = OPERATIONS[other.event.op];
   const isHere = other.event.siteGln === event.siteGln;
   return otherMoves.flatMap(({ time, moved, used }) =>
     moved
       .concat(used)
       .filter(key => time > scanTimes.get(key) && time <= event.eventTime)
-      .map(key => ({ key, time, isStillHere: isHere && !moved.includes(key) })),
+      .map(key => ({
+        key,
+        time,
+        isStillHere: isHere && (unpacks || !moved.includes(key)),
+      })),
   );
 }
 

@@ -45,6 +45,14 @@ test('what a colleague took out before they left is not shipped with them', () =
   ]);
 });
 
+test('nor is anything that was in a container which a colleague emptied', () => {
+  const emptying = {
+    ...event('disaggregation', HERE, A, 20),
+    allChildren: true,
+  };
+  expect(shippingTime(emptying, arrival)).toEqual([21]);
+});
+
 test('unpacking them after they have come back does not move their shipment', () => {
   const back = event('receipt', HERE, CASE, 60);
   expect(
